@@ -1,0 +1,17 @@
+"""Sample data, written through the same services as real requests."""
+
+from sqlalchemy import func, select
+
+from dev.seed.direct_messages import seed_direct_messages
+from dev.seed.people import seed_friendships, seed_people
+from veranda.core.database import commit_transaction, db
+from veranda.users.models import User
+
+
+def seed_database() -> None:
+    if db.session.scalar(select(func.count(User.id))):
+        return
+    user_ids = seed_people()
+    seed_friendships(user_ids)
+    seed_direct_messages(user_ids)
+    commit_transaction()

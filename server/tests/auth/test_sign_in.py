@@ -1,0 +1,45 @@
+from tests.support.clients import PASSWORD, build_sign_up_body, get_error, get_json
+from veranda.auth.service import SIGN_IN_EMAIL_LIMIT
+
+
+def sign_in(api_client, email, password):
+    return api_client.post("/auth/sign-in", {"email": email, "password": password})
+
+
+def test_sign_in_ignores_email_case_and_whitespace(api_client, alice):
+    result = get_json(sign_in(api_client, " ALICE@example.org ", PASSWORD))
+
+    assert result["user"]["id"] == alice.id
+
+
+def test_sign_in_rejects_a_wrong_password(api_client, alice):
+    assert get_error(sign_in(api_client, alice.email, "wrong")) == (403, "invalid_credentials")
+
+
+def test_unknown_email_gets_the_same_response_as_a_wrong_password(api_client, alice):
+    unknown_email_response = sign_in(api_client, "nobody@example.org", PASSWORD)
+
+    assert unknown_email_response.json == sign_in(api_client, alice.email, "wrong").json
+
+
+def test_password_is_compared_beyond_72_bytes(api_client):
+    api_client.post("/auth/sign-up", build_sign_up_body("sam", password="x" * 100 + "a"))
+
+    assert sign_in(api_client, "sam@example.org", "x" * 100 + "a").status_code == 200
+    assert sign_in(api_client, "sam@example.org", "x" * 100 + "b").status_code == 403
+
+
+def test_password_matches_in_either_unicode_composition(api_client):
+    api_client.post("/auth/sign-up", build_sign_up_body("sam", password="caf\u00e9 au lait"))
+
+    assert sign_in(api_client, "sam@example.org", "cafe\u0301 au lait").status_code == 200
+
+
+def test_sign_in_is_rate_limited_per_email(api_client, alice):
+    for _ in range(SIGN_IN_EMAIL_LIMIT.count):
+        sign_in(api_client, alice.email, "wrong")
+
+    response = sign_in(api_client, alice.email, PASSWORD)
+
+    assert get_error(response) == (429, "rate_limited")
+    assert int(response.headers["Retry-After"]) == response.json["retryAfterSeconds"]

@@ -1,0 +1,46 @@
+"""Fixtures that tests of every domain use."""
+
+import pytest
+from sqlalchemy import Engine, event
+
+from tests.support.factories import create_friendship, open_dm
+
+
+@pytest.fixture
+def alice(create_user):
+    return create_user("alice")
+
+
+@pytest.fixture
+def bob(create_user):
+    return create_user("bob")
+
+
+@pytest.fixture
+def carol(create_user):
+    return create_user("carol")
+
+
+@pytest.fixture
+def dm_id(alice, bob):
+    """The DM of alice and bob, who are friends."""
+    create_friendship(alice, bob)
+    return open_dm(alice, bob)
+
+
+@pytest.fixture
+def count_queries():
+    """A function that calls its argument and returns the number of SQL statements executed."""
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_rest):
+        statements.append(statement)
+
+    def count_queries(function):
+        statements.clear()
+        function()
+        return len(statements)
+
+    event.listen(Engine, "before_cursor_execute", record_statement)
+    yield count_queries
+    event.remove(Engine, "before_cursor_execute", record_statement)

@@ -1,0 +1,51 @@
+"""Starts real programs on loopback for integration tests."""
+
+import os
+import shutil
+import socket
+import subprocess
+import time
+from contextlib import contextmanager
+
+import pytest
+
+POLL_INTERVAL_SECONDS = 0.05
+
+
+def wait_until(predicate, timeout_seconds=30):
+    """Return the first truthy result of `predicate`."""
+    deadline = time.monotonic() + timeout_seconds
+    while not (result := predicate()):
+        assert time.monotonic() < deadline, f"condition not met within {timeout_seconds} s"
+        time.sleep(POLL_INTERVAL_SECONDS)
+    return result
+
+
+def require_program(name):
+    """Return the program's path. Without it, skip the test, or fail it when CI is set."""
+    path = shutil.which(name)
+    if path is None:
+        (pytest.fail if os.environ.get("CI") else pytest.skip)(f"{name} is not on PATH")
+    return path
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        return server.getsockname()[1]
+
+
+def is_port_open(port):
+    with socket.socket() as client:
+        return client.connect_ex(("127.0.0.1", port)) == 0
+
+
+@contextmanager
+def run_process(command, *, port=None, **options):
+    """Run `command` for the duration of the block, after waiting for it to open `port`."""
+    with subprocess.Popen([str(argument) for argument in command], **options) as process:
+        try:
+            if port:
+                wait_until(lambda: is_port_open(port))
+            yield process
+        finally:
+            process.terminate()

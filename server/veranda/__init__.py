@@ -1,0 +1,1 @@
+"""The Veranda chat server."""

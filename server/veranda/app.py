@@ -1,0 +1,81 @@
+from importlib.metadata import version
+from pathlib import Path
+
+import jwt
+from apiflask import APIFlask
+from flask import Response
+from flask_jwt_extended import JWTManager
+from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from veranda.auth.guard import authenticate_request
+from veranda.auth.passwords import bcrypt
+from veranda.core.adapters import Adapters
+from veranda.core.background import create_celery
+from veranda.core.database import commit_transaction, db, parse_database_url
+from veranda.core.domains import import_domain_modules
+from veranda.core.error_handling import create_error_response, register_error_handlers
+from veranda.core.ids import IdConverter
+from veranda.core.settings import Settings
+from veranda.realtime.setup import init_realtime
+
+API_PREFIX = "/api/v1"
+MAX_JSON_BODY_BYTES = 256 * 1024
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+
+def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
+    app = APIFlask(
+        "veranda",
+        title="Veranda",
+        version=version("veranda"),
+        static_folder=None,  # type: ignore[arg-type]  # APIFlask narrows Flask's `str | None`.
+        json_errors=False,
+        enable_openapi=False,
+    )
+    app.config.update(
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        JWT_SECRET_KEY=jwt.Key.load(settings.secret_key.get_secret_value(), "HS256"),
+        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
+        SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
+        # `hide_parameters` keeps message text out of logged database errors.
+        SQLALCHEMY_ENGINE_OPTIONS={"pool_size": 10, "hide_parameters": True},
+        BCRYPT_LOG_ROUNDS=settings.bcrypt_log_rounds,
+        # bcrypt accepts at most 72 bytes. Changing this option invalidates every stored hash.
+        BCRYPT_HANDLE_LONG_PASSWORDS=True,
+    )
+    app.extensions["veranda.settings"] = settings
+    app.extensions["veranda.adapters"] = adapters
+    app.extensions["celery"] = create_celery(app, settings.redis_url)
+
+    import_domain_modules("models")
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    JWTManager(app)
+    bcrypt.init_app(app)
+
+    register_routes(app)
+    init_realtime(app, adapters.socket_manager)
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # Flask's documented middleware hook.
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
+    return app
+
+
+def register_routes(app: APIFlask) -> None:
+    app.url_map.converters["id"] = IdConverter
+    for module in import_domain_modules("routes"):
+        app.register_blueprint(module.blueprint, url_prefix=API_PREFIX)
+    for module in import_domain_modules("root_routes"):
+        app.register_blueprint(module.blueprint)
+    app.before_request(authenticate_request)
+    app.after_request(commit_request)
+    register_error_handlers(app)
+
+
+def commit_request(response: Response) -> Response:
+    try:
+        commit_transaction()
+    except Exception as exception:
+        return create_error_response(exception)
+    return response

@@ -1,0 +1,23 @@
+from veranda.core.errors import ApiError
+
+
+class InvalidCredentialsError(ApiError):
+    """Not a 401, which the app treats as the end of its auth session."""
+
+    status_code = 403
+    code = "invalid_credentials"
+
+
+class RegistrationClosedError(ApiError):
+    status_code = 403
+    code = "registration_closed"
+
+
+class UsernameTakenError(ApiError):
+    status_code = 409
+    code = "username_taken"
+
+
+class EmailTakenError(ApiError):
+    status_code = 409
+    code = "email_taken"

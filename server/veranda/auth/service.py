@@ -1,0 +1,56 @@
+from sqlalchemy import exists, select
+from sqlalchemy.dialects.postgresql import insert
+
+from veranda.auth import errors
+from veranda.auth.models import AuthSession
+from veranda.auth.passwords import hash_password, verify_password
+from veranda.auth.schemas import SignInRequest, SignInResult, SignUpRequest
+from veranda.auth.sessions import end_auth_sessions, start_auth_session
+from veranda.core.database import db
+from veranda.core.rate_limits import RateLimit, enforce_rate_limit
+from veranda.core.settings import RegistrationMode, get_settings
+from veranda.users.models import User
+
+# The limits per address leave room for a class of 30 behind one router.
+SIGN_UP_ADDRESS_LIMIT = RateLimit("sign_up_address", count=150, minutes=60)
+SIGN_IN_ADDRESS_LIMIT = RateLimit("sign_in_address", count=200, minutes=10)
+SIGN_IN_EMAIL_LIMIT = RateLimit("sign_in_email", count=15, minutes=10)
+
+
+def sign_up(body: SignUpRequest, client_address: str) -> SignInResult:
+    enforce_rate_limit(SIGN_UP_ADDRESS_LIMIT, client_address)
+    registration_mode = get_settings().registration_mode
+    if registration_mode != RegistrationMode.OPEN:
+        raise errors.RegistrationClosedError(f"registration_mode is {registration_mode}")
+    user = create_user(body.username, body.display_name, body.email, hash_password(body.password))
+    return start_auth_session(user, body.device_name)
+
+
+def create_user(username: str, display_name: str, email: str, password_hash: str) -> User:
+    user = db.session.scalar(
+        insert(User)
+        .values(
+            username=username, display_name=display_name, email=email, password_hash=password_hash
+        )
+        .on_conflict_do_nothing()
+        .returning(User)
+    )
+    if user:
+        return user
+    if db.session.scalar(select(exists().where(User.username == username))):
+        raise errors.UsernameTakenError(f"username {username} is taken")
+    raise errors.EmailTakenError("email is already registered")
+
+
+def sign_in(body: SignInRequest, client_address: str) -> SignInResult:
+    enforce_rate_limit(SIGN_IN_ADDRESS_LIMIT, client_address)
+    enforce_rate_limit(SIGN_IN_EMAIL_LIMIT, body.email)
+    user = db.session.scalar(select(User).where(User.email == body.email))
+    is_password_valid = verify_password(body.password, user.password_hash if user else None)
+    if user is None or not is_password_valid:
+        raise errors.InvalidCredentialsError("email or password is incorrect")
+    return start_auth_session(user, body.device_name)
+
+
+def sign_out(auth_session_id: str) -> None:
+    end_auth_sessions(AuthSession.id == auth_session_id)

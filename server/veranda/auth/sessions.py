@@ -1,0 +1,49 @@
+"""The life cycle of an auth session."""
+
+from sqlalchemy import ColumnElement, delete, exists, select
+
+from veranda.auth.models import AuthSession
+from veranda.auth.schemas import SignInResult, TokenPair
+from veranda.auth.tokens import Identity, decode_claims, issue_tokens
+from veranda.core.clock import get_utc_now
+from veranda.core.database import db
+from veranda.core.errors import UnauthorizedError
+from veranda.realtime.connections import disconnect_auth_sessions
+from veranda.users.models import User
+from veranda.users.schemas import CurrentUser
+
+
+def start_auth_session(user: User, device_name: str) -> SignInResult:
+    auth_session = AuthSession(user_id=user.id, device_name=device_name)
+    db.session.add(auth_session)
+    db.session.flush()
+    return SignInResult(user=CurrentUser.model_validate(user), tokens=issue_tokens(auth_session))
+
+
+def authenticate_access_token(token: str) -> Identity:
+    claims = decode_claims(token, "access")
+    if not db.session.scalar(select(exists().where(AuthSession.id == claims["sid"]))):
+        raise UnauthorizedError("auth session has ended")
+    return Identity(claims["sub"], claims["sid"], claims["exp"])
+
+
+def refresh_auth_session(refresh_token: str) -> TokenPair:
+    """Rotate the refresh token.
+
+    The previous generation stays valid until its successor is used, so that a client whose
+    response was lost can repeat the request.
+    """
+    claims = decode_claims(refresh_token, "refresh")
+    auth_session = db.session.get(AuthSession, claims["sid"], with_for_update={"key_share": True})
+    if auth_session is None or claims["generation"] < auth_session.refresh_generation - 1:
+        raise UnauthorizedError("refresh token has been revoked")
+    auth_session.refresh_generation = claims["generation"] + 1
+    auth_session.last_used_at = get_utc_now()
+    return issue_tokens(auth_session)
+
+
+def end_auth_sessions(*conditions: ColumnElement[bool]) -> None:
+    """Revoke the tokens and close the sockets of the auth sessions that match `conditions`."""
+    auth_session_ids = db.session.scalars(select(AuthSession.id).where(*conditions)).all()
+    disconnect_auth_sessions(auth_session_ids)
+    db.session.execute(delete(AuthSession).where(AuthSession.id.in_(auth_session_ids)))

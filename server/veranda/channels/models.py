@@ -1,0 +1,42 @@
+from enum import StrEnum
+
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from veranda.core.database import Model, foreign_key_column
+from veranda.roles.models import PermissionArray
+from veranda.roles.permissions import Permission
+
+
+class ChannelKind(StrEnum):
+    TEXT = "text"
+    VOICE = "voice"
+
+
+class ChannelOverride(Model):
+    __tablename__ = "channel_overrides"
+
+    channel_id: Mapped[str] = foreign_key_column("channels.id", primary_key=True)
+    role_id: Mapped[str] = foreign_key_column("roles.id", primary_key=True, index=True)
+    allow: Mapped[list[Permission]] = mapped_column(PermissionArray)
+    deny: Mapped[list[Permission]] = mapped_column(PermissionArray)
+
+
+class Channel(Model):
+    """Deleting the channel's scope deletes the channel with its messages."""
+
+    __tablename__ = "channels"
+
+    id: Mapped[str] = foreign_key_column("scopes.id", primary_key=True)
+    community_id: Mapped[str] = foreign_key_column(
+        "communities.id", on_delete="RESTRICT", index=True
+    )
+    name: Mapped[str]
+    kind: Mapped[ChannelKind]
+    category: Mapped[str | None]
+    topic: Mapped[str] = mapped_column(default="")
+    position: Mapped[int]
+    slow_mode_seconds: Mapped[int] = mapped_column(default=0)
+
+    overrides: Mapped[list[ChannelOverride]] = relationship(
+        lazy="joined", cascade="all, delete-orphan", order_by=ChannelOverride.role_id
+    )

@@ -1,0 +1,43 @@
+from datetime import datetime
+
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+from veranda.core.clock import get_utc_now
+from veranda.core.database import IdType, Model, foreign_key_column, id_column
+from veranda.pictures.service import get_picture_url
+
+
+class Community(Model):
+    __tablename__ = "communities"
+
+    id: Mapped[str] = id_column()
+    name: Mapped[str]
+    icon_token: Mapped[str | None]
+    owner_id: Mapped[str] = foreign_key_column("users.id", on_delete="RESTRICT", index=True)
+    created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
+
+    @property
+    def icon_url(self) -> str | None:
+        return get_picture_url(self.icon_token)
+
+
+class Membership(Model):
+    __tablename__ = "memberships"
+
+    community_id: Mapped[str] = foreign_key_column("communities.id", primary_key=True)
+    user_id: Mapped[str] = foreign_key_column("users.id", primary_key=True, index=True)
+    # Sorted, so that members with equal roles group together. @everyone is implied.
+    role_ids: Mapped[list[str]] = mapped_column(ARRAY(IdType), default=list)
+    nickname: Mapped[str | None]
+    joined_at: Mapped[datetime] = mapped_column(default=get_utc_now)
+
+
+class Timeout(Model):
+    """Separate from `Membership`, so that leaving and rejoining does not end a timeout."""
+
+    __tablename__ = "timeouts"
+
+    community_id: Mapped[str] = foreign_key_column("communities.id", primary_key=True)
+    user_id: Mapped[str] = foreign_key_column("users.id", primary_key=True)
+    ends_at: Mapped[datetime]

@@ -1,0 +1,1 @@
+"""Direct messages and groups."""

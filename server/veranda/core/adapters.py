@@ -1,0 +1,30 @@
+from dataclasses import dataclass
+from typing import TYPE_CHECKING, Any, Protocol
+
+from flask import current_app
+from limits.strategies import RateLimiter
+from socketio import Manager
+
+from veranda.storage.file_store import FileStore
+
+if TYPE_CHECKING:
+    from celery.canvas import Signature
+
+
+class TaskQueue(Protocol):
+    def enqueue(self, signature: "Signature[Any]", delay_seconds: float) -> None: ...
+
+
+@dataclass(frozen=True)
+class Adapters:
+    """External services, which the entry point passes to `create_app`."""
+
+    task_queue: TaskQueue
+    rate_limiter: RateLimiter
+    socket_manager: Manager
+    file_store: FileStore
+
+
+def get_adapters() -> Adapters:
+    adapters: Adapters = current_app.extensions["veranda.adapters"]
+    return adapters

@@ -1,0 +1,46 @@
+"""Celery set-up. A domain package declares its tasks and its `SCHEDULE` in `tasks.py`."""
+
+from typing import TYPE_CHECKING, Any
+
+from celery import Celery, Task
+from flask import Flask
+
+from veranda.core.adapters import get_adapters
+from veranda.core.database import commit_transaction, run_after_commit
+from veranda.core.domains import import_domain_modules
+
+if TYPE_CHECKING:
+    from celery.canvas import Signature
+
+
+class CeleryTaskQueue:
+    def enqueue(self, signature: "Signature[Any]", delay_seconds: float) -> None:
+        signature.apply_async(countdown=delay_seconds)
+
+
+def enqueue_task(signature: "Signature[Any]", delay_seconds: float = 0) -> None:
+    """Enqueue a task, such as `send_mail.s(...)`, when the current transaction commits."""
+    run_after_commit(lambda: get_adapters().task_queue.enqueue(signature, delay_seconds))
+
+
+def create_celery(app: Flask, broker_url: str) -> Celery:
+    class TransactionalTask(Task):  # type: ignore[type-arg]  # Generic only in the type stubs.
+        def __call__(self, *args: Any, **kwargs: Any) -> None:
+            with app.app_context():
+                self.run(*args, **kwargs)
+                commit_transaction()
+
+    celery: Celery = Celery("veranda", broker=broker_url, task_cls=TransactionalTask)
+    celery.conf.update(
+        task_ignore_result=True,
+        # A task is redelivered when its worker dies, so every task must be safe to repeat.
+        task_acks_late=True,
+        task_reject_on_worker_lost=True,
+        beat_schedule={
+            task.name: {"task": task.name, "schedule": interval}
+            for module in import_domain_modules("tasks")
+            for task, interval in getattr(module, "SCHEDULE", [])
+        },
+    )
+    celery.set_default()
+    return celery

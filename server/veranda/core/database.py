@@ -1,0 +1,107 @@
+"""The SQLAlchemy session and the column types that models share.
+
+Each request, socket event and task is one transaction, committed by the code that dispatches it.
+Service functions do not commit, so they can call each other.
+"""
+
+import logging
+from collections.abc import Callable, Collection
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, ClassVar
+
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    DateTime,
+    Enum,
+    ForeignKey,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    any_,
+    literal,
+    make_url,
+)
+from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column
+
+from veranda.core.ids import generate_id
+
+logger = logging.getLogger(__name__)
+
+# The "C" collation compares bytes, which is faster than a locale and keeps ULIDs in time order.
+IdType = Text(collation="C")
+IdExpression = str | SQLColumnExpression[str]
+
+
+def create_enum_type(enum_class: type[StrEnum]) -> Enum:
+    """Return a type that stores enum values as text, so that a new member needs no migration."""
+    return Enum(
+        enum_class,
+        native_enum=False,
+        length=32,
+        values_callable=lambda members: [member.value for member in members],
+    )
+
+
+class Model(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        StrEnum: create_enum_type(StrEnum),
+    }
+
+
+db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
+
+
+def id_column() -> MappedColumn[Any]:
+    return mapped_column(IdType, primary_key=True, default=generate_id)
+
+
+def foreign_key_column(
+    target: str, *, on_delete: str = "CASCADE", **options: Any
+) -> MappedColumn[Any]:
+    return mapped_column(IdType, ForeignKey(target, ondelete=on_delete), **options)
+
+
+def is_any_of(column: SQLColumnExpression[Any], values: Collection[str]) -> ColumnElement[bool]:
+    """Like `column.in_(values)`, but with one array parameter however many values there are."""
+    return column == any_(literal(list(values), ARRAY(Text)))
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Defer a side effect until the current transaction commits. A rollback discards it."""
+    db.session.info.setdefault("after_commit", []).append(callback)
+
+
+def commit_transaction() -> None:
+    callbacks = db.session.info.pop("after_commit", [])
+    db.session.commit()
+    for callback in callbacks:
+        try:
+            callback()
+        except Exception:
+            # The write is durable, so the caller must see success. Clients repair a lost event
+            # through GET /sync, and periodic tasks finish the work of a lost task.
+            logger.exception("after-commit callback failed")
+
+
+def rollback_transaction() -> None:
+    db.session.info.pop("after_commit", None)
+    db.session.rollback()

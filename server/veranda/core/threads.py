@@ -1,0 +1,17 @@
+from collections.abc import Callable
+from typing import ParamSpec, TypeVar
+
+from gevent.threadpool import ThreadPoolExecutor
+
+Parameters = ParamSpec("Parameters")
+ResultT = TypeVar("ResultT")
+
+# Also bounds how many images are decoded in memory at once.
+executor = ThreadPoolExecutor(max_workers=4)
+
+
+def run_in_thread(
+    function: Callable[Parameters, ResultT], *args: Parameters.args, **kwargs: Parameters.kwargs
+) -> ResultT:
+    """Run CPU-bound `function` in a native thread, so that it does not stall the event loop."""
+    return executor.submit(function, *args, **kwargs).result()

@@ -1,0 +1,50 @@
+from collections.abc import Collection
+from dataclasses import dataclass
+
+from veranda.core.errors import NotFoundError
+from veranda.messages.events import (
+    MessageDeleteEvent,
+    MessageNewEvent,
+    MessageUpdateEvent,
+    ScopeRevisionEvent,
+)
+from veranda.messages.models import Message
+from veranda.messages.schemas import MessageSchema
+from veranda.messages.serialization import apply_blocks, get_involved_user_ids, serialize_messages
+from veranda.privacy.policy import get_hidden_user_ids_by_viewer
+from veranda.realtime.events import publish_event
+
+MessageEventClass = type[MessageNewEvent | MessageUpdateEvent | MessageDeleteEvent]
+
+
+@dataclass(frozen=True)
+class PublishedMessage:
+    message: MessageSchema
+    hidden_ids_by_viewer: dict[str, set[str]]
+
+    def get_view(self, viewer_id: str) -> MessageSchema:
+        """Return the message as `viewer_id` received it."""
+        visible = apply_blocks(self.message, self.hidden_ids_by_viewer.get(viewer_id, set()))
+        if visible is None:
+            raise NotFoundError(f"message {self.message.id} not found")
+        return visible
+
+
+def publish_message(
+    event_class: MessageEventClass, message: Message, recipient_ids: Collection[str]
+) -> PublishedMessage:
+    """Send `message` to each recipient as that recipient's blocks let them see it."""
+    (serialized,) = serialize_messages([message])
+    published = PublishedMessage(
+        serialized, get_hidden_user_ids_by_viewer(get_involved_user_ids(serialized))
+    )
+    filtered_ids = published.hidden_ids_by_viewer.keys() & recipient_ids
+    publish_event(event_class(message=serialized), set(recipient_ids) - filtered_ids)
+    for viewer_id in filtered_ids:
+        visible = apply_blocks(serialized, published.hidden_ids_by_viewer[viewer_id])
+        if visible:
+            publish_event(event_class(message=visible), [viewer_id])
+        else:
+            event = ScopeRevisionEvent(scope_id=message.scope_id, revision=message.revision)
+            publish_event(event, [viewer_id])
+    return published

@@ -1,0 +1,125 @@
+import math
+from collections.abc import Collection
+from datetime import timedelta
+from typing import Any
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from veranda.channels.access import ChannelAccess
+from veranda.channels.models import ChannelKind
+from veranda.core.clock import get_utc_now
+from veranda.core.database import db, rollback_transaction
+from veranda.core.errors import ForbiddenError, NotFoundError
+from veranda.core.ids import generate_id
+from veranda.core.rate_limits import RateLimit, enforce_rate_limit
+from veranda.messages.delivery import publish_message
+from veranda.messages.errors import SlowModeError
+from veranda.messages.events import MessageNewEvent
+from veranda.messages.lookup import get_message
+from veranda.messages.mentions import find_mentioned_ids
+from veranda.messages.models import Message
+from veranda.messages.schemas import MessageSchema, SendMessageRequest
+from veranda.messages.system_events import SystemEvent
+from veranda.roles.permissions import Permission
+from veranda.scopes.access import (
+    ScopeAccess,
+    get_recipient_ids,
+    get_scope_access,
+    require_participation,
+    require_permission,
+)
+from veranda.scopes.service import increment_revision, lock_scope
+
+SEND_LIMIT = RateLimit("send_message", count=120, minutes=1)
+
+
+def send_message(author_id: str, request: SendMessageRequest) -> MessageSchema:
+    """Store and deliver a message. Repeating a `client_message_id` returns the stored message."""
+    access = get_scope_access(author_id, request.scope_id)
+    stored_message = db.session.scalar(
+        select(Message).filter_by(author_id=author_id, client_message_id=request.client_message_id)
+    )
+    if stored_message:
+        return get_message(author_id, stored_message.id)
+
+    enforce_rate_limit(SEND_LIMIT, author_id)
+    require_send_access(access)
+    if isinstance(access, ChannelAccess):
+        enforce_slow_mode(access)
+    reply_to = get_reply_target(request)
+    message = insert_message(
+        request.scope_id,
+        author_id=author_id,
+        client_message_id=request.client_message_id,
+        body=request.body,
+        reply_to_id=request.reply_to_id,
+        mentioned_ids=find_mentioned_ids(access, request.body, reply_to),
+    )
+    if message is None:
+        # A concurrent repeat committed first. The rollback releases the reserved revision.
+        rollback_transaction()
+        return send_message(author_id, request)
+    return publish_message(MessageNewEvent, message, get_recipient_ids(access)).get_view(author_id)
+
+
+def post_system_message(
+    scope_id: str, actor_id: str, event: SystemEvent, recipient_ids: Collection[str]
+) -> Message:
+    message = insert_message(
+        scope_id,
+        author_id=actor_id,
+        client_message_id=generate_id(),
+        system_event=event.model_dump(mode="json"),
+    )
+    assert message, "a generated client_message_id cannot conflict"
+    publish_message(MessageNewEvent, message, recipient_ids)
+    return message
+
+
+def insert_message(scope_id: str, **columns: Any) -> Message | None:
+    """Append a message to the scope. Return None if its `client_message_id` is already stored."""
+    message_id = generate_id()
+    revision = increment_revision(scope_id, activity_id=message_id)
+    return db.session.scalar(
+        insert(Message)
+        .values(
+            id=message_id, scope_id=scope_id, sequence_number=revision, revision=revision, **columns
+        )
+        .on_conflict_do_nothing(index_elements=["author_id", "client_message_id"])
+        .returning(Message)
+    )
+
+
+def require_send_access(access: ScopeAccess) -> None:
+    if isinstance(access, ChannelAccess) and access.channel.kind != ChannelKind.TEXT:
+        raise ForbiddenError(f"channel {access.scope_id} is not a text channel")
+    require_permission(access, Permission.SEND_MESSAGES)
+    require_participation(access)
+
+
+def enforce_slow_mode(access: ChannelAccess) -> None:
+    interval = timedelta(seconds=access.channel.slow_mode_seconds)
+    if not interval or Permission.MANAGE_MESSAGES in access.permissions:
+        return
+    lock_scope(access.scope_id)
+    last_sent_at = db.session.scalar(
+        select(func.max(Message.created_at)).filter_by(
+            scope_id=access.scope_id, author_id=access.user_id
+        )
+    )
+    if last_sent_at and last_sent_at + interval > get_utc_now():
+        remaining = last_sent_at + interval - get_utc_now()
+        raise SlowModeError(
+            f"slow_mode_seconds is {access.channel.slow_mode_seconds}",
+            retry_after_seconds=max(1, math.ceil(remaining.total_seconds())),
+        )
+
+
+def get_reply_target(request: SendMessageRequest) -> Message | None:
+    if request.reply_to_id is None:
+        return None
+    target = db.session.get(Message, request.reply_to_id)
+    if target is None or target.scope_id != request.scope_id:
+        raise NotFoundError(f"replyToId {request.reply_to_id} is not in scope {request.scope_id}")
+    return target

@@ -1,0 +1,21 @@
+"""What a system message records. Its author is the user who acted."""
+
+from typing import Literal
+
+from veranda.core.schemas import Schema
+
+
+class GroupSystemEvent(Schema):
+    type: Literal[
+        "group_created",
+        "group_renamed",
+        "members_added",
+        "member_removed",
+        "member_left",
+        "owner_changed",
+    ]
+    user_ids: list[str]
+    group_name: str | None
+
+
+SystemEvent = GroupSystemEvent

@@ -1,0 +1,8 @@
+from veranda.realtime.events import ServerEvent
+
+
+class PresenceEvent(ServerEvent):
+    event_name = "presence"
+
+    user_id: str
+    is_online: bool

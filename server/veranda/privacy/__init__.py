@@ -1,0 +1,1 @@
+"""Privacy settings and blocks."""

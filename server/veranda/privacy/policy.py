@@ -1,0 +1,105 @@
+"""Who may reach whom. The rules are SQL conditions, so they filter one user or thousands."""
+
+from collections import defaultdict
+from collections.abc import Collection
+
+from sqlalchemy import ColumnElement, CompoundSelect, Exists, and_, exists, or_, select, union_all
+from sqlalchemy.orm import InstrumentedAttribute, aliased
+
+from veranda.communities.models import Membership
+from veranda.core.database import IdExpression, db, is_any_of
+from veranda.friends.models import Friendship, FriendshipStatus, build_pair_condition
+from veranda.privacy.errors import PrivacyRefusedError
+from veranda.privacy.models import Block
+from veranda.users.models import PrivacyLevel, User
+
+# `User.dm_from`, `User.call_from` or `User.profile_visible_to`.
+PrivacySetting = InstrumentedAttribute[PrivacyLevel]
+
+
+def build_block_condition(first_id: IdExpression, second_id: IdExpression) -> Exists:
+    """True when either user has blocked the other."""
+    return (
+        exists()
+        .where(
+            or_(
+                and_(Block.blocker_id == first_id, Block.blocked_id == second_id),
+                and_(Block.blocker_id == second_id, Block.blocked_id == first_id),
+            )
+        )
+        .correlate_except(Block)
+    )
+
+
+def build_admission_condition(
+    setting: PrivacySetting, actor_id: IdExpression
+) -> ColumnElement[bool]:
+    """True for each `User` row whose `setting` and blocks admit `actor_id`."""
+    is_friend = (
+        exists()
+        .where(
+            build_pair_condition(User.id, actor_id), Friendship.status == FriendshipStatus.ACCEPTED
+        )
+        .correlate_except(Friendship)
+    )
+    actor_membership = aliased(Membership)
+    shares_community = (
+        exists()
+        .where(
+            Membership.user_id == User.id,
+            actor_membership.user_id == actor_id,
+            actor_membership.community_id == Membership.community_id,
+        )
+        .correlate_except(Membership, actor_membership)
+    )
+    return and_(
+        ~build_block_condition(User.id, actor_id),
+        or_(
+            setting == PrivacyLevel.EVERYONE,
+            and_(setting != PrivacyLevel.NOBODY, is_friend),
+            and_(setting == PrivacyLevel.FRIENDS_MEMBERS, shares_community),
+        ),
+    )
+
+
+def filter_admitting_user_ids(
+    setting: PrivacySetting, user_ids: Collection[str], actor_id: str
+) -> set[str]:
+    return set(
+        db.session.scalars(
+            select(User.id).where(
+                is_any_of(User.id, user_ids), build_admission_condition(setting, actor_id)
+            )
+        )
+    )
+
+
+def require_admission(setting: PrivacySetting, user_id: str, actor_id: str) -> None:
+    if not filter_admitting_user_ids(setting, [user_id], actor_id):
+        raise PrivacyRefusedError(f"{setting.key} of user {user_id} does not admit {actor_id}")
+
+
+def select_hidden_user_ids(viewer_id: str) -> CompoundSelect[str]:
+    """Select the users whom a block, in either direction, hides from `viewer_id`."""
+    return union_all(
+        select(Block.blocked_id).where(Block.blocker_id == viewer_id),
+        select(Block.blocker_id).where(Block.blocked_id == viewer_id),
+    )
+
+
+def get_hidden_user_ids(viewer_id: str) -> set[str]:
+    return set(db.session.scalars(select_hidden_user_ids(viewer_id)))
+
+
+def get_hidden_user_ids_by_viewer(user_ids: Collection[str]) -> dict[str, set[str]]:
+    """Map each viewer who has a block with any of `user_ids` to the users hidden from them."""
+    blocks = db.session.execute(
+        select(Block.blocker_id, Block.blocked_id).where(
+            is_any_of(Block.blocker_id, user_ids) | is_any_of(Block.blocked_id, user_ids)
+        )
+    )
+    hidden_ids_by_viewer = defaultdict(set)
+    for blocker_id, blocked_id in blocks:
+        hidden_ids_by_viewer[blocker_id].add(blocked_id)
+        hidden_ids_by_viewer[blocked_id].add(blocker_id)
+    return dict(hidden_ids_by_viewer)

@@ -1,0 +1,1 @@
+"""Socket.IO: connections, and typed events in both directions."""

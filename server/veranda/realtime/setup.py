@@ -1,0 +1,82 @@
+import logging
+from collections.abc import Iterable
+from functools import partial
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
+
+import gevent
+from flask import Flask
+from flask_socketio import SocketIO
+from socketio import Manager
+from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
+
+from veranda.auth.schemas import AccessTokenRequest
+from veranda.auth.sessions import authenticate_access_token
+from veranda.core.database import commit_transaction
+from veranda.core.domains import import_domain_modules
+from veranda.core.error_handling import convert_exception
+from veranda.realtime import connections
+from veranda.realtime.dispatch import client_events, dispatch_event
+
+logger = logging.getLogger(__name__)
+
+MAX_FRAME_BYTES = 256 * 1024
+
+
+def init_realtime(app: Flask, socket_manager: Manager) -> None:
+    socketio = SocketIO(
+        app,
+        client_manager=socket_manager,
+        async_mode="gevent",
+        # Long polling would need sticky sessions between workers.
+        transports=["websocket"],
+        # Handle each client's events in the order that it sent them.
+        async_handlers=False,
+        # Sockets authenticate with a token, never a cookie, so the Origin header grants nothing.
+        cors_allowed_origins="*",
+        max_http_buffer_size=MAX_FRAME_BYTES,
+        ping_interval=12,
+        ping_timeout=10,
+    )
+    socketio.on_event("connect", handle_connect)
+    socketio.on_event("disconnect", handle_disconnect)
+    import_domain_modules("socket_handlers")
+    for name, event in client_events.items():
+        socketio.on_event(name, partial(dispatch_event, event))
+    app.wsgi_app = disable_websocket_compression(app.wsgi_app)  # type: ignore[assignment, method-assign]
+
+
+def handle_connect(auth: object = None) -> None:
+    try:
+        token = AccessTokenRequest.model_validate(auth).token
+        connections.open_connection(authenticate_access_token(token))
+        commit_transaction()
+    except Exception as exception:
+        error = convert_exception(exception)
+        raise HandshakeRefusedError(error.code, error.body.model_dump(exclude_none=True)) from None
+
+
+def handle_disconnect(_reason: str) -> None:
+    connections.close_connection()
+    commit_transaction()
+
+
+def disable_websocket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Hide the client's permessage-deflate offer. Its buffers double the memory per socket."""
+
+    def call_app(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return call_app
+
+
+def run_heartbeat(app: Flask) -> None:
+    """Renew this worker's connections forever. Each process that serves sockets runs this."""
+    while True:
+        gevent.sleep(connections.HEARTBEAT_INTERVAL.total_seconds())
+        try:
+            with app.app_context():
+                connections.renew_local_connections()
+                commit_transaction()
+        except Exception:
+            logger.exception("connection heartbeat failed")

@@ -1,0 +1,1 @@
+"""What the app learns about a server before signing in."""

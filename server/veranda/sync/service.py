@@ -1,0 +1,60 @@
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from veranda.channels.access import list_channel_access
+from veranda.communities.models import Membership
+from veranda.conversations.models import ConversationMember
+from veranda.core.database import db
+from veranda.presence.service import list_online_contact_ids
+from veranda.realtime.events import publish_event
+from veranda.scopes.access import get_scope_access
+from veranda.scopes.service import get_revision
+from veranda.sync.models import ReadState
+from veranda.sync.schemas import ReadStateEvent, ScopeState, SyncState
+from veranda.sync.scope_states import list_scope_states
+from veranda.users.service import get_user
+
+
+def get_sync_state(user_id: str) -> SyncState:
+    return SyncState(
+        cache_version=get_user(user_id).cache_version,
+        scopes=list_scope_states(user_id, list_visible_scope_ids(user_id)),
+        online_user_ids=list(list_online_contact_ids(user_id)),
+        own_mention_ids=list_own_mention_ids(user_id),
+    )
+
+
+def list_own_mention_ids(user_id: str) -> list[str]:
+    """Return the user's id and the ids of their roles, including each @everyone."""
+    mention_ids = [user_id]
+    for membership in db.session.scalars(select(Membership).filter_by(user_id=user_id)):
+        mention_ids += [membership.community_id, *membership.role_ids]
+    return mention_ids
+
+
+def list_visible_scope_ids(user_id: str) -> list[str]:
+    conversation_ids = db.session.scalars(
+        select(ConversationMember.conversation_id).filter_by(user_id=user_id)
+    )
+    return [*conversation_ids, *(access.scope_id for access in list_channel_access(user_id))]
+
+
+def mark_read(user_id: str, scope_id: str, sequence_number: int) -> ScopeState:
+    """Move the user's read cursor forward, at most to the scope's current revision."""
+    access = get_scope_access(user_id, scope_id)
+    cursor = min(sequence_number, get_revision(access.scope_id))
+    db.session.execute(
+        insert(ReadState)
+        .values(user_id=user_id, scope_id=scope_id, last_read_sequence_number=cursor)
+        .on_conflict_do_update(
+            index_elements=["user_id", "scope_id"],
+            set_={
+                "last_read_sequence_number": func.greatest(
+                    ReadState.last_read_sequence_number, cursor
+                )
+            },
+        )
+    )
+    (state,) = list_scope_states(user_id, [scope_id])
+    publish_event(ReadStateEvent(state=state), [user_id])
+    return state
