@@ -1,19 +1,78 @@
 from io import BytesIO
 
+import pytest
 from PIL import Image
+from werkzeug.datastructures import FileStorage
 
-from veranda.pictures.service import PICTURE_SIZE_PIXELS, save_picture
+from tests.support.images import (
+    HEIC_PHOTO,
+    ORIENTATION_ROTATED_CLOCKWISE,
+    build_camera_exif,
+    encode_image,
+)
+from veranda.core.database import commit_transaction, rollback_transaction
+from veranda.pictures.errors import ImageTooLargeError, InvalidImageError
+from veranda.pictures.schemas import PictureUpload
+from veranda.pictures.service import PICTURE_SIZE_PIXELS, delete_picture, save_uploaded_picture
 
 
-def test_saved_picture_is_served_as_a_square(app, api_client):
+def upload_picture(app, content):
     with app.app_context():
-        token = save_picture(Image.new("RGB", (900, 500)))
+        return save_uploaded_picture("user", PictureUpload(file=FileStorage(BytesIO(content))))
 
+
+def download_picture(api_client, token):
     with api_client.get(f"/pictures/{token}") as response:
-        image = Image.open(BytesIO(response.data))
-
-    assert image.size == (PICTURE_SIZE_PIXELS, PICTURE_SIZE_PIXELS)
+        return Image.open(BytesIO(response.data))
 
 
-def test_unknown_picture_returns_404(api_client):
-    assert api_client.get(f"/pictures/{'A' * 26}").status_code == 404
+@pytest.mark.parametrize("content", [encode_image((900, 500)), HEIC_PHOTO], ids=["jpeg", "heic"])
+def test_uploaded_picture_is_served_as_a_square(app, api_client, content):
+    token = upload_picture(app, content)
+
+    assert download_picture(api_client, token).size == (PICTURE_SIZE_PIXELS, PICTURE_SIZE_PIXELS)
+
+
+def test_uploaded_picture_loses_its_exif(app, api_client):
+    token = upload_picture(app, encode_image(exif=build_camera_exif()))
+
+    assert dict(download_picture(api_client, token).getexif()) == {}
+
+
+def test_uploaded_picture_is_rotated_upright(app, api_client):
+    bright_at_bottom = encode_image(exif=build_camera_exif(ORIENTATION_ROTATED_CLOCKWISE))
+
+    picture = download_picture(api_client, upload_picture(app, bright_at_bottom)).convert("L")
+
+    assert picture.getpixel((0, 0)) > 240
+
+
+@pytest.mark.parametrize("content", [b"<svg/>", encode_image()[:-200]], ids=["svg", "truncated"])
+def test_undecodable_picture_is_refused(app, content):
+    with pytest.raises(InvalidImageError):
+        upload_picture(app, content)
+
+
+def test_picture_with_too_many_pixels_is_refused(app):
+    with pytest.raises(ImageTooLargeError):
+        upload_picture(app, encode_image((8000, 8000), "PNG", mode="1"))
+
+
+def test_deleted_picture_returns_404_after_commit(app, api_client):
+    token = upload_picture(app, encode_image())
+
+    with app.app_context():
+        delete_picture(token)
+        commit_transaction()
+
+    assert api_client.get(f"/pictures/{token}").status_code == 404
+
+
+def test_deleted_picture_remains_after_rollback(app, api_client):
+    token = upload_picture(app, encode_image())
+
+    with app.app_context():
+        delete_picture(token)
+        rollback_transaction()
+
+    assert download_picture(api_client, token).format == "WEBP"

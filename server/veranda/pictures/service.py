@@ -1,14 +1,39 @@
 import secrets
 from io import BytesIO
+from typing import IO
 
 from flask import Response
 from PIL import Image, ImageOps
 
 from veranda.core.adapters import get_adapters
+from veranda.core.database import run_after_commit
 from veranda.core.errors import NotFoundError
+from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.core.threads import run_in_thread
+from veranda.pictures.decoding import decode_upright, open_image
+from veranda.pictures.schemas import PictureUpload
 
 PICTURE_SIZE_PIXELS = 384
+PICTURE_UPLOAD_LIMIT = RateLimit("upload_picture", count=30, minutes=10)
+
+
+def save_uploaded_picture(uploader_id: str, upload: PictureUpload) -> str:
+    """Store a client's image upright, and return its token. Authorize the change first."""
+    enforce_rate_limit(PICTURE_UPLOAD_LIMIT, uploader_id)
+    return save_picture(run_in_thread(decode_picture, upload.file.stream))
+
+
+def decode_picture(content: IO[bytes]) -> Image.Image:
+    image = open_image(content)
+    image.draft(None, (PICTURE_SIZE_PIXELS, PICTURE_SIZE_PIXELS))
+    decode_upright(image)
+    return image
+
+
+def delete_picture(token: str | None) -> None:
+    """Delete the picture, if there is one, when the current transaction commits."""
+    if token:
+        run_after_commit(lambda: get_adapters().file_store.delete(get_picture_key(token)))
 
 
 def save_picture(image: Image.Image) -> str:

@@ -1,0 +1,11 @@
+from veranda.core.errors import ApiError
+
+
+class FileTooLargeError(ApiError):
+    status_code = 413
+    code = "file_too_large"
+
+
+class StorageUnavailableError(ApiError):
+    status_code = 503
+    code = "storage_unavailable"
