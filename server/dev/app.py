@@ -10,6 +10,7 @@ from pydantic import SecretStr
 from socketio import Manager
 
 import veranda.app
+from dev.console_mailer import ConsoleMailer
 from dev.task_worker import InProcessTaskQueue
 from veranda.core.adapters import Adapters
 from veranda.core.settings import RegistrationMode, Settings
@@ -37,6 +38,7 @@ def create_adapters(settings: Settings) -> Adapters:
         rate_limiter=FixedWindowRateLimiter(MemoryStorage()),
         socket_manager=Manager(),
         file_store=DiskFileStore(settings.storage_directory),
+        mailer=ConsoleMailer(),
     )
 
 

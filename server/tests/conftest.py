@@ -7,6 +7,7 @@ from sqlalchemy import make_url
 from dev.app import DevelopmentSettings, create_adapters
 from dev.database import create_database, drop_database, migrate_database
 from tests.support.clients import ApiClient, UserClient
+from tests.support.mail import RecordingMailer
 from tests.support.tasks import RecordingTaskQueue
 from veranda.app import create_app
 from veranda.core.database import db
@@ -61,6 +62,33 @@ def settings(app, monkeypatch):
 @pytest.fixture
 def task_queue(app):
     return app.extensions["veranda.adapters"].task_queue
+
+
+@pytest.fixture
+def set_mailer(app, monkeypatch):
+    """A function that replaces the mailer for one test."""
+
+    def set_mailer(mailer):
+        adapters = replace(app.extensions["veranda.adapters"], mailer=mailer)
+        monkeypatch.setitem(app.extensions, "veranda.adapters", adapters)
+
+    return set_mailer
+
+
+@pytest.fixture
+def sent_mail(set_mailer):
+    """The messages that `send_mail` tasks have sent. Call `task_queue.run_tasks()` first."""
+    mailer = RecordingMailer()
+    set_mailer(mailer)
+    return mailer.messages
+
+
+@pytest.fixture
+def run_admin_command(app):
+    """A function that runs `flask admin` with its arguments and returns click's result."""
+    return lambda *arguments, **options: app.test_cli_runner().invoke(
+        args=["admin", *arguments], catch_exceptions=False, **options
+    )
 
 
 @pytest.fixture

@@ -8,6 +8,7 @@ from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from veranda.admin.cli import register_admin_commands
 from veranda.auth.guard import authenticate_request
 from veranda.auth.passwords import bcrypt
 from veranda.core.adapters import Adapters
@@ -55,6 +56,7 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     bcrypt.init_app(app)
 
     register_routes(app)
+    register_admin_commands(app)
     init_realtime(app, adapters.socket_manager)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # Flask's documented middleware hook.
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count

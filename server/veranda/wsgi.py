@@ -9,6 +9,7 @@ from veranda.app import create_app
 from veranda.core.adapters import Adapters
 from veranda.core.background import CeleryTaskQueue
 from veranda.core.settings import Settings
+from veranda.mail.smtp import SmtpMailer, init_flask_mail
 from veranda.storage.disk import DiskFileStore
 
 
@@ -26,9 +27,11 @@ def create_adapters(settings: Settings) -> Adapters:
         rate_limiter=FixedWindowRateLimiter(RedisStorage(settings.redis_url, wrap_exceptions=True)),
         socket_manager=RedisManager(settings.redis_url),
         file_store=DiskFileStore(settings.storage_directory),
+        mailer=SmtpMailer() if settings.mail_server else None,
     )
 
 
 settings = load_settings()
 app = create_app(settings, create_adapters(settings))
+init_flask_mail(app, settings)
 celery = app.extensions["celery"]

@@ -1,6 +1,12 @@
 def test_list_users_returns_only_public_fields(alice, bob):
     assert alice.get("/users", ids=bob.id).json["items"] == [
-        {"id": bob.id, "username": "bob", "displayName": "Bob", "avatarUrl": None}
+        {
+            "id": bob.id,
+            "username": "bob",
+            "displayName": "Bob",
+            "avatarUrl": None,
+            "isDeleted": False,
+        }
     ]
 
 

@@ -21,3 +21,8 @@ class UsernameTakenError(ApiError):
 class EmailTakenError(ApiError):
     status_code = 409
     code = "email_taken"
+
+
+class AccountSuspendedError(ApiError):
+    status_code = 403
+    code = "account_suspended"

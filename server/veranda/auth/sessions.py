@@ -2,6 +2,7 @@
 
 from sqlalchemy import ColumnElement, delete, exists, select
 
+from veranda.auth.errors import AccountSuspendedError, InvalidCredentialsError
 from veranda.auth.models import AuthSession
 from veranda.auth.schemas import SignInResult, TokenPair
 from veranda.auth.tokens import Identity, decode_claims, issue_tokens
@@ -11,9 +12,16 @@ from veranda.core.errors import UnauthorizedError
 from veranda.realtime.connections import disconnect_auth_sessions
 from veranda.users.models import User
 from veranda.users.schemas import CurrentUser
+from veranda.users.service import lock_user
 
 
 def start_auth_session(user: User, device_name: str) -> SignInResult:
+    # The lock keeps a concurrent suspension or deletion from missing the new auth session.
+    lock_user(user.id)
+    if user.is_deleted:
+        raise InvalidCredentialsError(f"user {user.id} is deleted")
+    if user.suspended_at:
+        raise AccountSuspendedError(f"user {user.id} is suspended")
     auth_session = AuthSession(user_id=user.id, device_name=device_name)
     db.session.add(auth_session)
     db.session.flush()

@@ -5,6 +5,7 @@ from flask import current_app
 from limits.strategies import RateLimiter
 from socketio import Manager
 
+from veranda.mail.mailer import Mailer
 from veranda.storage.file_store import FileStore
 
 if TYPE_CHECKING:
@@ -23,6 +24,7 @@ class Adapters:
     rate_limiter: RateLimiter
     socket_manager: Manager
     file_store: FileStore
+    mailer: Mailer | None
 
 
 def get_adapters() -> Adapters:

@@ -2,7 +2,7 @@ from enum import StrEnum
 from pathlib import Path
 
 from flask import current_app
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -10,6 +10,18 @@ class RegistrationMode(StrEnum):
     OPEN = "open"
     INVITE = "invite"
     CLOSED = "closed"
+
+
+class AuthMode(StrEnum):
+    PASSWORD = "password"
+    OIDC = "oidc"
+    PASSWORD_AND_OIDC = "password_and_oidc"
+
+
+class MailSecurity(StrEnum):
+    STARTTLS = "starttls"
+    TLS = "tls"
+    NONE = "none"
 
 
 class Settings(BaseSettings):
@@ -27,7 +39,38 @@ class Settings(BaseSettings):
     rate_limit_multiplier: int = Field(default=1, ge=1)
     bcrypt_log_rounds: int = Field(default=12, ge=4)
 
+    # Mail is off while `mail_server` is empty.
+    mail_server: str = ""
+    mail_port: int = 587
+    mail_security: MailSecurity = MailSecurity.STARTTLS
+    mail_username: str = ""
+    mail_password: SecretStr = SecretStr("")
+    mail_sender: str = ""
+
+    auth_mode: AuthMode = AuthMode.PASSWORD
+    oidc_provider_name: str = ""
+    oidc_issuer_url: str = ""
+    oidc_client_id: str = ""
+    oidc_client_secret: SecretStr = SecretStr("")
+    # Admits every identity of the provider, whatever `registration_mode` is.
+    oidc_open_registration: bool = False
+
     storage_directory: Path = Path("data/files")
+
+    @field_validator("mail_sender")
+    @classmethod
+    def require_mail_sender(cls, value: str, info: ValidationInfo) -> str:
+        if info.data.get("mail_server") and not value:
+            raise ValueError("required when MAIL_SERVER is set")
+        return value
+
+    @field_validator("oidc_provider_name", "oidc_issuer_url", "oidc_client_id")
+    @classmethod
+    def require_oidc_setting(cls, value: str, info: ValidationInfo) -> str:
+        auth_mode = info.data.get("auth_mode", AuthMode.PASSWORD)
+        if auth_mode != AuthMode.PASSWORD and not value:
+            raise ValueError(f"required when AUTH_MODE is {auth_mode}")
+        return value
 
 
 def get_settings() -> Settings:

@@ -20,9 +20,9 @@ from veranda.friends.schemas import (
 from veranda.privacy.errors import PrivacyRefusedError
 from veranda.privacy.policy import build_block_condition
 from veranda.realtime.events import publish_event
-from veranda.users.models import User
+from veranda.users.models import IS_ACTIVE_USER, User
 from veranda.users.schemas import UserSummary
-from veranda.users.service import lock_users
+from veranda.users.service import is_user_active, lock_users
 
 FRIEND_REQUEST_LIMIT = RateLimit("friend_request", count=60, minutes=10)
 
@@ -42,7 +42,9 @@ def list_friendships(user_id: str, query: PageQuery) -> FriendshipPage:
 def send_friend_request(user_id: str, username: str) -> FriendshipSchema:
     """Create a pending friendship, or accept the request that `username` has already sent."""
     enforce_rate_limit(FRIEND_REQUEST_LIMIT, user_id)
-    addressee_id = db.session.scalar(select(User.id).where(User.username == username))
+    addressee_id = db.session.scalar(
+        select(User.id).where(User.username == username, IS_ACTIVE_USER)
+    )
     if addressee_id is None:
         raise errors.UsernameNotFoundError(f"no user has the username {username}")
     if addressee_id == user_id:
@@ -70,6 +72,8 @@ def accept_friend_request(user_id: str, friendship_id: str) -> FriendshipSchema:
     friendship = lock_own_friendship(user_id, friendship_id)
     if friendship.addressee_id != user_id:
         raise ForbiddenError(f"only the addressee may accept friendship {friendship_id}")
+    if not is_user_active(friendship.requester_id):
+        raise PrivacyRefusedError(f"user {friendship.requester_id} does not admit {user_id}")
     friendship.status = FriendshipStatus.ACCEPTED
     publish_friendship(friendship)
     return serialize_friendship(friendship, user_id)

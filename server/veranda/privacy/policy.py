@@ -11,7 +11,7 @@ from veranda.core.database import IdExpression, db, is_any_of
 from veranda.friends.models import Friendship, FriendshipStatus, build_pair_condition
 from veranda.privacy.errors import PrivacyRefusedError
 from veranda.privacy.models import Block
-from veranda.users.models import PrivacyLevel, User
+from veranda.users.models import IS_ACTIVE_USER, PrivacyLevel, User
 
 # `User.dm_from`, `User.call_from` or `User.profile_visible_to`.
 PrivacySetting = InstrumentedAttribute[PrivacyLevel]
@@ -34,7 +34,7 @@ def build_block_condition(first_id: IdExpression, second_id: IdExpression) -> Ex
 def build_admission_condition(
     setting: PrivacySetting, actor_id: IdExpression
 ) -> ColumnElement[bool]:
-    """True for each `User` row whose `setting` and blocks admit `actor_id`."""
+    """True for each active `User` row whose `setting` and blocks admit `actor_id`."""
     is_friend = (
         exists()
         .where(
@@ -53,6 +53,7 @@ def build_admission_condition(
         .correlate_except(Membership, actor_membership)
     )
     return and_(
+        IS_ACTIVE_USER,
         ~build_block_condition(User.id, actor_id),
         or_(
             setting == PrivacyLevel.EVERYONE,

@@ -1,6 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
+from sqlalchemy import Index, and_, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from veranda.core.clock import get_utc_now
@@ -17,13 +18,21 @@ class PrivacyLevel(StrEnum):
 
 
 class User(Model):
+    """An account. A deleted one keeps its row, anonymised, as the author of community messages."""
+
     __tablename__ = "users"
+    __table_args__ = (
+        # Deleted users share one placeholder username.
+        Index(None, "username", unique=True, postgresql_where=text("deleted_at IS NULL")),
+    )
 
     id: Mapped[str] = id_column()
     # `username` and `email` are stored in lower case.
-    username: Mapped[str] = mapped_column(unique=True)
-    email: Mapped[str] = mapped_column(unique=True)
-    password_hash: Mapped[str]
+    username: Mapped[str]
+    # An account from the hosted login has no password, and an email only if that was verified.
+    email: Mapped[str | None] = mapped_column(unique=True)
+    is_email_verified: Mapped[bool] = mapped_column(default=False, server_default=text("false"))
+    password_hash: Mapped[str | None]
     display_name: Mapped[str]
     about: Mapped[str] = mapped_column(default="")
     avatar_token: Mapped[str | None]
@@ -34,7 +43,20 @@ class User(Model):
     # A new value makes the user's devices discard their cached history.
     cache_version: Mapped[str] = mapped_column(default=generate_id)
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
+    suspended_at: Mapped[datetime | None]
+    deleted_at: Mapped[datetime | None]
 
     @property
     def avatar_url(self) -> str | None:
         return get_picture_url(self.avatar_token)
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
+    @property
+    def is_deleted(self) -> bool:
+        return self.deleted_at is not None
+
+
+IS_ACTIVE_USER = and_(User.deleted_at.is_(None), User.suspended_at.is_(None))

@@ -28,10 +28,12 @@ class UserSummary(Schema):
     username: str
     display_name: str
     avatar_url: str | None
+    is_deleted: bool
 
 
 class CurrentUser(UserSummary):
-    email: str
+    email: str | None
+    has_password: bool
     about: str
     is_admin: bool
     created_at: datetime

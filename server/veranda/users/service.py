@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from veranda.core.database import db
 from veranda.core.errors import NotFoundError
-from veranda.users.models import User
+from veranda.users.models import IS_ACTIVE_USER, User
 from veranda.users.schemas import UserSummary
 
 
@@ -28,3 +28,16 @@ def lock_users(user_ids: Collection[str]) -> None:
         .order_by(User.id)
         .with_for_update(key_share=True)
     )
+
+
+def lock_user(user_id: str) -> User:
+    """Lock the user's row and return its current values."""
+    user = get_user(user_id)
+    db.session.flush()
+    db.session.refresh(user, with_for_update={"key_share": True})
+    return user
+
+
+def is_user_active(user_id: str) -> bool:
+    """Return whether the account is neither suspended nor deleted."""
+    return bool(db.session.scalar(select(IS_ACTIVE_USER).where(User.id == user_id)))

@@ -1,0 +1,15 @@
+from typing import NamedTuple
+
+
+class SentMail(NamedTuple):
+    recipient: str
+    subject: str
+    body: str
+
+
+class RecordingMailer:
+    def __init__(self):
+        self.messages = []
+
+    def send(self, recipient, subject, body):
+        self.messages.append(SentMail(recipient, subject, body))

@@ -1,0 +1,1 @@
+"""Account settings, password reset, suspension and deletion."""
