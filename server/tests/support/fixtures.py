@@ -3,6 +3,7 @@
 import pytest
 from sqlalchemy import Engine, event
 
+from tests.support.communities import CommunityFactory
 from tests.support.factories import create_friendship, open_dm
 
 
@@ -26,6 +27,14 @@ def dm_id(alice, bob):
     """The DM of alice and bob, who are friends."""
     create_friendship(alice, bob)
     return open_dm(alice, bob)
+
+
+@pytest.fixture
+def community(alice, bob):
+    """A community that alice owns, in which bob is a member without roles."""
+    community = CommunityFactory(alice)
+    community.add_member(bob)
+    return community
 
 
 @pytest.fixture

@@ -40,3 +40,11 @@ class Channel(Model):
     overrides: Mapped[list[ChannelOverride]] = relationship(
         lazy="joined", cascade="all, delete-orphan", order_by=ChannelOverride.role_id
     )
+
+    @property
+    def is_private(self) -> bool:
+        """True when the override of @everyone denies `view_channel`."""
+        return any(
+            override.role_id == self.community_id and Permission.VIEW_CHANNEL in override.deny
+            for override in self.overrides
+        )

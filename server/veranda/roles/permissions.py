@@ -21,6 +21,19 @@ class Permission(StrEnum):
     ADMINISTRATOR = "administrator"
 
 
+# These have no meaning inside one channel, so an override cannot name them.
+COMMUNITY_WIDE_PERMISSIONS = frozenset(
+    {
+        Permission.KICK,
+        Permission.BAN,
+        Permission.TIMEOUT,
+        Permission.MANAGE_ROLES,
+        Permission.CREATE_INVITE,
+        Permission.ADMINISTRATOR,
+    }
+)
+
+
 @dataclass(frozen=True)
 class Override:
     allow: Collection[Permission]

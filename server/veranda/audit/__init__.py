@@ -1,0 +1,1 @@
+"""The record of who changed what in a community."""

@@ -1,0 +1,44 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from veranda.core.clock import get_utc_now
+from veranda.core.database import Model, foreign_key_column, id_column
+
+
+class AuditAction(StrEnum):
+    COMMUNITY_RENAME = "community_rename"
+    COMMUNITY_ICON_UPDATE = "community_icon_update"
+    OWNERSHIP_TRANSFER = "ownership_transfer"
+    CHANNEL_CREATE = "channel_create"
+    CHANNEL_UPDATE = "channel_update"
+    CHANNEL_REORDER = "channel_reorder"
+    CHANNEL_DELETE = "channel_delete"
+    CHANNEL_OVERRIDE_UPDATE = "channel_override_update"
+    ROLE_CREATE = "role_create"
+    ROLE_UPDATE = "role_update"
+    ROLE_MOVE = "role_move"
+    ROLE_DELETE = "role_delete"
+    ROLE_ASSIGN = "role_assign"
+    ROLE_UNASSIGN = "role_unassign"
+
+
+class AuditEntry(Model):
+    """Refers to users by id only, so that deleting an account leaves no name behind."""
+
+    __tablename__ = "audit_entries"
+    __table_args__ = (Index(None, "community_id", "id"),)
+
+    id: Mapped[str] = id_column()
+    community_id: Mapped[str] = foreign_key_column("communities.id")
+    action: Mapped[AuditAction]
+    actor_id: Mapped[str | None] = foreign_key_column("users.id", on_delete="SET NULL", index=True)
+    target_user_id: Mapped[str | None] = foreign_key_column(
+        "users.id", on_delete="SET NULL", index=True
+    )
+    # The name that the community, channel or role had at the time.
+    subject_name: Mapped[str | None]
+    reason: Mapped[str] = mapped_column(default="")
+    created_at: Mapped[datetime] = mapped_column(default=get_utc_now)

@@ -1,0 +1,33 @@
+"""A category is a name that channels share. Positions keep each category's channels together."""
+
+from collections.abc import Iterable, Sequence
+from itertools import chain
+
+from sqlalchemy import select
+
+from veranda.channels.models import Channel
+from veranda.core.database import db
+
+
+def list_channels(community_id: str) -> Sequence[Channel]:
+    """Return every channel in display order, whoever may view it."""
+    statement = select(Channel).filter_by(community_id=community_id).order_by(Channel.position)
+    return db.session.scalars(statement).unique().all()
+
+
+def renumber_channels(channels: Iterable[Channel]) -> None:
+    """Put uncategorized channels first, then each category in order of first appearance."""
+    channels_by_category: dict[str | None, list[Channel]] = {None: []}
+    for channel in channels:
+        channels_by_category.setdefault(channel.category, []).append(channel)
+    for position, channel in enumerate(chain.from_iterable(channels_by_category.values())):
+        channel.position = position
+
+
+def move_to_category(channel: Channel, category: str | None) -> None:
+    """Make `channel` the last one in `category`."""
+    other_channels = [
+        other for other in list_channels(channel.community_id) if other is not channel
+    ]
+    channel.category = category
+    renumber_channels([*other_channels, channel])

@@ -1,0 +1,26 @@
+from veranda.realtime.events import ServerEvent
+
+
+class CommunityUpdateEvent(ServerEvent):
+    """The user joined the community, or its details, channels, roles or permissions changed."""
+
+    event_name = "community.update"
+
+    community_id: str
+
+
+class CommunityRemoveEvent(ServerEvent):
+    """The user is no longer a member, or the community was deleted."""
+
+    event_name = "community.remove"
+
+    community_id: str
+
+
+class MemberUpdateEvent(ServerEvent):
+    """A member joined or left, or their nickname, roles or timeout changed."""
+
+    event_name = "member.update"
+
+    community_id: str
+    user_id: str
