@@ -10,7 +10,7 @@ from veranda.core.adapters import Adapters
 from veranda.core.background import CeleryTaskQueue
 from veranda.core.settings import Settings
 from veranda.mail.smtp import SmtpMailer, init_flask_mail
-from veranda.storage.disk import DiskFileStore
+from veranda.storage.setup import create_file_store
 
 
 def load_settings() -> Settings:
@@ -26,7 +26,7 @@ def create_adapters(settings: Settings) -> Adapters:
         task_queue=CeleryTaskQueue(),
         rate_limiter=FixedWindowRateLimiter(RedisStorage(settings.redis_url, wrap_exceptions=True)),
         socket_manager=RedisManager(settings.redis_url),
-        file_store=DiskFileStore(settings.storage_directory),
+        file_store=create_file_store(settings),
         mailer=SmtpMailer() if settings.mail_server else None,
     )
 

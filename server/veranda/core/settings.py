@@ -56,6 +56,20 @@ class Settings(BaseSettings):
     oidc_open_registration: bool = False
 
     storage_directory: Path = Path("data/files")
+    storage_quota_megabytes: int = Field(default=2048, ge=1)
+    # Files go to `storage_directory` while `s3_bucket` is empty.
+    s3_bucket: str = ""
+    s3_endpoint_url: str | None = None
+    s3_region: str = "us-east-1"
+    s3_access_key_id: str = ""
+    s3_secret_access_key: SecretStr = SecretStr("")
+
+    @field_validator("s3_access_key_id")
+    @classmethod
+    def require_s3_access_key(cls, value: str, info: ValidationInfo) -> str:
+        if info.data.get("s3_bucket") and not value:
+            raise ValueError("required when S3_BUCKET is set")
+        return value
 
     @field_validator("mail_sender")
     @classmethod

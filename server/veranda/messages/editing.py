@@ -2,6 +2,8 @@
 
 from sqlalchemy import ColumnElement, delete, func, select, update
 
+from veranda.attachments.linking import discard_attachments
+from veranda.attachments.models import Attachment
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db, is_any_of
 from veranda.core.errors import ForbiddenError
@@ -74,6 +76,7 @@ def erase_messages(scope_id: str, *conditions: ColumnElement[bool]) -> None:
         .where(Message.id == numbered.c.id)
         .values(
             body="",
+            attachment_kind=None,
             mentioned_ids=[],
             reply_to_id=None,
             system_event=None,
@@ -82,6 +85,7 @@ def erase_messages(scope_id: str, *conditions: ColumnElement[bool]) -> None:
         )
     )
     db.session.execute(delete(Reaction).where(is_any_of(Reaction.message_id, message_ids)))
+    discard_attachments(is_any_of(Attachment.message_id, message_ids))
 
 
 def require_not_deleted(message: Message) -> None:

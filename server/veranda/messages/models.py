@@ -5,6 +5,7 @@ from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from veranda.attachments.models import AttachmentKind
 from veranda.core.clock import get_utc_now
 from veranda.core.database import IdType, Model, foreign_key_column, id_column
 
@@ -33,6 +34,8 @@ class Message(Model):
     reply_to_id: Mapped[str | None] = foreign_key_column("messages.id", on_delete="SET NULL")
     # The users and roles that the message notifies, including the author that it replies to.
     mentioned_ids: Mapped[list[str]] = mapped_column(ARRAY(IdType), default=list)
+    # The kind of the first attachment. Saves the attachment query for messages that have none.
+    attachment_kind: Mapped[AttachmentKind | None]
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
     edited_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]

@@ -2,8 +2,10 @@ from datetime import datetime
 from typing import Annotated, Self
 
 import emoji
-from pydantic import AfterValidator, StringConstraints, model_validator
+from pydantic import AfterValidator, Field, StringConstraints, model_validator
 
+from veranda.attachments.models import AttachmentKind
+from veranda.attachments.schemas import MAX_ATTACHMENT_COUNT, AttachmentSchema
 from veranda.core.schemas import DEFAULT_PAGE_SIZE, Counter, Id, PageSize, RequestSchema, Schema
 from veranda.messages.system_events import SystemEvent
 from veranda.users.schemas import UserSummary
@@ -26,11 +28,12 @@ class SendMessageRequest(RequestSchema):
     client_message_id: Annotated[str, StringConstraints(min_length=1, max_length=64)]
     body: MessageBody
     reply_to_id: Id | None = None
+    attachment_ids: list[Id] = Field(default=[], max_length=MAX_ATTACHMENT_COUNT)
 
     @model_validator(mode="after")
     def require_content(self) -> Self:
-        if not self.body:
-            raise ValueError("body must not be empty")
+        if not self.body and not self.attachment_ids:
+            raise ValueError("body must not be empty without attachmentIds")
         return self
 
 
@@ -76,6 +79,8 @@ class ReplyPreview(Schema):
     author_id: str
     sequence_number: int
     body: str
+    # The kind of the original's first attachment.
+    attachment_kind: AttachmentKind | None
     deleted_at: datetime | None
 
 
@@ -87,6 +92,7 @@ class MessageSchema(Schema):
     sequence_number: int
     revision: int
     body: str
+    attachments: list[AttachmentSchema]
     system_event: SystemEvent | None
     reply_to_id: str | None
     # None despite `reply_to_id` when a block hides the original.

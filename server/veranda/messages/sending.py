@@ -6,6 +6,7 @@ from typing import Any
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
+from veranda.attachments.linking import attach_uploads
 from veranda.channels.access import ChannelAccess
 from veranda.channels.models import ChannelKind
 from veranda.core.clock import get_utc_now
@@ -60,6 +61,8 @@ def send_message(author_id: str, request: SendMessageRequest) -> MessageSchema:
         # A concurrent repeat committed first. The rollback releases the reserved revision.
         rollback_transaction()
         return send_message(author_id, request)
+    if request.attachment_ids:
+        attach_uploads(message, request.attachment_ids)
     return publish_message(MessageNewEvent, message, get_recipient_ids(access)).get_view(author_id)
 
 

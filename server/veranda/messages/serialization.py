@@ -7,6 +7,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
+from veranda.attachments.linking import get_attachments
 from veranda.core.database import db, is_any_of
 from veranda.messages.models import Message, Reaction
 from veranda.messages.schemas import MessageSchema, ReactionSchema, ReplyPreview
@@ -25,6 +26,7 @@ def serialize_for_viewer(messages: Sequence[Message], viewer_id: str) -> list[Me
 def serialize_messages(messages: Sequence[Message]) -> list[MessageSchema]:
     """Serialize without regard to blocks. Pass each result through `apply_blocks`."""
     reactions = get_reactions([message.id for message in messages])
+    attachments = get_attachments([item.id for item in messages if item.attachment_kind])
     previews = get_reply_previews({item.reply_to_id for item in messages if item.reply_to_id})
     return [
         MessageSchema(
@@ -35,6 +37,7 @@ def serialize_messages(messages: Sequence[Message]) -> list[MessageSchema]:
             sequence_number=message.sequence_number,
             revision=message.revision,
             body=message.body,
+            attachments=attachments.get(message.id, []),
             system_event=system_event_adapter.validate_python(message.system_event),
             reply_to_id=message.reply_to_id,
             reply_to=previews.get(message.reply_to_id) if message.reply_to_id else None,

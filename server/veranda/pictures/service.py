@@ -7,11 +7,11 @@ from PIL import Image, ImageOps
 
 from veranda.core.adapters import get_adapters
 from veranda.core.database import run_after_commit
-from veranda.core.errors import NotFoundError
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.core.threads import run_in_thread
 from veranda.pictures.decoding import decode_upright, open_image
 from veranda.pictures.schemas import PictureUpload
+from veranda.storage.responses import create_file_response
 
 PICTURE_SIZE_PIXELS = 384
 PICTURE_UPLOAD_LIMIT = RateLimit("upload_picture", count=30, minutes=10)
@@ -61,9 +61,4 @@ def get_picture_url(token: str | None) -> str | None:
 
 
 def create_picture_response(token: str) -> Response:
-    try:
-        response = get_adapters().file_store.create_response(get_picture_key(token), "image/webp")
-    except FileNotFoundError:
-        raise NotFoundError(f"picture {token} not found") from None
-    response.headers["Cache-Control"] = "private, max-age=31536000, immutable"
-    return response
+    return create_file_response(get_picture_key(token), "image/webp")

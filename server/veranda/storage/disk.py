@@ -1,9 +1,18 @@
+import logging
 import os
 import shutil
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from typing import IO
 
 from flask import Response, send_file
+from werkzeug.exceptions import RequestedRangeNotSatisfiable
+
+from veranda.core.threads import run_in_thread
+from veranda.storage.errors import RangeNotSatisfiableError, StorageUnavailableError
+
+logger = logging.getLogger(__name__)
 
 
 class DiskFileStore:
@@ -12,15 +21,43 @@ class DiskFileStore:
 
     def save(self, key: str, content: IO[bytes]) -> None:
         path = self.root_directory / key
-        path.parent.mkdir(parents=True, exist_ok=True)
-        with path.open("wb") as file:
-            shutil.copyfileobj(content, file)
-            # The file must be durable before the row that refers to it commits.
-            file.flush()
-            os.fsync(file.fileno())
+        with convert_errors(key):
+            path.parent.mkdir(parents=True, exist_ok=True)
+            try:
+                run_in_thread(write_durably, path, content)
+            except OSError:
+                path.unlink(missing_ok=True)
+                raise
+
+    def read(self, key: str) -> bytes:
+        with convert_errors(key):
+            return (self.root_directory / key).read_bytes()
 
     def delete(self, key: str) -> None:
-        (self.root_directory / key).unlink(missing_ok=True)
+        with convert_errors(key):
+            (self.root_directory / key).unlink(missing_ok=True)
 
     def create_response(self, key: str, mime: str) -> Response:
-        return send_file(self.root_directory / key, mimetype=mime)
+        with convert_errors(key):
+            return send_file(self.root_directory / key, mimetype=mime)
+
+
+def write_durably(path: Path, content: IO[bytes]) -> None:
+    with path.open("wb") as file:
+        shutil.copyfileobj(content, file)
+        # The file must be durable before the row that refers to it commits.
+        file.flush()
+        os.fsync(file.fileno())
+
+
+@contextmanager
+def convert_errors(key: str) -> Iterator[None]:
+    try:
+        yield
+    except FileNotFoundError:
+        raise
+    except RequestedRangeNotSatisfiable:
+        raise RangeNotSatisfiableError(f"Range header is outside file {key}") from None
+    except OSError as error:
+        logger.exception("disk storage failed for %s", key)
+        raise StorageUnavailableError(f"disk storage failed for {key}") from error

@@ -9,3 +9,8 @@ class FileTooLargeError(ApiError):
 class StorageUnavailableError(ApiError):
     status_code = 503
     code = "storage_unavailable"
+
+
+class RangeNotSatisfiableError(ApiError):
+    status_code = 416
+    code = "range_not_satisfiable"

@@ -4,9 +4,19 @@ from flask import Response
 
 
 class FileStore(Protocol):
-    """Stores files by key. The server generates every key; none comes from a client."""
+    """Stores files by key. The server generates every key; none comes from a client.
+
+    Every method raises `StorageUnavailableError` when the storage fails.
+    """
 
     def save(self, key: str, content: IO[bytes]) -> None: ...
+
+    def read(self, key: str) -> bytes:
+        """Return the whole file.
+
+        Raises:
+            FileNotFoundError: `key` does not exist.
+        """
 
     def delete(self, key: str) -> None:
         """Delete the file. A missing `key` is not an error."""
@@ -16,4 +26,5 @@ class FileStore(Protocol):
 
         Raises:
             FileNotFoundError: `key` does not exist.
+            RangeNotSatisfiableError: the range starts past the end of the file.
         """

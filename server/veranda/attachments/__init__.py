@@ -1,0 +1,1 @@
+"""Files sent with messages."""

@@ -1,0 +1,50 @@
+from base64 import b64encode
+from dataclasses import dataclass
+from io import BytesIO
+from typing import IO, Any
+
+from PIL import Image
+
+from veranda.attachments.models import AttachmentKind
+
+THUMBNAIL_MIME = "image/webp"
+THUMBNAIL_SIZE_PIXELS = 800
+PLACEHOLDER_SIZE_PIXELS = 12
+
+
+@dataclass(frozen=True)
+class Preview:
+    """The upright size of an image or video, and its reduced copies."""
+
+    width: int
+    height: int
+    thumbnail: IO[bytes]
+    placeholder: str
+
+
+@dataclass(frozen=True)
+class ProcessedFile:
+    """An upload in the form in which it is stored."""
+
+    kind: AttachmentKind
+    mime: str
+    content: IO[bytes]
+    preview: Preview | None = None
+    duration_ms: int | None = None
+
+
+def create_preview(image: Image.Image) -> Preview:
+    """Shrink `image` in place, and return its preview."""
+    width, height = image.size
+    image.thumbnail((THUMBNAIL_SIZE_PIXELS, THUMBNAIL_SIZE_PIXELS))
+    thumbnail = encode_image(image, "WEBP", quality=80, icc_profile=image.info.get("icc_profile"))
+    image.thumbnail((PLACEHOLDER_SIZE_PIXELS, PLACEHOLDER_SIZE_PIXELS))
+    placeholder = b64encode(encode_image(image, "WEBP", quality=50).getvalue()).decode()
+    return Preview(width, height, thumbnail, f"data:{THUMBNAIL_MIME};base64,{placeholder}")
+
+
+def encode_image(image: Image.Image, image_format: str, **options: Any) -> BytesIO:
+    content = BytesIO()
+    image.save(content, image_format, **options)
+    content.seek(0)
+    return content
