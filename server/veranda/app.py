@@ -50,6 +50,7 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     app.extensions["celery"] = create_celery(app, settings.redis_url)
 
     import_domain_modules("models")
+    import_domain_modules("signal_handlers")
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     JWTManager(app)

@@ -13,6 +13,7 @@ from veranda.realtime.connections import disconnect_auth_sessions
 from veranda.users.models import User
 from veranda.users.schemas import CurrentUser
 from veranda.users.service import lock_user
+from veranda.users.signals import user_access_changed
 
 
 def start_auth_session(user: User, device_name: str) -> SignInResult:
@@ -54,4 +55,10 @@ def end_auth_sessions(*conditions: ColumnElement[bool]) -> None:
     """Revoke the tokens and close the sockets of the auth sessions that match `conditions`."""
     auth_session_ids = db.session.scalars(select(AuthSession.id).where(*conditions)).all()
     disconnect_auth_sessions(auth_session_ids)
-    db.session.execute(delete(AuthSession).where(AuthSession.id.in_(auth_session_ids)))
+    user_ids = db.session.scalars(
+        delete(AuthSession)
+        .where(AuthSession.id.in_(auth_session_ids))
+        .returning(AuthSession.user_id)
+    )
+    for user_id in set(user_ids):
+        user_access_changed.send(user_id)

@@ -64,6 +64,13 @@ class Settings(BaseSettings):
     s3_access_key_id: str = ""
     s3_secret_access_key: SecretStr = SecretStr("")
 
+    # Janus's HTTP API, such as http://janus:8088/janus. Without it, the server has no calls.
+    janus_url: str | None = None
+    janus_api_secret: SecretStr = SecretStr("")
+    # Comma-separated, such as turn:chat.example.org:3478?transport=tcp.
+    turn_urls: str | None = None
+    turn_secret: SecretStr | None = None
+
     @field_validator("s3_access_key_id")
     @classmethod
     def require_s3_access_key(cls, value: str, info: ValidationInfo) -> str:

@@ -23,6 +23,7 @@ from veranda.realtime.events import publish_event
 from veranda.users.models import IS_ACTIVE_USER, User
 from veranda.users.schemas import UserSummary
 from veranda.users.service import is_user_active, lock_users
+from veranda.users.signals import user_access_changed
 
 FRIEND_REQUEST_LIMIT = RateLimit("friend_request", count=60, minutes=10)
 
@@ -83,6 +84,7 @@ def delete_friendship(user_id: str, friendship_id: str) -> None:
     """Decline or cancel a request, or remove a friend."""
     friendship = lock_own_friendship(user_id, friendship_id)
     db.session.delete(friendship)
+    user_access_changed.send(user_id)
     publish_event(
         FriendshipDeleteEvent(friendship_id=friendship_id),
         [friendship.requester_id, friendship.addressee_id],

@@ -18,4 +18,14 @@ class GroupSystemEvent(Schema):
     group_name: str | None
 
 
-SystemEvent = GroupSystemEvent
+class CallSystemEvent(Schema):
+    """A call that is over. Its author is the caller."""
+
+    type: Literal["call"]
+    kind: Literal["voice", "video"]
+    outcome: Literal["ended", "missed", "declined"]
+    # Null unless the call was answered.
+    duration_seconds: int | None
+
+
+SystemEvent = GroupSystemEvent | CallSystemEvent

@@ -1,0 +1,99 @@
+"""These tests use a real Janus, but only its API. The end-to-end tests send media through it."""
+
+import os
+import secrets
+from pathlib import Path
+
+import pytest
+from pydantic import SecretStr
+from sqlalchemy import update
+
+from tests.support.calls import accept_call, start_call
+from tests.support.factories import create_friendship
+from tests.support.processes import find_free_port, require_program, run_process
+from veranda.calls.enforcement import enforce_calls
+from veranda.conversations.models import Conversation, ConversationKind, ConversationMember
+from veranda.core.database import commit_transaction, db
+from veranda.privacy.models import Block
+from veranda.scopes.service import create_scope
+from veranda.users.models import User
+from veranda.users.signals import user_access_changed
+
+START_SCRIPT = Path(__file__).parents[3] / "deploy" / "janus" / "start-janus.sh"
+API_SECRET = secrets.token_hex(16)
+
+
+@pytest.fixture(scope="session")
+def janus_url(tmp_path_factory):
+    require_program("janus")
+    port = find_free_port()
+    environment = os.environ | {
+        "JANUS_API_PORT": str(port),
+        "JANUS_API_SECRET": API_SECRET,
+        "TMPDIR": str(tmp_path_factory.mktemp("janus")),
+    }
+    with run_process([START_SCRIPT], port=port, env=environment):
+        yield f"http://127.0.0.1:{port}/janus"
+
+
+@pytest.fixture(autouse=True)
+def relay_settings(settings, janus_url):
+    settings.janus_url = janus_url
+    settings.janus_api_secret = SecretStr(API_SECRET)
+
+
+@pytest.fixture
+def run_periodic_enforcement(app):
+    def run_periodic_enforcement():
+        with app.app_context():
+            enforce_calls()
+
+    return run_periodic_enforcement
+
+
+@pytest.fixture
+def dm_call(alice, bob, dm_id):
+    """The clients of alice and bob, after bob accepted her call."""
+    caller = start_call(alice, dm_id)
+    return caller, accept_call(bob, caller.call_id)
+
+
+@pytest.fixture
+def channel_call(alice, bob, community):
+    """The clients of alice, the owner, and bob, in the community's voice channel."""
+    return start_call(alice, community.voice_id), start_call(bob, community.voice_id)
+
+
+@pytest.fixture
+def group_id(app, alice, bob, carol):
+    """A group of alice and her friends bob and carol."""
+    create_friendship(alice, bob)
+    create_friendship(alice, carol)
+    with app.app_context():
+        members = [ConversationMember(user_id=user.id) for user in (alice, bob, carol)]
+        group = Conversation(id=create_scope(), kind=ConversationKind.GROUP, members=members)
+        db.session.add(group)
+        commit_transaction()
+        return group.id
+
+
+@pytest.fixture
+def block_user(app):
+    def block_user(blocker, blocked):
+        with app.app_context():
+            db.session.add(Block(blocker_id=blocker.id, blocked_id=blocked.id))
+            user_access_changed.send(blocker.id)
+            commit_transaction()
+
+    return block_user
+
+
+@pytest.fixture
+def refuse_calls(app):
+    def refuse_calls(user):
+        with app.app_context():
+            db.session.execute(update(User).filter_by(id=user.id).values(call_from="nobody"))
+            user_access_changed.send(user.id)
+            commit_transaction()
+
+    return refuse_calls

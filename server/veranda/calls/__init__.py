@@ -1,0 +1,1 @@
+"""Calls in DMs, groups and voice channels: ringing, participants and media signalling."""

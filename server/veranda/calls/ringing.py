@@ -1,0 +1,30 @@
+"""Every change to who a call is ringing for goes through these functions."""
+
+from collections.abc import Collection
+from datetime import timedelta
+
+from veranda.calls.delivery import publish_call
+from veranda.calls.models import Call
+from veranda.calls.schemas import CallRingEvent
+from veranda.core.clock import get_utc_now
+
+RING_TIMEOUT = timedelta(seconds=45)
+
+
+def start_ringing(call: Call, user_ids: Collection[str]) -> None:
+    call.ringing_user_ids = sorted(user_ids)
+    publish_call(CallRingEvent, call, user_ids)
+
+
+def stop_ringing(call: Call, user_ids: Collection[str]) -> None:
+    """Stop ringing on every device of `user_ids`, with the next `call.state` event."""
+    call.ringing_user_ids = [item for item in call.ringing_user_ids if item not in user_ids]
+
+
+def mark_rings_missed(call: Call) -> None:
+    """Stop ringing for the users who neither accepted nor declined."""
+    stop_ringing(call, call.ringing_user_ids)
+
+
+def has_ring_timed_out(call: Call) -> bool:
+    return get_utc_now() >= call.started_at + RING_TIMEOUT

@@ -1,0 +1,1 @@
+"""The media relay: a client of Janus and its VideoRoom plugin."""
