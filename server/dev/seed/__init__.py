@@ -2,6 +2,7 @@
 
 from sqlalchemy import func, select
 
+from dev.seed.communities import seed_communities
 from dev.seed.direct_messages import seed_direct_messages
 from dev.seed.people import seed_friendships, seed_people
 from veranda.core.database import commit_transaction, db
@@ -14,4 +15,5 @@ def seed_database() -> None:
     user_ids = seed_people()
     seed_friendships(user_ids)
     seed_direct_messages(user_ids)
+    seed_communities(user_ids)
     commit_transaction()

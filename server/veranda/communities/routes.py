@@ -13,6 +13,8 @@ from veranda.communities.schemas import (
     NicknameRequest,
     TransferOwnershipRequest,
 )
+from veranda.pictures.schemas import PictureUpload
+from veranda.storage.uploads import accept_upload
 from veranda.users.schemas import UserIdsQuery
 
 blueprint = APIBlueprint("communities", __name__)
@@ -50,6 +52,20 @@ def rename_community(community_id: str, body: CommunityNameRequest) -> Community
 def delete_community(community_id: str, body: CommunityNameRequest) -> str:
     service.delete_community(get_current_user_id(), community_id, body.name)
     return ""
+
+
+@blueprint.put("/communities/<id:community_id>/icon")
+@accept_upload
+@blueprint.input(PictureUpload, location="files", arg_name="upload")
+@blueprint.output(CommunitySummary)
+def set_community_icon(community_id: str, upload: PictureUpload) -> CommunitySummary:
+    return service.set_community_icon(get_current_user_id(), community_id, upload)
+
+
+@blueprint.delete("/communities/<id:community_id>/icon")
+@blueprint.output(CommunitySummary)
+def remove_community_icon(community_id: str) -> CommunitySummary:
+    return service.set_community_icon(get_current_user_id(), community_id, None)
 
 
 @blueprint.put("/communities/<id:community_id>/owner")

@@ -24,6 +24,8 @@ from veranda.communities.models import Community, Membership
 from veranda.communities.schemas import CommunitySchema, CommunitySummary
 from veranda.core.database import db
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
+from veranda.pictures.schemas import PictureUpload
+from veranda.pictures.service import delete_picture, save_uploaded_picture
 from veranda.realtime.events import publish_event
 from veranda.roles.service import create_everyone_role, serialize_role
 from veranda.scopes.service import create_scope
@@ -93,6 +95,19 @@ def rename_community(owner_id: str, community_id: str, name: str) -> CommunitySu
     return CommunitySummary.model_validate(access.community)
 
 
+def set_community_icon(
+    owner_id: str, community_id: str, upload: PictureUpload | None
+) -> CommunitySummary:
+    """Replace the icon with `upload`, or remove it if `upload` is None."""
+    access = lock_community_access(owner_id, community_id)
+    require_owner(access)
+    delete_picture(access.community.icon_token)
+    access.community.icon_token = save_uploaded_picture(owner_id, upload) if upload else None
+    record_audit_entry(access, AuditAction.COMMUNITY_ICON_UPDATE)
+    publish_community_update(community_id)
+    return CommunitySummary.model_validate(access.community)
+
+
 def transfer_ownership(owner_id: str, community_id: str, new_owner_id: str) -> None:
     access = lock_community_access(owner_id, community_id)
     require_owner(access)
@@ -108,6 +123,7 @@ def delete_community(owner_id: str, community_id: str, typed_name: str) -> None:
         raise CommunityNameMismatchError(f"name is not the name of community {community_id}")
     recipient_ids = list_connected_member_ids(community_id)
     erase_channels(list_channels(community_id))
+    delete_picture(access.community.icon_token)
     db.session.delete(access.community)
     db.session.flush()
     publish_event(CommunityRemoveEvent(community_id=community_id), recipient_ids)
