@@ -1,5 +1,7 @@
 """Changes to stored messages. Each takes a new revision of the scope."""
 
+from collections.abc import Collection
+
 from sqlalchemy import ColumnElement, delete, func, select, update
 
 from veranda.attachments.linking import discard_attachments
@@ -65,6 +67,22 @@ def erase_messages(scope_id: str, *conditions: ColumnElement[bool]) -> None:
     ).all()
     if not message_ids:
         return
+    revise_messages(
+        scope_id,
+        message_ids,
+        body="",
+        attachment_kind=None,
+        mentioned_ids=[],
+        reply_to_id=None,
+        system_event=None,
+        deleted_at=get_utc_now(),
+    )
+    db.session.execute(delete(Reaction).where(is_any_of(Reaction.message_id, message_ids)))
+    discard_attachments(is_any_of(Attachment.message_id, message_ids))
+
+
+def revise_messages(scope_id: str, message_ids: Collection[str], **values: object) -> None:
+    """Set the columns in `values` on `message_ids`, and give each message its own new revision."""
     base_revision = increment_revision(scope_id, count=len(message_ids)) - len(message_ids)
     numbered = (
         select(Message.id, func.row_number().over(order_by=Message.sequence_number).label("number"))
@@ -74,18 +92,8 @@ def erase_messages(scope_id: str, *conditions: ColumnElement[bool]) -> None:
     db.session.execute(
         update(Message)
         .where(Message.id == numbered.c.id)
-        .values(
-            body="",
-            attachment_kind=None,
-            mentioned_ids=[],
-            reply_to_id=None,
-            system_event=None,
-            deleted_at=get_utc_now(),
-            revision=base_revision + numbered.c.number,
-        )
+        .values(revision=base_revision + numbered.c.number, **values)
     )
-    db.session.execute(delete(Reaction).where(is_any_of(Reaction.message_id, message_ids)))
-    discard_attachments(is_any_of(Attachment.message_id, message_ids))
 
 
 def require_not_deleted(message: Message) -> None:
