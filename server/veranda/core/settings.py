@@ -54,6 +54,8 @@ class Settings(BaseSettings):
     oidc_client_secret: SecretStr = SecretStr("")
     # Admits every identity of the provider, whatever `registration_mode` is.
     oidc_open_registration: bool = False
+    # Differs only for an app that is built with another URL scheme.
+    oidc_app_redirect_url: str = "veranda://hosted-login"
 
     storage_directory: Path = Path("data/files")
     storage_quota_megabytes: int = Field(default=2048, ge=1)
