@@ -39,8 +39,13 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
         JWT_SECRET_KEY=jwt.Key.load(settings.secret_key.get_secret_value(), "HS256"),
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
-        # `hide_parameters` keeps message text out of logged database errors.
-        SQLALCHEMY_ENGINE_OPTIONS={"pool_size": 10, "hide_parameters": True},
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_size": 10,
+            # Keeps message text out of logged database errors.
+            "hide_parameters": True,
+            # JIT-compiling the privacy subqueries takes several times longer than running them.
+            "connect_args": {"options": "-c jit=off"},
+        },
         BCRYPT_LOG_ROUNDS=settings.bcrypt_log_rounds,
         # bcrypt accepts at most 72 bytes. Changing this option invalidates every stored hash.
         BCRYPT_HANDLE_LONG_PASSWORDS=True,
