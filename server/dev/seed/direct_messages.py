@@ -50,6 +50,8 @@ EXCHANGES = [
             SeedMessage("sam", "Yes! I got Friday off"),
             SeedMessage("sam", "Somewhere with a lake this time?", reactions={"❤️": ["maya"]}),
             SeedMessage("maya", "Leave it with me"),
+            SeedMessage("sam", "Last year's will be hard to beat", attachment_names=["ridge.mp4"]),
+            SeedMessage("sam", "", attachment_names=["Trail map.pdf"]),
         ],
     ),
     (
@@ -59,6 +61,7 @@ EXCHANGES = [
             SeedMessage("noor", "Just finished my last night shift of the week"),
             SeedMessage("sam", "Go to sleep! Coffee when you're human again?"),
             SeedMessage("noor", "Sunday, the place by the bridge ☕"),
+            SeedMessage("noor", "", attachment_names=["voice-message.m4a"]),
         ],
     ),
     (
@@ -77,7 +80,11 @@ EXCHANGES = [
         [
             SeedMessage("maya", "Call me when you can, I have news"),
             SeedMessage("sam", "Sorry, I was on the train! What's up?", reply_to_index=0),
-            SeedMessage("maya", "Right on the water, and only two hours from here"),
+            SeedMessage(
+                "maya",
+                "Right on the water, and only two hours from here",
+                attachment_names=["lake.jpg", "sunrise.jpg", "shore.jpg"],
+            ),
             SeedMessage("maya", "Found the perfect campsite 🏕️"),
         ],
     ),

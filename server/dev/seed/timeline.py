@@ -6,6 +6,8 @@ from datetime import timedelta
 
 import time_machine
 
+from dev.seed.attachments import create_sample_upload
+from veranda.attachments.uploading import upload_attachment
 from veranda.core.clock import get_utc_now
 from veranda.core.ids import generate_id
 from veranda.messages.reactions import set_reaction
@@ -24,6 +26,7 @@ class SeedMessage:
     author: str
     body: str
     reply_to_index: int | None = None
+    attachment_names: Sequence[str] = ()
     # The names of the users who react, by emoji.
     reactions: dict[str, list[str]] = field(default_factory=dict)
 
@@ -41,10 +44,15 @@ def send_messages(
         author_id = user_ids[message.author]
         reply_index = message.reply_to_index
         with rewind_clock(age + MESSAGE_INTERVAL * (len(messages) - 1 - index)):
+            attachments = [
+                upload_attachment(author_id, scope_id, create_sample_upload(name))
+                for name in message.attachment_names
+            ]
             request = SendMessageRequest(
                 scope_id=scope_id,
                 client_message_id=generate_id(),
                 body=message.body,
+                attachment_ids=[attachment.id for attachment in attachments],
                 reply_to_id=None if reply_index is None else sent_messages[reply_index].id,
             )
             sent_message = send_message(author_id, request)

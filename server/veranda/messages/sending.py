@@ -46,6 +46,8 @@ def send_message(author_id: str, request: SendMessageRequest) -> MessageSchema:
 
     enforce_rate_limit(SEND_LIMIT, author_id)
     require_send_access(access)
+    if request.attachment_ids:
+        require_permission(access, Permission.ATTACH_FILES)
     if isinstance(access, ChannelAccess):
         enforce_slow_mode(access)
     reply_to = get_reply_target(request)
