@@ -5,5 +5,7 @@ def test_well_known_describes_the_server(app):
         "version": app.version,
         "minimumAppVersion": "0.1.0",
         "authMode": "password",
+        "hostedLoginName": "",
         "registrationMode": "open",
+        "isMailEnabled": True,
     }

@@ -1,3 +1,4 @@
+import re
 from typing import NamedTuple
 
 
@@ -13,3 +14,7 @@ class RecordingMailer:
 
     def send(self, recipient, subject, body):
         self.messages.append(SentMail(recipient, subject, body))
+
+
+def extract_code(body):
+    return re.search(r"\b[A-Z0-9]{4}-[A-Z0-9]{4}\b", body)[0]

@@ -1,15 +1,21 @@
 import click
 from sqlalchemy import or_, select
 
+from veranda.accounts.passwords import set_password
 from veranda.accounts.suspension import restore_user, suspend_user
 from veranda.admin.cli import admin_cli
 from veranda.auth.passwords import hash_password
-from veranda.auth.schemas import SignUpRequest
+from veranda.auth.schemas import NewPassword, SignUpRequest
 from veranda.auth.service import create_user
 from veranda.core.database import db
 from veranda.core.errors import NotFoundError
+from veranda.core.schemas import RequestSchema
 from veranda.users.models import User
 from veranda.users.schemas import normalize_username
+
+
+class PasswordOption(RequestSchema):
+    password: NewPassword
 
 
 @admin_cli.command("create-admin")
@@ -26,6 +32,32 @@ def create_admin_command(username: str, display_name: str, email: str, password:
     user.is_admin = True
     user.is_email_verified = True
     click.echo(f"Created the admin {user.username}.")
+
+
+@admin_cli.command("set-admin")
+@click.argument("user")
+@click.option("--revoke", is_flag=True, help="Make the user an ordinary member again.")
+def set_admin_command(user: str, *, revoke: bool) -> None:
+    """Make the existing USER (a username or email) an admin."""
+    find_user(user).is_admin = not revoke
+    click.echo(f"{user} is {'no longer' if revoke else 'now'} an admin.")
+
+
+@admin_cli.command("reset-password")
+@click.argument("user")
+@click.password_option()
+def reset_password_command(user: str, password: str) -> None:
+    """Set the password of USER (a username or email) and sign them out everywhere."""
+    set_password(find_user(user), PasswordOption(password=password).password)
+    click.echo(f"Reset the password of {user}.")
+
+
+@admin_cli.command("verify-email")
+@click.argument("user")
+def verify_email_command(user: str) -> None:
+    """Mark the email of USER (a username or email) as theirs, so hosted login may link it."""
+    find_user(user).is_email_verified = True
+    click.echo(f"Marked the email of {user} as verified.")
 
 
 @admin_cli.command("suspend-user")

@@ -8,9 +8,9 @@ class InvalidCredentialsError(ApiError):
     code = "invalid_credentials"
 
 
-class RegistrationClosedError(ApiError):
+class PasswordLoginDisabledError(ApiError):
     status_code = 403
-    code = "registration_closed"
+    code = "password_login_disabled"
 
 
 class UsernameTakenError(ApiError):

@@ -8,6 +8,7 @@ from veranda.users.schemas import CurrentUser, DisplayName, Email, Username
 Password = Annotated[str, StringConstraints(min_length=1, max_length=256)]
 NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=256)]
 DeviceName = Annotated[str, StringConstraints(strip_whitespace=True, max_length=100)]
+TypedCode = Annotated[str, StringConstraints(strip_whitespace=True, max_length=64)]
 
 
 class SignUpRequest(RequestSchema):
@@ -15,6 +16,8 @@ class SignUpRequest(RequestSchema):
     display_name: DisplayName
     email: Email
     password: NewPassword
+    # A registration code or a community invite code. Ignored when registration is open.
+    invite_code: TypedCode | None = None
     device_name: DeviceName = ""
 
 

@@ -8,7 +8,8 @@ from veranda.auth.schemas import SignInRequest, SignInResult, SignUpRequest
 from veranda.auth.sessions import end_auth_sessions, start_auth_session
 from veranda.core.database import db
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
-from veranda.core.settings import RegistrationMode, get_settings
+from veranda.core.settings import AuthMode, get_settings
+from veranda.registration.service import admit_newcomer
 from veranda.users.models import User
 
 # The limits per address leave room for a class of 30 behind one router.
@@ -17,16 +18,22 @@ SIGN_IN_ADDRESS_LIMIT = RateLimit("sign_in_address", count=200, minutes=10)
 SIGN_IN_EMAIL_LIMIT = RateLimit("sign_in_email", count=15, minutes=10)
 
 
+def require_password_login() -> None:
+    if get_settings().auth_mode == AuthMode.OIDC:
+        raise errors.PasswordLoginDisabledError(f"auth_mode is {AuthMode.OIDC}")
+
+
 def sign_up(body: SignUpRequest, client_address: str) -> SignInResult:
+    require_password_login()
     enforce_rate_limit(SIGN_UP_ADDRESS_LIMIT, client_address)
-    registration_mode = get_settings().registration_mode
-    if registration_mode != RegistrationMode.OPEN:
-        raise errors.RegistrationClosedError(f"registration_mode is {registration_mode}")
+    admit_newcomer(get_settings().registration_mode, body.invite_code)
     user = create_user(body.username, body.display_name, body.email, hash_password(body.password))
     return start_auth_session(user, body.device_name)
 
 
-def create_user(username: str, display_name: str, email: str, password_hash: str) -> User:
+def create_user(
+    username: str, display_name: str, email: str | None, password_hash: str | None
+) -> User:
     user = db.session.scalar(
         insert(User)
         .values(
@@ -37,12 +44,15 @@ def create_user(username: str, display_name: str, email: str, password_hash: str
     )
     if user:
         return user
-    if db.session.scalar(select(exists().where(User.username == username))):
+    if db.session.scalar(
+        select(exists().where(User.username == username, User.deleted_at.is_(None)))
+    ):
         raise errors.UsernameTakenError(f"username {username} is taken")
     raise errors.EmailTakenError("email is already registered")
 
 
 def sign_in(body: SignInRequest, client_address: str) -> SignInResult:
+    require_password_login()
     enforce_rate_limit(SIGN_IN_ADDRESS_LIMIT, client_address)
     enforce_rate_limit(SIGN_IN_EMAIL_LIMIT, body.email)
     user = db.session.scalar(select(User).where(User.email == body.email))

@@ -3,6 +3,7 @@ from importlib.metadata import version
 from apiflask import APIBlueprint
 
 from veranda.auth.guard import allow_anonymous
+from veranda.core.adapters import get_adapters
 from veranda.core.settings import get_settings
 from veranda.server_info.schemas import ServerInfo
 
@@ -22,6 +23,8 @@ def get_server_info() -> ServerInfo:
         name=settings.server_name,
         version=SERVER_VERSION,
         minimum_app_version=MINIMUM_APP_VERSION,
-        auth_mode="password",
+        auth_mode=settings.auth_mode,
+        hosted_login_name=settings.oidc_provider_name,
         registration_mode=settings.registration_mode,
+        is_mail_enabled=get_adapters().mailer is not None,
     )

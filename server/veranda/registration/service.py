@@ -1,0 +1,44 @@
+from datetime import timedelta
+
+from sqlalchemy import update
+
+from veranda.auth.codes import generate_code, hash_code
+from veranda.core.clock import get_utc_now
+from veranda.core.database import db
+from veranda.core.settings import RegistrationMode
+from veranda.registration.errors import InvalidRegistrationCodeError, RegistrationClosedError
+from veranda.registration.models import RegistrationCode
+
+
+def create_registration_code(use_count: int, lifetime: timedelta) -> str:
+    code = generate_code(group_count=3)
+    db.session.add(
+        RegistrationCode(
+            code_hash=hash_code(code), remaining_uses=use_count, expires_at=get_utc_now() + lifetime
+        )
+    )
+    return code
+
+
+def admit_newcomer(registration_mode: RegistrationMode, code: str | None) -> None:
+    """Raise unless the registration mode admits a newcomer who presents `code`."""
+    if registration_mode == RegistrationMode.OPEN:
+        return
+    if not code:
+        raise RegistrationClosedError(f"registration_mode is {registration_mode}")
+    if not consume_registration_code(code):
+        raise InvalidRegistrationCodeError("inviteCode does not admit a newcomer")
+
+
+def consume_registration_code(code: str) -> bool:
+    code_hash = db.session.scalar(
+        update(RegistrationCode)
+        .where(
+            RegistrationCode.code_hash == hash_code(code),
+            RegistrationCode.remaining_uses > 0,
+            RegistrationCode.expires_at > get_utc_now(),
+        )
+        .values(remaining_uses=RegistrationCode.remaining_uses - 1)
+        .returning(RegistrationCode.code_hash)
+    )
+    return code_hash is not None
