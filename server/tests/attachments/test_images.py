@@ -73,10 +73,13 @@ def test_animation_keeps_its_frames(alice, dm_id):
     assert download_image(alice, attachment["url"]).n_frames == 2
 
 
-def test_thumbnail_is_reduced_in_proportion(alice, dm_id):
-    attachment = send_attachment(alice, dm_id, encode_image((2000, 1000)))
+@pytest.mark.parametrize(
+    ("size", "expected_size"), [((2000, 1000), (800, 400)), ((1, 5000), (1, 800))]
+)
+def test_thumbnail_is_reduced_in_proportion(alice, dm_id, size, expected_size):
+    attachment = send_attachment(alice, dm_id, encode_image(size))
 
-    assert download_image(alice, attachment["thumbnailUrl"]).size == (800, 400)
+    assert download_image(alice, attachment["thumbnailUrl"]).size == expected_size
 
 
 def test_placeholder_is_a_short_data_uri(alice, dm_id):

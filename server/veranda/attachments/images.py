@@ -40,7 +40,7 @@ def process_image(content: IO[bytes]) -> ProcessedFile:
 def has_second_frame(image: Image.Image) -> bool:
     try:
         return getattr(image, "is_animated", False)
-    except (*DECODER_ERRORS, IndexError, Image.DecompressionBombError) as error:
+    except (*DECODER_ERRORS, Image.DecompressionBombError) as error:
         raise InvalidImageError(f"{image.format} data is damaged") from error
 
 

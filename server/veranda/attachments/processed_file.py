@@ -34,13 +34,19 @@ class ProcessedFile:
 
 
 def create_preview(image: Image.Image) -> Preview:
-    """Shrink `image` in place, and return its preview."""
     width, height = image.size
-    image.thumbnail((THUMBNAIL_SIZE_PIXELS, THUMBNAIL_SIZE_PIXELS))
+    image = reduce_image(image, THUMBNAIL_SIZE_PIXELS)
     thumbnail = encode_image(image, "WEBP", quality=80, icc_profile=image.info.get("icc_profile"))
-    image.thumbnail((PLACEHOLDER_SIZE_PIXELS, PLACEHOLDER_SIZE_PIXELS))
+    image = reduce_image(image, PLACEHOLDER_SIZE_PIXELS)
     placeholder = b64encode(encode_image(image, "WEBP", quality=50).getvalue()).decode()
     return Preview(width, height, thumbnail, f"data:{THUMBNAIL_MIME};base64,{placeholder}")
+
+
+def reduce_image(image: Image.Image, max_side_pixels: int) -> Image.Image:
+    """Like `Image.thumbnail`, which can round the short side of a narrow image to zero."""
+    scale = min(1, max_side_pixels / max(image.size))
+    width, height = (max(1, round(side * scale)) for side in image.size)
+    return image.resize((width, height), reducing_gap=2)
 
 
 def encode_image(image: Image.Image, image_format: str, **options: Any) -> BytesIO:

@@ -12,7 +12,15 @@ from veranda.pictures.errors import ImageTooLargeError, InvalidImageError
 MAX_IMAGE_PIXELS = 52_000_000
 # Pillow's other decoders never see uploaded bytes.
 IMAGE_FORMATS = ("JPEG", "PNG", "GIF", "WEBP", "AVIF", "HEIF")
-DECODER_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, struct.error)
+DECODER_ERRORS = (
+    OSError,
+    ValueError,
+    IndexError,
+    SyntaxError,
+    EOFError,
+    RuntimeError,
+    struct.error,
+)
 
 register_heif_opener()
 
