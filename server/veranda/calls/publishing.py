@@ -8,10 +8,12 @@ from veranda.calls.lookup import lock_participant_call
 from veranda.calls.models import CallMediaSource, CallParticipant
 from veranda.calls.schemas import (
     MAX_PARTICIPANTS,
+    CallSchema,
     PublisherAnswer,
     PublishMediaRequest,
     UpdateMediaRequest,
 )
+from veranda.calls.serialization import serialize_calls
 from veranda.core.database import run_after_commit
 from veranda.core.errors import BadRequestError
 from veranda.core.ids import generate_id
@@ -48,7 +50,7 @@ def publish_media(identity: Identity, request: PublishMediaRequest) -> Publisher
     return PublisherAnswer(sdp=answer)
 
 
-def update_media(identity: Identity, request: UpdateMediaRequest) -> None:
+def update_media(identity: Identity, request: UpdateMediaRequest) -> CallSchema:
     """Record that the device's publisher is connected, and which of its sources are on."""
     enforce_rate_limit(UPDATE_LIMIT, identity.user_id)
     call, participant = lock_participant_call(identity, request.participant_id)
@@ -57,6 +59,7 @@ def update_media(identity: Identity, request: UpdateMediaRequest) -> None:
         source for source in participant.allowed_sources if source in request.active_sources
     ]
     publish_call_state(call)
+    return serialize_calls([call], identity.user_id)[0]
 
 
 def set_allowed_sources(participant: CallParticipant, sources: list[CallMediaSource]) -> None:

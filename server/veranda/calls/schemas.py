@@ -54,7 +54,7 @@ class UpdateMediaRequest(CallParticipantRequest):
 
 
 class SubscribeMediaRequest(CallParticipantRequest):
-    is_new_connection: bool
+    reason: Literal["new_connection", "new_streams", "ice_restart"]
 
 
 class AnswerSubscriptionRequest(CallParticipantRequest):

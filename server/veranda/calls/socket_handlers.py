@@ -33,9 +33,9 @@ def publish_media(payload: schemas.PublishMediaRequest) -> schemas.PublisherAnsw
     return publishing.publish_media(get_current_identity(), payload)
 
 
-@handle_event("call.update", schemas.UpdateMediaRequest)
-def update_media(payload: schemas.UpdateMediaRequest) -> None:
-    publishing.update_media(get_current_identity(), payload)
+@handle_event("call.update", schemas.UpdateMediaRequest, schemas.CallSchema)
+def update_media(payload: schemas.UpdateMediaRequest) -> schemas.CallSchema:
+    return publishing.update_media(get_current_identity(), payload)
 
 
 @handle_event("call.subscribe", schemas.SubscribeMediaRequest, schemas.SubscriptionResult)

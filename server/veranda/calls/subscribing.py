@@ -40,12 +40,14 @@ def subscribe_media(identity: Identity, request: SubscribeMediaRequest) -> Subsc
     """Offer the device the streams that it may receive and does not receive yet."""
     enforce_rate_limit(SUBSCRIBE_LIMIT, identity.user_id)
     participant = lock_participant(identity, request.participant_id)
-    if request.is_new_connection:
+    if request.reason == "new_connection":
         close_subscriber(participant)
-    new_streams = list_receivable_streams(participant) - get_subscriptions(participant)
-    if not new_streams:
+    if request.reason == "ice_restart":
+        offer = videoroom.restart_subscriber_ice(get_subscriber_handle(participant))
+    elif new_streams := list_receivable_streams(participant) - get_subscriptions(participant):
+        offer = request_offer(participant, new_streams)
+    else:
         return SubscriptionResult(offer=None)
-    offer = request_offer(participant, new_streams)
     participant.subscriptions = [[item.feed_id, item.mid] for item in offer.streams_by_mid.values()]
     streams = [
         SubscribedStream(mid=mid, feed_id=stream.feed_id, source=SOURCE_BY_MID[stream.mid])

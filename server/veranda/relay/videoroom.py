@@ -97,6 +97,11 @@ def add_subscriptions(handle: Handle, streams: Collection[PublishedStream]) -> S
     return parse_subscriber_offer(send_plugin_request(handle, body))
 
 
+def restart_subscriber_ice(handle: Handle) -> SubscriberOffer:
+    body = {"request": "configure", "restart": True}
+    return parse_subscriber_offer(send_plugin_request(handle, body))
+
+
 def accept_subscriber_answer(handle: Handle, sdp: str) -> None:
     send_plugin_request(handle, {"request": "start"}, jsep={"type": "answer", "sdp": sdp})
 
@@ -116,7 +121,7 @@ def serialize_streams(streams: Collection[PublishedStream]) -> list[JsonObject]:
 
 def parse_subscriber_offer(reply: PluginReply) -> SubscriberOffer:
     if reply.sdp is None:
-        raise RelayRefusedError("subscribe returned no offer; the previous one may be unanswered")
+        raise RelayRefusedError("relay sent no offer; the previous one may be unanswered")
     streams_by_mid = {
         item["mid"]: PublishedStream(item["feed_id"], item["feed_mid"])
         for item in reply.data["streams"]
