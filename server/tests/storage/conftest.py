@@ -15,12 +15,12 @@ CREDENTIALS = {"accessKey": "veranda", "secretKey": "test-only-secret"}
 
 
 def try_create_bucket(settings):
-    """Return whether the bucket accepts writes. SeaweedFS opens its port before it does."""
+    """Return whether large writes succeed, which begins 15 s after SeaweedFS opens its port."""
     file_store = create_file_store(settings)
     with suppress(BotoCoreError, ClientError):
         file_store.client.create_bucket(Bucket=settings.s3_bucket)
     with suppress(StorageUnavailableError):
-        file_store.save("probe", BytesIO(b"probe"))
+        file_store.save("probe", BytesIO(bytes(10 * 2**20)))
         return True
     return False
 

@@ -14,4 +14,15 @@ def run_in_thread(
     function: Callable[Parameters, ResultT], *args: Parameters.args, **kwargs: Parameters.kwargs
 ) -> ResultT:
     """Run CPU-bound `function` in a native thread, so that it does not stall the event loop."""
-    return executor.submit(function, *args, **kwargs).result()
+
+    def call_function() -> ResultT | Exception:
+        try:
+            return function(*args, **kwargs)
+        except Exception as error:
+            # gevent prints a traceback for anything raised here, even an ordinary refusal.
+            return error
+
+    result = executor.submit(call_function).result()
+    if isinstance(result, Exception):
+        raise result
+    return result

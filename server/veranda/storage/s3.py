@@ -6,7 +6,6 @@ from typing import IO
 import boto3
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
-from botocore.handlers import add_expect_header
 from flask import Response, request
 
 from veranda.core.settings import Settings
@@ -39,8 +38,6 @@ class S3FileStore:
             aws_secret_access_key=settings.s3_secret_access_key.get_secret_value(),
             config=CLIENT_CONFIG,
         )
-        # After an empty upload with `Expect: 100-continue`, the connection's next request hangs.
-        self.client.meta.events.unregister("before-call.s3", add_expect_header)
 
     def save(self, key: str, content: IO[bytes]) -> None:
         with convert_errors(key):
