@@ -4,6 +4,7 @@ from sqlalchemy import func, select
 
 from dev.seed.communities import seed_communities
 from dev.seed.direct_messages import seed_direct_messages
+from dev.seed.groups import seed_groups
 from dev.seed.people import seed_friendships, seed_people
 from veranda.core.database import commit_transaction, db
 from veranda.users.models import User
@@ -15,5 +16,6 @@ def seed_database() -> None:
     user_ids = seed_people()
     seed_friendships(user_ids)
     seed_direct_messages(user_ids)
+    seed_groups(user_ids)
     seed_communities(user_ids)
     commit_transaction()

@@ -4,16 +4,18 @@ from typing import Literal
 
 from veranda.core.schemas import Schema
 
+GroupEventType = Literal[
+    "group_created",
+    "group_renamed",
+    "members_added",
+    "member_removed",
+    "member_left",
+    "owner_changed",
+]
+
 
 class GroupSystemEvent(Schema):
-    type: Literal[
-        "group_created",
-        "group_renamed",
-        "members_added",
-        "member_removed",
-        "member_left",
-        "owner_changed",
-    ]
+    type: GroupEventType
     user_ids: list[str]
     group_name: str | None
 
