@@ -1,0 +1,67 @@
+import { goOffline, tapButton } from '../support/actions';
+import {
+  getComposer,
+  openConversation,
+  openMessageMenu,
+  selectMessageAction,
+  sendFromComposer,
+} from '../support/chat';
+import { createUser } from '../support/users';
+import { captureQueryStates, captureScreen, expect, test } from './support';
+
+test('direct message', async ({ signInAs }) => {
+  const page = await signInAs();
+  await openConversation(page, /^(Online )?Maya/);
+  await captureScreen(page, 'chat-dm');
+  await goOffline(page);
+  await sendFromComposer(page, "I'll drive");
+  await selectMessageAction(page, 'Found the perfect campsite', 'Reply');
+  await getComposer(page).fill('How many nights?');
+  await captureScreen(page, 'chat-dm-offline');
+});
+
+test('message actions', async ({ signInAs }) => {
+  const page = await signInAs();
+  await openConversation(page, /^(Online )?Priya/);
+  await openMessageMenu(page, 'Thanks, that fixed it!');
+  await captureScreen(page, 'chat-menu');
+  await page.getByRole('menuitem', { name: 'React', exact: true }).tap();
+  await captureScreen(page, 'chat-emoji-picker');
+  await page.reload();
+  await selectMessageAction(page, '212 GB', 'View reactions');
+  await captureScreen(page, 'chat-reactions');
+  await captureQueryStates(page, 'chat', { path: page.url(), apiUrl: /v1\/scopes\/\w+\/messages/ });
+});
+
+test('refused and oversized messages', async ({ signInAs }) => {
+  const [robin, stranger] = await Promise.all([createUser('Robin'), createUser('Alex')]);
+  const { data: dm } = await robin.api.openDm({ body: { userId: stranger.id } });
+  const page = await signInAs(robin);
+  await page.goto(`/conversations/${dm.id}`);
+  await sendFromComposer(page, 'Hi, we met at the market');
+  await expect(page.getByText('Not sent')).toBeVisible();
+  await getComposer(page).fill('A very long story. '.repeat(220));
+  await captureScreen(page, 'chat-refused');
+});
+
+test('group', async ({ signInAs }) => {
+  const page = await signInAs();
+  await openConversation(page, 'Friday dinner');
+  await captureScreen(page, 'group');
+  await getComposer(page).pressSequentially('Thanks @');
+  await captureScreen(page, 'group-mentions');
+  await tapButton(page, 'Details');
+  await captureScreen(page, 'group-drawer');
+  await tapButton(page, 'Rename group');
+  await captureScreen(page, 'group-rename-sheet');
+});
+
+test('new conversation', async ({ signInAs }) => {
+  const page = await signInAs();
+  await tapButton(page, 'New message');
+  await captureScreen(page, 'new-message');
+  await tapButton(page, 'New group');
+  await page.getByRole('checkbox', { name: 'Jonas' }).tap();
+  await page.getByRole('checkbox', { name: 'Maya' }).tap();
+  await captureScreen(page, 'new-group');
+});

@@ -1,0 +1,36 @@
+import { connectToCustomServer, fillField, signIn, tapButton, tapTab } from '../support/actions';
+import { createUser } from '../support/users';
+import { captureScreen, expect, SAM, test } from './support';
+
+test('server picker', async ({ phone }) => {
+  await expect(phone.getByText('Hosted service')).toBeVisible();
+  await captureScreen(phone, 'server-picker');
+  await connectToCustomServer(phone, 'http://chat.example.org');
+  await captureScreen(phone, 'server-picker-error');
+  await phone.goto('/missing');
+  await expect(phone.getByText('Go to Home')).toBeVisible();
+  await captureScreen(phone, 'not-found');
+});
+
+test('sign-in and sign-up', async ({ phone }) => {
+  await tapButton(phone, 'Connect');
+  await signIn(phone, { ...SAM, password: 'wrong password' });
+  await captureScreen(phone, 'sign-in-error');
+  await tapButton(phone, 'Create an account');
+  await tapButton(phone, 'Sign up');
+  await captureScreen(phone, 'sign-up-invalid');
+  await fillField(phone, 'Display name', 'Sam');
+  await fillField(phone, 'Email', 'sam@example.org');
+  await fillField(phone, 'Password', SAM.password);
+  await fillField(phone, 'Username', 'sam.hikes');
+  await captureScreen(phone, 'sign-up');
+});
+
+test('a new account', async ({ signInAs }) => {
+  const page = await signInAs(await createUser('Robin'));
+  await captureScreen(page, 'home-empty');
+  await tapTab(page, 'Friends');
+  await captureScreen(page, 'friends-empty');
+  await tapTab(page, 'Pending');
+  await captureScreen(page, 'friends-pending-empty');
+});

@@ -1,0 +1,110 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { noop } from 'es-toolkit/function';
+
+import { getButton, getHomeTitle, signIn, tapButton } from '../support/actions';
+import { test as base, expect } from '../support/fixtures';
+import type { UserDetails } from '../support/users';
+
+type Credentials = Pick<UserDetails, 'email' | 'password'>;
+
+export const SAM: Credentials = { email: 'sam.hikes@example.org', password: 'veranda-demo' };
+
+const LONG_NAME_SUFFIX = ' Wolfeschlegelsteinhausen-Bergerdorff';
+const MAX_NAME_LENGTH = 32;
+
+type Fixtures = {
+  /** A fresh install on a phone with a status bar and a home indicator. */
+  phone: Page;
+  /** Signs `user` in on `phone`. The default is Sam, who has the seed data. */
+  signInAs: (user?: Credentials) => Promise<Page>;
+};
+
+export const test = base.extend<Fixtures>({
+  phone: async ({ installApp }, provide, { project }) => {
+    const page = await installApp();
+    const isSmall = project.name === 'small';
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: isSmall ? { top: 20, bottom: 0 } : { top: 47, bottom: 28 },
+    });
+    if (isSmall) await lengthenNames(page);
+    // Unanswered read marks leave the seed data unread for the next capture.
+    await page.route('**/read-state', noop);
+    await page.reload();
+    await provide(page);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+
+  signInAs: async ({ phone }, provide) => {
+    await provide(async (user = SAM) => {
+      await tapButton(phone, 'Connect');
+      await signIn(phone, user);
+      await expect(getHomeTitle(phone)).toBeVisible();
+      return phone;
+    });
+  },
+});
+
+export { expect };
+
+/** Saves the screen once it has stopped changing, and checks its accessibility. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  let previousImage: Buffer | undefined;
+  await expect(async () => {
+    const image = await page.screenshot({ mask: [page.getByRole('progressbar')], scale: 'css' });
+    const isStable = previousImage?.equals(image);
+    previousImage = image;
+    expect(isStable).toBe(true);
+  }).toPass({ intervals: [300] });
+  await captureMovingScreen(page, name);
+}
+
+/** For a screen that never stops changing, such as a video call. */
+export async function captureMovingScreen(page: Page, name: string): Promise<void> {
+  await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    // These rules are about a browser's tab title and keyboard scrolling, which phones lack.
+    .disableRules(['document-title', 'scrollable-region-focusable'])
+    .analyze();
+  const problems = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0]?.failureSummary} ${nodes[0]?.html.slice(0, 160)}`);
+  expect.soft(problems, `accessibility of ${name}`).toEqual([]);
+}
+
+/** Captures the loading and error states of the screen at `path`, whose data is at `apiUrl`. */
+export async function captureQueryStates(
+  page: Page,
+  name: string,
+  { path, apiUrl }: { path: string; apiUrl: RegExp },
+): Promise<void> {
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) {
+      if (key.includes('/cache/')) localStorage.removeItem(key);
+    }
+  });
+  await page.route(apiUrl, noop);
+  await page.goto(path);
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await captureScreen(page, `${name}-loading`);
+
+  await page.route(apiUrl, (route) => route.abort());
+  await page.goto(path);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, `${name}-error`);
+  await page.unroute(apiUrl);
+}
+
+async function lengthenNames(page: Page): Promise<void> {
+  await page.route('**/api/v1/**', async (route) => {
+    if (route.request().method() !== 'GET') return route.fallback();
+    const response = await route.fetch();
+    if (!response.headers()['content-type']?.includes('json')) return route.fulfill({ response });
+    const json = JSON.parse(await response.text(), (key, value) =>
+      key === 'displayName' ? (value + LONG_NAME_SUFFIX).slice(0, MAX_NAME_LENGTH) : value,
+    );
+    return route.fulfill({ response, json });
+  });
+}

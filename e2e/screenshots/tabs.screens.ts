@@ -1,0 +1,44 @@
+import { fillField, goOffline, tapButton, tapDialogButton, tapTab } from '../support/actions';
+import { captureQueryStates, captureScreen, test } from './support';
+
+test('home', async ({ signInAs }) => {
+  const page = await signInAs();
+  await captureScreen(page, 'home');
+  await goOffline(page);
+  await captureScreen(page, 'home-offline');
+});
+
+test('lists without data', async ({ signInAs }) => {
+  const page = await signInAs();
+  await captureQueryStates(page, 'home', { path: '/', apiUrl: /v1\/conversations/ });
+  await captureQueryStates(page, 'friends', { path: '/friends', apiUrl: /v1\/friendships/ });
+});
+
+test('friends', async ({ signInAs }) => {
+  const page = await signInAs();
+  await tapTab(page, 'Friends');
+  await captureScreen(page, 'friends');
+  await tapButton(page, /^Remove Maya/);
+  await captureScreen(page, 'friends-remove-dialog');
+  await tapDialogButton(page, 'Cancel');
+  await tapTab(page, 'Pending');
+  await tapButton(page, 'Add friend');
+  await fillField(page, 'Username', 'lucia');
+  await captureScreen(page, 'friends-add-sheet');
+  await tapButton(page, 'Send request');
+  await captureScreen(page, 'friends-pending');
+});
+
+test('you', async ({ signInAs }) => {
+  const page = await signInAs();
+  await tapTab(page, 'You');
+  await captureScreen(page, 'you');
+  await tapButton(page, /^Appearance/);
+  await captureScreen(page, 'you-appearance');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'About');
+  await captureScreen(page, 'you-about');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Sign out');
+  await captureScreen(page, 'you-sign-out-dialog');
+});

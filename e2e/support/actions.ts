@@ -1,0 +1,96 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { PREVIEW_URL } from './environment';
+import type { UserDetails } from './users';
+
+export function getButton(parent: Page | Locator, name: string | RegExp): Locator {
+  return parent.getByRole('button', { name, exact: true });
+}
+
+export async function tapButton(parent: Page | Locator, name: string | RegExp): Promise<void> {
+  await getButton(parent, name).tap();
+}
+
+export async function tapTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name }).tap();
+}
+
+export async function fillField(page: Page, label: string, value: string): Promise<void> {
+  await page.getByRole('textbox', { name: label, exact: true }).fill(value);
+}
+
+/** Taps a button of the confirmation dialog or of the topmost sheet. */
+export async function tapDialogButton(page: Page, name: string | RegExp): Promise<void> {
+  await getButton(page.getByRole('dialog'), name).last().tap();
+}
+
+export async function signIn(
+  page: Page,
+  { email, password }: Pick<UserDetails, 'email' | 'password'>,
+): Promise<void> {
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', password);
+  await tapButton(page, 'Sign in');
+}
+
+export async function signUp(page: Page, details: UserDetails): Promise<void> {
+  await tapButton(page, 'Create an account');
+  await fillField(page, 'Display name', details.displayName);
+  await fillField(page, 'Username', details.username);
+  await fillField(page, 'Email', details.email);
+  await fillField(page, 'Password', details.password);
+  await tapButton(page, 'Sign up');
+}
+
+export async function connectToCustomServer(page: Page, address: string): Promise<void> {
+  await page.getByRole('radio', { name: 'Custom server URL' }).tap();
+  await fillField(page, 'Server address', address);
+  await tapButton(page, 'Connect');
+}
+
+export function getHomeTitle(page: Page): Locator {
+  return page.getByRole('heading', { name: 'Direct messages' });
+}
+
+/** Holds a finger on `target` until `expectedResult` is visible. */
+export async function longPress(target: Locator, expectedResult: Locator): Promise<void> {
+  const session = await target.page().context().newCDPSession(target.page());
+  const touchPoints = [await getCenter(target)];
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await expect(expectedResult).toBeVisible();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+}
+
+export async function swipeHorizontally(target: Locator, distance: number): Promise<void> {
+  const stepCount = 10;
+  const session = await target.page().context().newCDPSession(target.page());
+  const { x, y } = await getCenter(target);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  for (let step = 1; step <= stepCount; step += 1) {
+    const touchPoints = [{ x: x + (distance * step) / stepCount, y }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/** Cuts the network. The app's own files stay available, as they are on a phone. */
+export async function goOffline(page: Page): Promise<void> {
+  await page.route(`${PREVIEW_URL}/**`, async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
+  await page.context().setOffline(true);
+  await expect(page.getByRole('status').filter({ hasText: 'Reconnecting…' })).toBeVisible();
+}
+
+export async function goOnline(page: Page): Promise<void> {
+  await page.context().setOffline(false);
+}
+
+async function getCenter(target: Locator): Promise<{ x: number; y: number }> {
+  // A trial waits until the target is stable and uncovered.
+  await target.hover({ trial: true });
+  return target.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  });
+}

@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+
+import e2eConfig from './playwright.config';
+
+/** `npm run screenshots`: captures every screen and state, and checks each with axe. */
+export default defineConfig({
+  ...e2eConfig,
+  testMatch: '*.screens.ts',
+  timeout: 240_000,
+  projects: [
+    { name: 'dark', use: { colorScheme: 'dark', deviceScaleFactor: 2 } },
+    { name: 'light', use: { colorScheme: 'light', deviceScaleFactor: 2 } },
+    { name: 'small', use: { viewport: { width: 320, height: 640 }, deviceScaleFactor: 2 } },
+  ],
+});

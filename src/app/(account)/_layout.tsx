@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useActiveSession } from '@/account/sessionStore';
+import { AccountProvider } from '@/providers/AccountProvider';
+
+export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
+
+// Puts Home behind a screen that a link or notification opens.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AccountLayout(): ReactNode {
+  const session = useActiveSession();
+  if (!session) return null;
+  return (
+    <AccountProvider key={session.accountId} session={session}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </AccountProvider>
+  );
+}

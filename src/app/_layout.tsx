@@ -1,0 +1,24 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useActiveSession } from '@/account/sessionStore';
+import { RootProviders } from '@/providers/RootProviders';
+
+export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
+
+export default function RootLayout(): ReactNode {
+  const isSignedIn = useActiveSession() !== undefined;
+  return (
+    <RootProviders>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(account)" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="connect" options={{ animation: 'fade' }} />
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </Stack>
+    </RootProviders>
+  );
+}

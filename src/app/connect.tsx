@@ -1,0 +1,1 @@
+export { ServerPickerScreen as default } from '@/features/servers/ServerPickerScreen';

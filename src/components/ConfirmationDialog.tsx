@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, View } from 'react-native';
+
+import { radius, spacing } from '@/theme/metrics';
+import { createThemedStyles, useStyles } from '@/theme/themedStyles';
+
+import { Button } from './Button';
+import { answerConfirmation, useConfirmationStore } from './confirmAction';
+import { Text } from './Text';
+
+/** Rendered once at the root. `confirmAction` opens it. */
+export function ConfirmationDialog(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(themedStyles);
+  const { options, resolve } = useConfirmationStore();
+  if (!options) return null;
+  return (
+    <Modal
+      aria-label={options.title}
+      visible={resolve !== null}
+      onRequestClose={() => answerConfirmation(false)}
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <ScrollView
+        style={styles.scrim}
+        contentContainerStyle={styles.container}
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+      >
+        <View style={styles.dialog}>
+          <Text role="heading" variant="headline">
+            {options.title}
+          </Text>
+          <Text color="textMuted">{options.message}</Text>
+          <View style={styles.actions}>
+            <Button
+              label={t('common.cancel')}
+              variant="neutral"
+              onPress={() => answerConfirmation(false)}
+              style={styles.action}
+            />
+            <Button
+              label={options.confirmLabel}
+              variant={options.variant ?? 'danger'}
+              onPress={() => answerConfirmation(true)}
+              style={styles.action}
+            />
+          </View>
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    gap: spacing.sm,
+    padding: 20,
+    borderRadius: radius.xl,
+    borderCurve: 'continuous',
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surfaceCard,
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },
+  action: { flexGrow: 1, minWidth: '40%' },
+}));

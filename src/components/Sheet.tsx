@@ -1,0 +1,146 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackButton } from '@/hooks/useBackButton';
+import { radius, spacing } from '@/theme/metrics';
+import { createThemedStyles, useStyles } from '@/theme/themedStyles';
+
+import { Text } from './Text';
+
+export type SheetControlProps = { isOpen: boolean; onClose: () => void };
+
+type SheetFrameProps = SheetControlProps & {
+  /** Without it, the sheet is as tall as its content. */
+  height?: `${number}%`;
+  children: ReactNode;
+};
+
+/**
+ * A bottom sheet whose child is one of the library's scrollables. The child is mounted while the
+ * sheet is open, in a portal: it sees the account's context but not the screen's.
+ */
+export function SheetFrame({ isOpen, onClose, height, children }: SheetFrameProps): ReactNode {
+  const styles = useStyles(themedStyles);
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  useBackButton(isOpen, onClose);
+  useEffect(() => {
+    if (isOpen === isPresentedRef.current) return;
+    isPresentedRef.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) {
+      modalRef.current?.present();
+    } else {
+      modalRef.current?.dismiss();
+    }
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    // Only a dismissal by gesture is news to the owner.
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      snapPoints={height && [height]}
+      enableDynamicSizing={!height}
+      stackBehavior="push"
+      topInset={insets.top + spacing.sm}
+      // By default a screen reader treats the whole sheet as one element.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      style={styles.sheet}
+    >
+      {children}
+    </BottomSheetModal>
+  );
+}
+
+type SheetProps = SheetControlProps & { title: string; children: ReactNode };
+
+/** A titled bottom sheet that fits its content and stays above the keyboard. */
+export function Sheet({ title, children, ...controlProps }: SheetProps): ReactNode {
+  const styles = useStyles(themedStyles);
+  return (
+    <SheetFrame {...controlProps}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View role="dialog" aria-label={title} aria-modal style={styles.content}>
+          <Text role="heading" variant="headline" isCentered>
+            {title}
+          </Text>
+          {children}
+        </View>
+        <SheetBottomSpacer />
+      </BottomSheetScrollView>
+    </SheetFrame>
+  );
+}
+
+/** Keeps the end of a sheet's content above the keyboard or the home indicator. */
+export function SheetBottomSpacer(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return <View style={{ height: Math.max(keyboardHeight, insets.bottom) }} />;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(themedStyles);
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityLabel={t('common.close')}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+function Background(): ReactNode {
+  return <View style={useStyles(themedStyles).background} />;
+}
+
+function Handle(): ReactNode {
+  const styles = useStyles(themedStyles);
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  sheet: { overflow: 'hidden', borderTopLeftRadius: 24, borderTopRightRadius: 24 },
+  backdrop: { backgroundColor: colors.scrim },
+  background: { position: 'absolute', inset: 0, backgroundColor: colors.surfaceBase },
+  handle: { alignItems: 'center', padding: spacing.sm },
+  handleIndicator: {
+    width: 36,
+    height: 4,
+    borderRadius: radius.full,
+    opacity: 0.6,
+    backgroundColor: colors.textMuted,
+  },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+}));

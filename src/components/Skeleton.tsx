@@ -1,0 +1,62 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type DimensionValue, type StyleProp, View, type ViewStyle } from 'react-native';
+import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+
+import { radius, sizes, spacing } from '@/theme/metrics';
+import { createThemedStyles, useStyles } from '@/theme/themedStyles';
+
+const PULSE_DURATION_MS = 900;
+const ROW_LINE_WIDTHS = ['72%', '55%', '84%', '48%', '66%', '58%'] as const;
+
+type SkeletonProps = { children: ReactNode; style?: StyleProp<ViewStyle> };
+
+/** A pulsing group of `SkeletonBlock`s. Reanimated skips the pulse under Reduce Motion. */
+export function Skeleton({ children, style }: SkeletonProps): ReactNode {
+  const { t } = useTranslation();
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [opacity]);
+  return (
+    <Animated.View role="progressbar" aria-label={t('common.loading')} style={[style, { opacity }]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+type SkeletonBlockProps = { width: DimensionValue; height: number; borderRadius?: number };
+
+export function SkeletonBlock(dimensions: SkeletonBlockProps): ReactNode {
+  return <View style={[useStyles(themedStyles).block, dimensions]} />;
+}
+
+/** The skeleton of a list whose rows have an avatar and two lines. */
+export function ListSkeleton(): ReactNode {
+  const styles = useStyles(themedStyles);
+  return (
+    <Skeleton style={styles.list}>
+      {ROW_LINE_WIDTHS.map((width, index) => (
+        <View key={width} style={[styles.row, { opacity: 1 - index * 0.15 }]}>
+          <SkeletonBlock width={sizes.listAvatar} height={sizes.listAvatar} />
+          <View style={styles.lines}>
+            <SkeletonBlock width="35%" height={12} />
+            <SkeletonBlock width={width} height={12} />
+          </View>
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  block: { borderRadius: radius.full, backgroundColor: colors.surfacePressed },
+  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  row: {
+    height: sizes.conversationRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  lines: { flex: 1, gap: spacing.sm },
+}));

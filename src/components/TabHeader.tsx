@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/theme/metrics';
+
+import { Text } from './Text';
+
+/** The large title at the top of a bottom tab's screen. */
+export function TabHeader({ title, action }: { title: string; action?: ReactNode }): ReactNode {
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { useColors } from '@/theme/ThemeContext';
+import { fonts, textStyles } from '@/theme/typography';
+
+type SpanProps = NativeTextProps & { color?: ColorName; font?: keyof typeof fonts };
+type TextProps = SpanProps & { variant?: keyof typeof textStyles; isCentered?: boolean };
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  isCentered = false,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  return (
+    <Span
+      color={color}
+      style={[textStyles[variant], isCentered && { textAlign: 'center' }, style]}
+      {...props}
+    />
+  );
+}
+
+/** A run inside `Text`. It inherits whatever it does not set. */
+export function Span({ color, font, style, ...props }: SpanProps): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      style={[color && { color: colors[color] }, style, font && { fontFamily: fonts[font] }]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/theme/metrics';
+import { createThemedStyles, useStyles } from '@/theme/themedStyles';
+
+import { Badge } from './Badge';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type TopTabsProps<Key extends string> = {
+  tabs: { key: Key; label: string; badgeCount?: number }[];
+  selectedKey: Key;
+  onSelect: (key: Key) => void;
+};
+
+export function TopTabs<Key extends string>({
+  tabs,
+  selectedKey,
+  onSelect,
+}: TopTabsProps<Key>): ReactNode {
+  const styles = useStyles(themedStyles);
+  return (
+    <View role="tablist" style={styles.tabs}>
+      {tabs.map(({ key, label, badgeCount = 0 }) => (
+        <Touchable
+          key={key}
+          role="tab"
+          aria-selected={key === selectedKey}
+          onPress={() => onSelect(key)}
+          style={styles.tab}
+        >
+          <Text
+            font="semibold"
+            color={key === selectedKey ? 'primaryText' : 'textMuted'}
+            maxFontSizeMultiplier={1.4}
+          >
+            {label}
+          </Text>
+          <Badge count={badgeCount} />
+          {key === selectedKey && <View style={styles.underline} />}
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  tabs: {
+    flexDirection: 'row',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
+  tab: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  underline: {
+    position: 'absolute',
+    bottom: -1,
+    left: '20%',
+    right: '20%',
+    height: spacing.xxs,
+    borderRadius: 1,
+    backgroundColor: colors.primaryText,
+  },
+}));

@@ -1,0 +1,23 @@
+import '@/i18n/i18n';
+
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ComponentType } from 'react';
+
+import { startDeviceStateTracking } from '@/lib/deviceState';
+import { type Services, ServicesContext } from '@/services/Services';
+
+const routes = require.context('./app');
+
+export function createApp(services: Services): ComponentType {
+  void SplashScreen.preventAutoHideAsync();
+  startDeviceStateTracking();
+
+  return function App() {
+    return (
+      <ServicesContext value={services}>
+        <ExpoRoot context={routes} />
+      </ServicesContext>
+    );
+  };
+}

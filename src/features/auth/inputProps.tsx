@@ -1,0 +1,23 @@
+import { Text } from '@/components/Text';
+import type { TextFieldProps } from '@/components/TextField';
+
+export const EMAIL_INPUT_PROPS: Partial<TextFieldProps> = {
+  inputMode: 'email',
+  autoComplete: 'email',
+  // iOS offers a saved password only for a field of this type.
+  textContentType: 'username',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+};
+
+export const USERNAME_INPUT_PROPS: Partial<TextFieldProps> = {
+  leading: <Text color="textMuted">@</Text>,
+  autoComplete: 'off',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+};
+
+/** Makes the return key move to the next field without closing the keyboard. */
+export function getNextFieldProps(focusNextField: () => void): Partial<TextFieldProps> {
+  return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField };
+}

@@ -1,0 +1,62 @@
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
+
+import { ChatContext, createChatStore } from './ChatContext';
+import type { ChatScope } from './ChatScope';
+import { Composer } from './composer/Composer';
+import { DisabledComposer } from './composer/DisabledComposer';
+import { TypingIndicator } from './composer/TypingIndicator';
+import { MessageHistory } from './list/MessageHistory';
+import { ReactionSheets } from './reactions/ReactionSheets';
+
+type ChatViewProps = {
+  /** Every row rerenders when this object changes, so the caller memoizes it. */
+  scope: ChatScope;
+  /** The message to open at, instead of the first unread one. */
+  targetSequenceNumber: number | null;
+};
+
+/** The messages and composer of any scope. It must be a direct child of `Screen`. */
+export function ChatView({ scope, targetSequenceNumber }: ChatViewProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [store] = useState(createChatStore);
+  const context = useMemo(() => ({ scope, store }), [scope, store]);
+
+  useEffect(() => {
+    if (targetSequenceNumber === null) return;
+    store.setState({ scrollRequest: { target: 'message', sequenceNumber: targetSequenceNumber } });
+  }, [store, targetSequenceNumber]);
+
+  return (
+    <ChatContext value={context}>
+      <ConnectionBanner />
+      {/* The keyboard covers the home indicator, so the offset takes that inset back. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.chat}
+      >
+        <View style={styles.chat}>
+          <MessageHistory />
+        </View>
+        <View style={{ paddingBottom: insets.bottom }}>
+          <TypingIndicator />
+          {scope.composerDisabledReason === null ? (
+            <Composer />
+          ) : (
+            <DisabledComposer reason={scope.composerDisabledReason} />
+          )}
+        </View>
+      </KeyboardAvoidingView>
+      <ReactionSheets />
+    </ChatContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  chat: { flex: 1 },
+});

@@ -1,0 +1,134 @@
+import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { SmileyIcon } from 'phosphor-react-native/src/icons/Smiley';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type TextInput, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { SheetFrame } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { ThemedTextInput } from '@/components/TextField';
+import { EmojiPicker } from '@/features/emoji/EmojiPicker';
+import { findMentionQuery } from '@/features/messages/mentions';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { sizes, spacing } from '@/theme/metrics';
+import { createThemedStyles, useStyles } from '@/theme/themedStyles';
+
+import { useChat } from '../ChatContext';
+import type { MentionSuggestion } from '../ChatScope';
+import { ComposerTargetBar } from './ComposerTargetBar';
+import { LengthNotice } from './LengthNotice';
+import { MentionSuggestions } from './MentionSuggestions';
+import { useComposer } from './useComposer';
+
+export function Composer(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(themedStyles);
+  const { placeholder } = useChat().scope;
+  const composer = useComposer();
+  const { text, mentionsByLabel } = composer.content;
+  const inputRef = useRef<TextInput>(null);
+  const emojiSheet = useDisclosure();
+  // Measured from the end, which is where an input keeps its cursor when its value is replaced.
+  const [cursorOffsetFromEnd, setCursorOffsetFromEnd] = useState(0);
+  const cursorIndex = Math.max(0, text.length - cursorOffsetFromEnd);
+  const mentionQuery = findMentionQuery(text, cursorIndex);
+
+  useEffect(() => {
+    if (composer.targetId) inputRef.current?.focus();
+  }, [composer.targetId]);
+
+  function replaceUpToCursor(startIndex: number, replacement: string): string {
+    return text.slice(0, startIndex) + replacement + text.slice(cursorIndex);
+  }
+
+  function addMention({ label, mention }: MentionSuggestion, newText: string): void {
+    composer.updateContent({
+      text: newText,
+      mentionsByLabel: { ...mentionsByLabel, [label]: mention },
+    });
+  }
+
+  return (
+    <View style={styles.composer}>
+      {mentionQuery && (
+        <MentionSuggestions
+          query={mentionQuery}
+          onTypedInFull={(suggestion) => addMention(suggestion, text)}
+          onSelect={(suggestion) => {
+            const { startIndex } = mentionQuery;
+            addMention(suggestion, replaceUpToCursor(startIndex, `${suggestion.label} `));
+            inputRef.current?.focus();
+          }}
+        />
+      )}
+      <ComposerTargetBar />
+      <LengthNotice characterCount={composer.characterCount} />
+      <View style={styles.controls}>
+        <View style={styles.field}>
+          {/* An input's own placeholder would wrap when the name in it is long. */}
+          {text === '' && (
+            <Text aria-hidden color="textMuted" numberOfLines={1} style={styles.placeholder}>
+              {placeholder}
+            </Text>
+          )}
+          <ThemedTextInput
+            ref={inputRef}
+            aria-label={placeholder}
+            value={text}
+            onChangeText={(newText) => composer.updateContent({ text: newText })}
+            onSelectionChange={({ nativeEvent }) =>
+              setCursorOffsetFromEnd(Math.max(0, text.length - nativeEvent.selection.end))
+            }
+            multiline
+            style={styles.input}
+          />
+          <IconButton
+            icon={SmileyIcon}
+            label={t('chat.insertEmoji')}
+            color="textMuted"
+            onPress={emojiSheet.open}
+          />
+        </View>
+        <IconButton
+          icon={composer.isEditing ? CheckIcon : ArrowUpIcon}
+          label={t(composer.isEditing ? 'chat.saveEdit' : 'chat.send')}
+          variant={composer.canSubmit ? 'primary' : 'subtle'}
+          circleSize={sizes.touchTarget}
+          isDisabled={!composer.canSubmit}
+          onPress={composer.submit}
+        />
+      </View>
+      <SheetFrame isOpen={emojiSheet.isOpen} onClose={emojiSheet.close} height="75%">
+        <EmojiPicker
+          onSelect={(emoji) => {
+            composer.updateContent({ text: replaceUpToCursor(cursorIndex, emoji) });
+            emojiSheet.close();
+          }}
+        />
+      </SheetFrame>
+    </View>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  composer: { gap: 6, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingLeft: spacing.lg,
+    borderRadius: sizes.touchTarget / 2,
+    backgroundColor: colors.surfaceCard,
+  },
+  input: { maxHeight: 140, alignSelf: 'center' },
+  placeholder: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: sizes.touchTarget,
+    alignSelf: 'center',
+    pointerEvents: 'none',
+  },
+}));

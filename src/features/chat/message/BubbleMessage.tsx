@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount } from '@/account/Account';
+import { Bubble } from '@/components/Bubble';
+import { Text } from '@/components/Text';
+import { UserAvatar } from '@/features/users/UserAvatar';
+import { UserName } from '@/features/users/UserName';
+import { useUser } from '@/features/users/userQueries';
+import { formatTime } from '@/i18n/formatters';
+import { spacing } from '@/theme/metrics';
+
+import type { ChatRow } from '../list/chatRows';
+import { ReactionBar } from '../reactions/ReactionBar';
+import { MessageText } from '../text/MessageText';
+import { MessageMenu } from './MessageMenu';
+import { ReplyQuote } from './ReplyQuote';
+import { SendStatus } from './SendStatus';
+
+const AVATAR_SIZE = 28;
+
+/** The layout of a message in a DM. */
+export function DmMessage({ row }: { row: ChatRow }): ReactNode {
+  return <BubbleMessage row={row} showsAuthor={false} />;
+}
+
+/** The layout of a message in a group, which names the other members. */
+export function GroupMessage({ row }: { row: ChatRow }): ReactNode {
+  const { userId } = useAccount();
+  return <BubbleMessage row={row} showsAuthor={row.message.authorId !== userId} />;
+}
+
+function BubbleMessage({ row, showsAuthor }: { row: ChatRow; showsAuthor: boolean }): ReactNode {
+  const { message, sendState, startsGroup, endsGroup } = row;
+  const isOwn = message.authorId === useAccount().userId;
+  const ownKind = sendState === 'sent' ? 'outgoing' : 'unsent';
+  return (
+    <View style={[styles.row, isOwn && styles.ownRow, startsGroup && styles.groupStart]}>
+      {showsAuthor && (
+        <View style={styles.avatar}>
+          {startsGroup && <AuthorAvatar userId={message.authorId} />}
+        </View>
+      )}
+      <View style={[styles.column, isOwn && styles.ownColumn]}>
+        {showsAuthor && startsGroup && (
+          <Text variant="footnote" font="semibold" color="textMuted" style={styles.caption}>
+            <UserName userId={message.authorId} />
+          </Text>
+        )}
+        <View style={styles.content}>
+          <MessageMenu row={row}>
+            <Bubble
+              kind={isOwn ? ownKind : 'incoming'}
+              hasTail={endsGroup}
+              isHollow={message.deletedAt !== null}
+            >
+              {message.replyToId !== null && (
+                <ReplyQuote original={message.replyTo} isOnFill={isOwn} />
+              )}
+              <MessageText message={message} isOnFill={isOwn} />
+            </Bubble>
+          </MessageMenu>
+        </View>
+        <ReactionBar message={message} />
+        <SendStatus row={row} alignment="flex-end" />
+        {endsGroup && sendState === 'sent' && (
+          <Text variant="caption" color="textMuted" style={styles.caption}>
+            {formatTime(message.createdAt)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function AuthorAvatar({ userId }: { userId: string }): ReactNode {
+  const user = useUser(userId);
+  return <UserAvatar user={user} size={AVATAR_SIZE} />;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 1.5,
+  },
+  ownRow: { justifyContent: 'flex-end' },
+  groupStart: { paddingTop: spacing.sm },
+  avatar: { width: AVATAR_SIZE },
+  column: { width: '78%', alignItems: 'flex-start', gap: spacing.xs },
+  ownColumn: { alignItems: 'flex-end' },
+  content: { maxWidth: '100%' },
+  caption: { paddingHorizontal: 6 },
+});

@@ -1,0 +1,73 @@
+import { partition } from 'es-toolkit/array';
+import { ChatTeardropIcon } from 'phosphor-react-native/src/icons/ChatTeardrop';
+import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Friendship } from '@/api/generated';
+import { confirmAction } from '@/components/confirmAction';
+import { IconButton } from '@/components/IconButton';
+import { SectionedList } from '@/components/SectionedList';
+import { useOpenDmMutation } from '@/features/conversations/useOpenDmMutation';
+import { useOnlineUserIds } from '@/features/sync/syncQueries';
+import { UserRow } from '@/features/users/UserRow';
+
+import { useDeleteFriendshipMutation } from './friendMutations';
+import { NoFriendsState } from './NoFriendsState';
+
+export function FriendList({ friendships }: { friendships: Friendship[] }): ReactNode {
+  const { t } = useTranslation();
+  const onlineIds = useOnlineUserIds();
+  if (friendships.length === 0) return <NoFriendsState />;
+  const [online, offline] = partition(friendships, (item) => onlineIds.includes(item.otherUser.id));
+  return (
+    <SectionedList
+      sections={[
+        { title: t('friends.onlineSection', { count: online.length }), items: online },
+        { title: t('friends.offlineSection', { count: offline.length }), items: offline },
+      ]}
+      getItemKey={(friendship) => friendship.id}
+      renderItem={(friendship) => <FriendRow friendship={friendship} />}
+    />
+  );
+}
+
+function FriendRow({ friendship }: { friendship: Friendship }): ReactNode {
+  const { t } = useTranslation();
+  const openDmMutation = useOpenDmMutation();
+  const deleteMutation = useDeleteFriendshipMutation();
+  const { id: userId, displayName: name } = friendship.otherUser;
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('friends.removeTitle', { name }),
+      message: t('friends.removeMessage'),
+      confirmLabel: t('common.remove'),
+    });
+    if (isConfirmed) deleteMutation.mutate(friendship);
+  }
+
+  return (
+    <UserRow
+      user={friendship.otherUser}
+      onPress={() => openDmMutation.mutate(userId)}
+      actions={
+        <>
+          <IconButton
+            icon={UserMinusIcon}
+            label={t('friends.remove', { name })}
+            variant="subtle"
+            color="textMuted"
+            onPress={confirmRemoval}
+          />
+          <IconButton
+            icon={ChatTeardropIcon}
+            label={t('friends.message', { name })}
+            variant="soft"
+            onPress={() => openDmMutation.mutate(userId)}
+          />
+        </>
+      }
+    />
+  );
+}

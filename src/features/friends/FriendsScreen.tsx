@@ -1,0 +1,42 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/Screen';
+import { TabHeader } from '@/components/TabHeader';
+import { TopTabs } from '@/components/TopTabs';
+import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
+import { QueryContent } from '@/features/connection/QueryContent';
+
+import { AddFriendButton } from './AddFriendButton';
+import { FriendList } from './FriendList';
+import { useFriendshipsQuery } from './friendQueries';
+import { PendingRequestList } from './PendingRequestList';
+
+export function FriendsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useFriendshipsQuery();
+  const [tab, setTab] = useState<'all' | 'pending'>('all');
+  return (
+    <Screen>
+      <TabHeader title={t('friends.title')} action={<AddFriendButton isCompact />} />
+      <TopTabs
+        tabs={[
+          { key: 'all', label: t('friends.all') },
+          { key: 'pending', label: t('friends.pending'), badgeCount: query.data?.received.length },
+        ]}
+        selectedKey={tab}
+        onSelect={setTab}
+      />
+      <ConnectionBanner />
+      <QueryContent query={query}>
+        {({ accepted, received, sent }) =>
+          tab === 'all' ? (
+            <FriendList friendships={accepted} />
+          ) : (
+            <PendingRequestList received={received} sent={sent} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { TrayIcon } from 'phosphor-react-native/src/icons/Tray';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Friendship } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { SectionedList } from '@/components/SectionedList';
+import { StateView } from '@/components/StateView';
+import { UserRow } from '@/features/users/UserRow';
+import { formatTimeAgo } from '@/i18n/formatters';
+
+import { AddFriendButton } from './AddFriendButton';
+import { useAcceptFriendRequestMutation, useDeleteFriendshipMutation } from './friendMutations';
+
+type PendingRequestListProps = { received: Friendship[]; sent: Friendship[] };
+
+export function PendingRequestList({ received, sent }: PendingRequestListProps): ReactNode {
+  const { t } = useTranslation();
+  if (received.length + sent.length === 0) {
+    return (
+      <StateView
+        icon={TrayIcon}
+        title={t('friends.noPendingTitle')}
+        description={t('friends.noPendingDescription')}
+      >
+        <AddFriendButton />
+      </StateView>
+    );
+  }
+  return (
+    <SectionedList
+      sections={[
+        { title: t('friends.receivedSection', { count: received.length }), items: received },
+        { title: t('friends.sentSection', { count: sent.length }), items: sent },
+      ]}
+      getItemKey={(request) => request.id}
+      renderItem={(request) => <PendingRequestRow request={request} />}
+    />
+  );
+}
+
+function PendingRequestRow({ request }: { request: Friendship }): ReactNode {
+  const { t } = useTranslation();
+  const acceptMutation = useAcceptFriendRequestMutation();
+  const deleteMutation = useDeleteFriendshipMutation();
+  const name = request.otherUser.displayName;
+  const isReceived = request.requesterId === request.otherUser.id;
+  return (
+    <UserRow
+      user={request.otherUser}
+      detail={formatTimeAgo(request.createdAt)}
+      actions={
+        isReceived ? (
+          <>
+            <IconButton
+              icon={XIcon}
+              label={t('friends.decline', { name })}
+              variant="subtle"
+              color="textMuted"
+              onPress={() => deleteMutation.mutate(request)}
+            />
+            <IconButton
+              icon={CheckIcon}
+              label={t('friends.accept', { name })}
+              variant="primary"
+              onPress={() => acceptMutation.mutate(request)}
+            />
+          </>
+        ) : (
+          <Button
+            label={t('common.cancel')}
+            accessibilityLabel={t('friends.cancelRequest', { name })}
+            variant="neutral"
+            isCompact
+            onPress={() => deleteMutation.mutate(request)}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { noop } from 'es-toolkit/function';
+
+import { type Account, useAccount } from '@/account/Account';
+import { getErrorCode } from '@/api/ApiError';
+import type { Friendship } from '@/api/generated';
+import { showErrorToast } from '@/components/toast';
+
+import { cacheFriendship, evictFriendship } from './friendQueries';
+
+export function useSendFriendRequestMutation(): UseMutationResult<Friendship, Error, string> {
+  const account = useAccount();
+  return useMutation({
+    mutationFn: async (username) =>
+      (await account.api.sendFriendRequest({ body: { username } })).data,
+    onSuccess: (friendship) => cacheFriendship(account, friendship),
+    onError: noop,
+  });
+}
+
+export function useAcceptFriendRequestMutation(): UseMutationResult<unknown, Error, Friendship> {
+  const account = useAccount();
+  return useMutation({
+    mutationFn: ({ id }) => account.api.acceptFriendRequest({ path: { friendshipId: id } }),
+    onMutate: (friendship) => cacheFriendship(account, { ...friendship, status: 'accepted' }),
+    onError: (error, friendship) => rollBackFriendship(account, friendship, error),
+  });
+}
+
+/** Declines or cancels a request, or removes a friend. */
+export function useDeleteFriendshipMutation(): UseMutationResult<unknown, Error, Friendship> {
+  const account = useAccount();
+  return useMutation({
+    mutationFn: ({ id }) => account.api.deleteFriendship({ path: { friendshipId: id } }),
+    onMutate: ({ id }) => evictFriendship(account, id),
+    onError: (error, friendship) => rollBackFriendship(account, friendship, error),
+  });
+}
+
+function rollBackFriendship(account: Account, friendship: Friendship, error: unknown): void {
+  if (getErrorCode(error) === 'not_found') {
+    evictFriendship(account, friendship.id);
+  } else {
+    cacheFriendship(account, friendship);
+  }
+  showErrorToast(error);
+}

@@ -1,0 +1,33 @@
+import { omit } from 'es-toolkit/object';
+import { useStore } from 'zustand';
+
+import { type Account, defineAccountResource, useAccount } from '@/account/Account';
+import { UNSENT_KEY_PREFIX } from '@/account/AccountStorage';
+import { createAccountStore } from '@/account/createAccountStore';
+import type { ReplyPreview } from '@/api/generated';
+
+import type { ComposerText } from './mentions';
+
+export type Draft = ComposerText & { replyTo: ReplyPreview | null };
+
+export const EMPTY_DRAFT: Draft = { text: '', mentionsByLabel: {}, replyTo: null };
+
+const getDraftStore = defineAccountResource((account) =>
+  createAccountStore<{ drafts: Record<string, Draft> }>(
+    account,
+    { drafts: {} },
+    { name: `${UNSENT_KEY_PREFIX}drafts`, version: 1 },
+  ),
+);
+
+export function useDraft(scopeId: string): Draft {
+  return useStore(getDraftStore(useAccount()), ({ drafts }) => drafts[scopeId] ?? EMPTY_DRAFT);
+}
+
+export function updateDraft(account: Account, scopeId: string, changes: Partial<Draft>): void {
+  getDraftStore(account).setState(({ drafts }) => {
+    const draft = { ...EMPTY_DRAFT, ...drafts[scopeId], ...changes };
+    const isEmpty = draft.text === '' && draft.replyTo === null;
+    return { drafts: isEmpty ? omit(drafts, [scopeId]) : { ...drafts, [scopeId]: draft } };
+  });
+}

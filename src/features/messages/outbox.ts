@@ -1,0 +1,62 @@
+import { randomUUID } from 'expo-crypto';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { type Account, defineAccountResource, useAccount } from '@/account/Account';
+import { type QueuedWrite, WriteQueue } from '@/account/WriteQueue';
+import type { Message, ReplyPreview } from '@/api/generated';
+
+import { receiveMessage } from './messageEvents';
+
+export const MAX_MESSAGE_LENGTH = 4000;
+
+type OutgoingContent = { scopeId: string; body: string; replyTo: ReplyPreview | null };
+type OutgoingMessage = OutgoingContent & { clientMessageId: string; createdAt: string };
+
+export type OutboxEntry = QueuedWrite<OutgoingMessage>;
+
+export const getOutbox = defineAccountResource(
+  (account) =>
+    new WriteQueue<OutgoingMessage>(account, {
+      name: 'outbox',
+      version: 1,
+      getOrderingKey: ({ scopeId }) => scopeId,
+      send: async ({ scopeId, clientMessageId, body, replyTo }) => {
+        const payload = { scopeId, clientMessageId, body, replyToId: replyTo?.id };
+        receiveMessage(account, await account.connection.request('message.send', payload));
+      },
+    }),
+);
+
+export function enqueueMessage(account: Account, content: OutgoingContent): void {
+  getOutbox(account).enqueue({
+    ...content,
+    clientMessageId: randomUUID(),
+    createdAt: new Date().toISOString(),
+  });
+}
+
+export function useOutboxEntries(scopeId: string): OutboxEntry[] {
+  return useStore(
+    getOutbox(useAccount()).store,
+    useShallow(({ writes }) => writes.filter(({ payload }) => payload.scopeId === scopeId)),
+  );
+}
+
+/** Returns the message that stands for an outbox entry until the server has stored it. */
+export function createUnsentMessage({ id, payload }: OutboxEntry, authorId: string): Message {
+  return {
+    ...payload,
+    id,
+    authorId,
+    sequenceNumber: Infinity,
+    revision: 0,
+    systemEvent: null,
+    replyToId: payload.replyTo?.id ?? null,
+    attachments: [],
+    mentionedIds: [],
+    reactions: [],
+    editedAt: null,
+    deletedAt: null,
+  };
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { HardDrivesIcon } from 'phosphor-react-native/src/icons/HardDrives';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@/account/Account';
+import { getServerAddress } from '@/account/Server';
+import { Card } from '@/components/Card';
+import { Screen, ScreenScrollView } from '@/components/Screen';
+import { SettingsRow } from '@/components/SettingsRow';
+import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
+
+import { CurrentUserHeader } from './CurrentUserHeader';
+import { useThemePreference } from './preferenceStore';
+import { SignOutRow } from './SignOutRow';
+
+export function YouScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { server } = useAccount();
+  const theme = useThemePreference();
+  return (
+    <Screen>
+      <ConnectionBanner />
+      <ScreenScrollView isAboveTabBar>
+        <CurrentUserHeader />
+        <Card>
+          <SettingsRow
+            icon={HardDrivesIcon}
+            title={server.name}
+            description={getServerAddress(server)}
+          />
+        </Card>
+        <Card>
+          <SettingsRow
+            icon={MoonIcon}
+            title={t('settings.appearance')}
+            value={t(`settings.themes.${theme}`)}
+            onPress={() => router.push('/settings/appearance')}
+          />
+          <SettingsRow
+            icon={InfoIcon}
+            title={t('settings.about')}
+            onPress={() => router.push('/settings/about')}
+          />
+        </Card>
+        <Card>
+          <SignOutRow />
+        </Card>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

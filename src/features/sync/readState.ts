@@ -1,0 +1,55 @@
+import { useStore } from 'zustand';
+
+import { type Account, defineAccountResource, useAccount } from '@/account/Account';
+import { type QueuedWrite, WriteQueue } from '@/account/WriteQueue';
+import type { ScopeState } from '@/api/generated';
+
+import { receiveScopeState } from './scopeStateUpdates';
+import { getSyncSnapshot, useSyncSelector } from './syncQueries';
+
+/** The user has read up to `sequenceNumber`, which was the newest message at `revision`. */
+type ReadMark = { scopeId: string; sequenceNumber: number; revision: number };
+
+export const getReadMarkQueue = defineAccountResource(
+  (account) =>
+    new WriteQueue<ReadMark>(account, {
+      name: 'readMarks',
+      version: 1,
+      getOrderingKey: ({ scopeId }) => scopeId,
+      send: async ({ scopeId, sequenceNumber }) => {
+        const response = await account.api.markRead({
+          path: { scopeId },
+          body: { sequenceNumber },
+        });
+        receiveScopeState(account, response.data);
+      },
+      onFailure: (write, _error, queue) => queue.remove(write.id),
+    }),
+);
+
+export function markScopeRead(account: Account, mark: ReadMark): void {
+  const queue = getReadMarkQueue(account);
+  const { writes } = queue.store.getState();
+  const state = getSyncSnapshot(account)?.scopes[mark.scopeId];
+  if (state && applyReadMarks(state, writes).lastReadSequenceNumber >= mark.sequenceNumber) return;
+  for (const write of writes) {
+    if (write.payload.scopeId === mark.scopeId) queue.remove(write.id);
+  }
+  queue.enqueue(mark);
+}
+
+/** Returns a scope's read state, including a read mark that the server has not yet confirmed. */
+export function useScopeState(scopeId: string): ScopeState | undefined {
+  const { writes } = useStore(getReadMarkQueue(useAccount()).store);
+  const state = useSyncSelector((snapshot) => snapshot.scopes[scopeId]);
+  return state && applyReadMarks(state, writes);
+}
+
+function applyReadMarks(state: ScopeState, writes: QueuedWrite<ReadMark>[]): ScopeState {
+  const mark = writes.find(({ payload }) => payload.scopeId === state.scopeId)?.payload;
+  if (!mark) return state;
+  const lastReadSequenceNumber = Math.max(state.lastReadSequenceNumber, mark.sequenceNumber);
+  return mark.revision >= state.revision
+    ? { ...state, lastReadSequenceNumber, unreadCount: 0, mentionCount: 0 }
+    : { ...state, lastReadSequenceNumber };
+}

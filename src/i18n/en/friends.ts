@@ -1,0 +1,32 @@
+export const friends = {
+  title: 'Friends',
+  all: 'All',
+  pending: 'Pending',
+  addFriend: 'Add friend',
+  addAFriend: 'Add a friend',
+  addHint: 'Your username is @{{username}}',
+  sendRequest: 'Send request',
+  requestSent: 'Friend request sent to {{name}}',
+  nowFriends: 'You and {{name}} are now friends',
+  onlineSection: 'Online · {{count}}',
+  offlineSection: 'Offline · {{count}}',
+  receivedSection: 'Received · {{count}}',
+  sentSection: 'Sent · {{count}}',
+  message: 'Message {{name}}',
+  accept: 'Accept {{name}}',
+  decline: 'Decline {{name}}',
+  cancelRequest: 'Cancel request to {{name}}',
+  remove: 'Remove {{name}}',
+  removeTitle: 'Remove {{name}} as a friend?',
+  removeMessage: "Your messages stay, but you'll need a new request to be friends again.",
+  emptyTitle: 'No friends yet',
+  emptyDescription: 'Add someone by their username to start chatting.',
+  noPendingTitle: 'No pending requests',
+  noPendingDescription: 'Requests you send and receive will show up here.',
+};
+
+export const friendErrors = {
+  username_not_found: 'Nobody on this server has that username.',
+  self_friend_request: "That's your own username.",
+  already_friends: "You're already friends.",
+};

@@ -1,0 +1,43 @@
+export const groups = {
+  newGroup: 'New group',
+  create: 'Create',
+  add: 'Add',
+  addMembers: 'Add friends',
+  pickRange: 'Pick {{minimum}}–{{maximum}} friends',
+  selectedCount: '{{count}} of {{maximum}} selected',
+  alreadyMember: 'In the group',
+  full: 'This group is full',
+  memberCount_one: '{{count}} member',
+  memberCount_other: '{{count}} members',
+  membersSection: 'Members · {{count}}',
+  owner: 'Owner',
+  rename: 'Rename group',
+  nameLabel: 'Group name',
+  nameHint: "Leave it empty to show the members' names.",
+  nameTooLong: 'Use up to 100 characters.',
+  removeMember: 'Remove {{name}}',
+  removeTitle: 'Remove {{name}} from the group?',
+  removeMessage: "They won't be able to read or send its messages.",
+  leave: 'Leave group',
+  leaveConfirm: 'Leave',
+  leaveTitle: 'Leave {{name}}?',
+  leaveMessage: "You won't see its messages unless a member adds you again.",
+  leaveAsOwnerMessage:
+    "{{name}} becomes the owner. You won't see the group's messages unless a member adds you again.",
+  leaveAsLastMessage: "You're the last member, so the group and its messages will be deleted.",
+  events: {
+    group_created: '{{actor}} created the group',
+    group_renamed: '{{actor}} named the group “{{groupName}}”',
+    name_removed: "{{actor}} removed the group's name",
+    members_added: '{{actor}} added {{names}}',
+    member_removed: '{{actor}} removed {{names}}',
+    member_left: '{{actor}} left the group',
+    owner_changed: '{{actor}} is now the owner',
+  },
+};
+
+export const groupErrors = {
+  group_full: 'A group can have up to 10 members.',
+  not_a_friend: 'You can only add your friends to a group.',
+  group_invitation_refused: "One of the friends you picked isn't accepting messages from you.",
+};

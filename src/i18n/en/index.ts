@@ -1,0 +1,28 @@
+import { auth, authErrors } from './auth';
+import { chat, chatErrors } from './chat';
+import { common, commonErrors, time } from './common';
+import { conversations } from './conversations';
+import { friendErrors, friends } from './friends';
+import { groupErrors, groups } from './groups';
+import { servers } from './servers';
+import { settings } from './settings';
+
+export const en = {
+  auth,
+  chat,
+  common,
+  conversations,
+  friends,
+  groups,
+  servers,
+  settings,
+  time,
+  // User text by API error code.
+  errors: {
+    ...authErrors,
+    ...chatErrors,
+    ...commonErrors,
+    ...friendErrors,
+    ...groupErrors,
+  },
+};

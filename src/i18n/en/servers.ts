@@ -1,0 +1,20 @@
+export const servers = {
+  tagline: 'Chat, call and hang out with your people. No ads, no tracking.',
+  hostedTitle: 'Hosted service',
+  hostedDescription: 'Start right away',
+  customTitle: 'Custom server URL',
+  customDescription: 'Your family, school or team',
+  addressLabel: 'Server address',
+  addressPlaceholder: 'chat.example.org',
+  recent: 'Recent',
+  removeRecent: 'Remove {{name}} from recent servers',
+  connect: 'Connect',
+  problems: {
+    invalidAddress: 'Enter a server address, like chat.example.org.',
+    httpsRequired: 'HTTPS is required. Use an https:// address.',
+    unreachable: "Can't reach this server. Check the address and your connection.",
+    notVeranda: "That address isn't a Veranda server.",
+    serverTooOld: 'Server too old. Ask its admin to update it.',
+    appTooOld: 'This app is too old for that server. Update Veranda to connect.',
+  },
+};

@@ -1,0 +1,38 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { sessionStore } from '@/account/sessionStore';
+import { ConfirmationDialog } from '@/components/ConfirmationDialog';
+import { ToastHost } from '@/components/ToastHost';
+import { preferenceStore } from '@/features/settings/preferenceStore';
+import { useIsHydrated } from '@/hooks/useIsHydrated';
+import { fontAssets } from '@/theme/typography';
+
+import { ThemeProvider } from './ThemeProvider';
+
+export function RootProviders({ children }: { children: ReactNode }): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const areSessionsLoaded = useIsHydrated(sessionStore);
+  const arePreferencesLoaded = useIsHydrated(preferenceStore);
+  const isReady = (areFontsLoaded || fontError) && areSessionsLoaded && arePreferencesLoaded;
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeProvider>
+          {children}
+          <ConfirmationDialog />
+          <ToastHost />
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
