@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.clients import PASSWORD, get_json
 from tests.support.mail import extract_code
 
 
@@ -19,3 +20,14 @@ def sign_in(api_client):
     return lambda email, password: api_client.post(
         "/auth/sign-in", {"email": email, "password": password}
     )
+
+
+@pytest.fixture
+def delete_account(task_queue):
+    """A function that deletes a user's account and runs the job to completion."""
+
+    def delete_account(user, **fields):
+        get_json(user.delete("/account", {"password": PASSWORD, **fields}))
+        task_queue.run_tasks()
+
+    return delete_account

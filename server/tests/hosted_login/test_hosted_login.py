@@ -156,3 +156,11 @@ def test_start_up_does_not_import_authlib():
     script = "import sys, dev.app; dev.app.create_app(); print('authlib' in sys.modules)"
 
     assert subprocess.check_output([sys.executable, "-c", script], text=True) == "False\n"
+
+
+def test_account_is_deleted_without_a_password(hosted_login):
+    user = hosted_login.create_user()
+
+    get_json(user.delete("/account", {}))
+
+    assert get_json(hosted_login.sign_in(hosted_login.fetch_code()))["signedIn"] is None

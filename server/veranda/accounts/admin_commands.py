@@ -1,6 +1,7 @@
 import click
 from sqlalchemy import or_, select
 
+from veranda.accounts.deletion import request_deletion
 from veranda.accounts.passwords import set_password
 from veranda.accounts.suspension import restore_user, suspend_user
 from veranda.admin.cli import admin_cli
@@ -74,6 +75,15 @@ def restore_user_command(user: str) -> None:
     """Let the suspended USER (a username or email) sign in again."""
     restore_user(find_user(user).id)
     click.echo(f"Restored {user}.")
+
+
+@admin_cli.command("delete-user")
+@click.argument("user")
+@click.confirmation_option(prompt="Delete this account and its data for good?")
+def delete_user_command(user: str) -> None:
+    """Delete USER (a username or email). Their communities pass to the highest member."""
+    request_deletion(find_user(user).id, new_owner_ids={})
+    click.echo(f"Deleted {user}. The worker is erasing their data.")
 
 
 def find_user(username_or_email: str) -> User:

@@ -30,9 +30,9 @@ PASSWORD_CHECK_LIMIT = RateLimit("password_check", count=15, minutes=10)
 RESET_ADDRESS_LIMIT = RateLimit("password_reset_address", count=200, minutes=10)
 
 
-def require_current_password(user: User, password: str) -> None:
+def require_current_password(user: User, password: str | None) -> None:
     enforce_rate_limit(PASSWORD_CHECK_LIMIT, user.id)
-    if not verify_password(password, user.password_hash):
+    if not password or not verify_password(password, user.password_hash):
         raise WrongPasswordError("current password is incorrect")
 
 

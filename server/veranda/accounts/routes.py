@@ -1,6 +1,7 @@
 from apiflask import APIBlueprint, EmptySchema
+from flask import Response
 
-from veranda.accounts import devices, email_change, passwords, schemas
+from veranda.accounts import deletion, devices, email_change, exports, passwords, schemas
 from veranda.auth.guard import (
     allow_anonymous,
     get_client_address,
@@ -71,4 +72,38 @@ def sign_out_other_devices() -> str:
 @blueprint.output(EmptySchema, status_code=204)
 def sign_out_device(device_id: str) -> str:
     devices.sign_out_device(get_current_user_id(), device_id)
+    return ""
+
+
+@blueprint.get("/account/export")
+@blueprint.output(schemas.DataExportStatus)
+def get_data_export() -> schemas.DataExportStatus:
+    return exports.get_export_status(get_current_user_id())
+
+
+@blueprint.post("/account/export")
+@blueprint.output(schemas.DataExportStatus, status_code=202)
+def request_data_export() -> schemas.DataExportStatus:
+    return exports.request_export(get_current_user_id())
+
+
+@blueprint.post("/account/export/link")
+@blueprint.output(schemas.DataExportLink)
+def create_data_export_link() -> schemas.DataExportLink:
+    return exports.create_export_link(get_current_identity())
+
+
+@blueprint.get("/account/export/archive")
+@allow_anonymous
+@blueprint.input(schemas.DataExportDownloadQuery, location="query", arg_name="query")
+@blueprint.doc(hide=True)
+def download_data_export(query: schemas.DataExportDownloadQuery) -> Response:
+    return exports.create_export_response(query.token)
+
+
+@blueprint.delete("/account")
+@blueprint.input(schemas.DeleteAccountRequest, arg_name="body")
+@blueprint.output(EmptySchema, status_code=204)
+def delete_account(body: schemas.DeleteAccountRequest) -> str:
+    deletion.delete_own_account(get_current_user_id(), body)
     return ""

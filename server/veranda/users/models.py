@@ -48,7 +48,7 @@ class User(Model):
 
     @property
     def avatar_url(self) -> str | None:
-        return get_picture_url(self.avatar_token)
+        return None if self.is_deleted else get_picture_url(self.avatar_token)
 
     @property
     def has_password(self) -> bool:
