@@ -24,12 +24,15 @@ export default function getConfig(): ExpoConfig {
     icon: './assets/images/icon.png',
     ios: {
       bundleIdentifier: APP_ID,
+      appleTeamId: process.env.APPLE_TEAM_ID,
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: APP_ID,
       // Cached messages must not be copied to a cloud backup.
       allowBackup: false,
+      // react-native-webrtc's plugin adds this, but the app never draws over other apps.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
       adaptiveIcon: {
         foregroundImage: './assets/images/adaptive-icon-foreground.png',
         monochromeImage: './assets/images/adaptive-icon-foreground.png',
@@ -52,6 +55,27 @@ export default function getConfig(): ExpoConfig {
         'expo-build-properties',
         { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
       ],
+      [
+        '@config-plugins/react-native-webrtc',
+        {
+          cameraPermission:
+            'Veranda uses your camera for video calls, and for photos and videos that you send.',
+          microphonePermission:
+            'Veranda uses your microphone for calls, and for voice messages and videos that you send.',
+        },
+      ],
+      [
+        'expo-asset',
+        {
+          assets: [
+            './assets/sounds/incallmanager_ringtone.mp3',
+            './assets/sounds/incallmanager_ringback.mp3',
+          ],
+        },
+      ],
+      ['./plugins/withForegroundService', { types: ['mediaPlayback', 'microphone', 'camera'] }],
+      './plugins/withCalls',
+      '@bacons/apple-targets',
     ],
     experiments: { typedRoutes: true, reactCompiler: true },
     extra: { hostedServiceUrl: getHostedServiceUrl() },

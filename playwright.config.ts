@@ -1,15 +1,27 @@
 import { defineConfig } from '@playwright/test';
 
 import {
+  canRunRelay,
   findChromium,
   getDatabaseUrl,
   PREVIEW_PORT,
   PREVIEW_URL,
+  RELAY_PORT,
   SERVER_PORT,
   SERVER_URL,
 } from './e2e/support/environment';
 
 const DEV_COMMAND = '.venv/bin/python -m dev';
+const RELAY_ENVIRONMENT = {
+  JANUS_URL: `http://127.0.0.1:${RELAY_PORT}/janus`,
+  JANUS_API_PORT: String(RELAY_PORT),
+  JANUS_API_SECRET: 'end-to-end-tests',
+};
+const RELAY_SERVER = {
+  command: 'deploy/janus/start-janus.sh --ice-enforce-list=$E2E_MEDIA_INTERFACE',
+  url: `${RELAY_ENVIRONMENT.JANUS_URL}/info`,
+  env: RELAY_ENVIRONMENT,
+};
 
 export default defineConfig({
   testDir: 'e2e',
@@ -28,7 +40,15 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+        '--allow-loopback-in-peer-connection',
+        '--autoplay-policy=no-user-gesture-required',
+      ],
+    },
   },
   webServer: [
     {
@@ -40,11 +60,13 @@ export default defineConfig({
         PUBLIC_URL: SERVER_URL,
         // Every test user signs up from the same address.
         RATE_LIMIT_MULTIPLIER: '100',
+        ...(canRunRelay() && RELAY_ENVIRONMENT),
       },
     },
     {
       command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
       url: PREVIEW_URL,
     },
+    ...(canRunRelay() ? [RELAY_SERVER] : []),
   ],
 });

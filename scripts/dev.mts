@@ -1,12 +1,13 @@
 /** `npm run dev`: prepares the database, then runs the server and both bundlers until Ctrl-C. */
 
 import { spawnSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 
-import concurrently from 'concurrently';
+import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 
 const PYTHON = '.venv/bin/python';
 
@@ -47,11 +48,31 @@ function prepareDatabase(): void {
   if (status !== 0) process.exit(1);
 }
 
+type Relay = { environment: Record<string, string>; commands: ConcurrentlyCommandInput[] };
+
+/** Uses the relay at JANUS_URL if that is set, and otherwise the `janus` on PATH. */
+async function configureRelay(): Promise<Relay | undefined> {
+  if (process.env.JANUS_URL) return undefined;
+  if (spawnSync('janus', ['--help']).error) {
+    console.log('Calls are off: `janus` is not on PATH, and JANUS_URL is not set.');
+    return undefined;
+  }
+  const port = await requireFreePort('JANUS_API_PORT', 8088);
+  const environment = {
+    JANUS_URL: `http://127.0.0.1:${port}/janus`,
+    JANUS_API_PORT: String(port),
+    JANUS_API_SECRET: randomUUID(),
+  };
+  const command = { name: 'janus', command: 'deploy/janus/start-janus.sh', env: environment };
+  return { environment, commands: [command] };
+}
+
 const serverPort = await requireFreePort('SERVER_PORT', 8000);
 const bundlerPort = await requireFreePort('BUNDLER_PORT', 8081);
 const previewPort = await requireFreePort('PREVIEW_PORT', 8082);
 const lanAddress = getLanAddress();
 const serverUrl = `http://${lanAddress}:${serverPort}`;
+const relay = await configureRelay();
 prepareDatabase();
 
 console.log(`
@@ -69,8 +90,9 @@ const { result } = concurrently(
       name: 'server',
       command: `${PYTHON} -u -m dev run-server --host 0.0.0.0 --port ${serverPort}`,
       cwd: 'server',
-      env: { PUBLIC_URL: serverUrl },
+      env: { ...relay?.environment, PUBLIC_URL: serverUrl },
     },
+    ...(relay?.commands ?? []),
     {
       name: 'phone',
       command: `expo start --dev-client --port ${bundlerPort}`,

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 export const SERVER_PORT = Number(process.env.E2E_PORT ?? 8200);
 export const PREVIEW_PORT = SERVER_PORT + 1;
+export const RELAY_PORT = SERVER_PORT + 2;
 export const SERVER_URL = `http://127.0.0.1:${SERVER_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
@@ -21,4 +22,9 @@ export function findProgram(name: string): string | undefined {
 /** Returns undefined to use the browser that `playwright install` downloads. */
 export function findChromium(): string | undefined {
   return process.env.CHROMIUM_PATH ?? findProgram('chromium') ?? findProgram('chromium-browser');
+}
+
+/** Calls need Janus, and the interface that scripts/run-in-network-namespace.sh creates. */
+export function canRunRelay(): boolean {
+  return Boolean(findProgram('janus') && process.env.E2E_MEDIA_INTERFACE);
 }

@@ -67,3 +67,11 @@ export function formatList(items: string[]): string {
   if (items.length < 2) return items.join('');
   return t('common.list', { first: items.slice(0, -1).join(', '), last: items.at(-1) });
 }
+
+/** "0:12", "24:08" or "1:02:03". */
+export function formatDuration(totalSeconds: number): string {
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = String(Math.floor(totalSeconds / 60) % 60);
+  const seconds = String(Math.floor(totalSeconds) % 60).padStart(2, '0');
+  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+}

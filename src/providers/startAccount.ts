@@ -1,6 +1,7 @@
 import type { Account } from '@/account/Account';
 import { startQueryPersistence } from '@/account/queryPersistence';
 import { startConnection } from '@/account/startConnection';
+import { startCalls } from '@/features/calls/activeCall';
 import { subscribeToConversationEvents } from '@/features/conversations/conversationEvents';
 import { subscribeToFriendEvents } from '@/features/friends/friendQueries';
 import { getMessageChangeQueue } from '@/features/messages/messageChanges';
@@ -16,6 +17,7 @@ export function startAccount(account: Account): Unsubscribe {
   return combineSubscriptions(
     startQueryPersistence(account),
     startSync(account),
+    startCalls(account),
 
     subscribeToConversationEvents(account),
     subscribeToFriendEvents(account),

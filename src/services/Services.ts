@@ -1,11 +1,17 @@
 import { createRequiredContext } from '@/lib/createRequiredContext';
 
+import type { CallAudio } from './CallAudio';
+import type { ForegroundService } from './ForegroundService';
 import type { SecureStorage } from './SecureStorage';
+import type { WebRtc } from './WebRtc';
 
 /** The device capabilities and build configuration that an entry point passes to `createApp`. */
 export type Services = {
   hostedServiceUrl: string;
   secureStorage: SecureStorage;
+  webRtc: WebRtc;
+  callAudio: CallAudio;
+  foregroundService: ForegroundService;
   /** Themes what the system draws for the app, such as menus and pickers. */
   setNativeColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;
 };

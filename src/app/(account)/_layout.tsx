@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useActiveSession } from '@/account/sessionStore';
+import { IncomingCallHost } from '@/features/calls/screen/IncomingCallHost';
 import { AccountProvider } from '@/providers/AccountProvider';
 
 export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
@@ -14,7 +15,13 @@ export default function AccountLayout(): ReactNode {
   if (!session) return null;
   return (
     <AccountProvider key={session.accountId} session={session}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: route.name === 'call' ? 'slide_from_bottom' : 'default',
+        })}
+      />
+      <IncomingCallHost />
     </AccountProvider>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ActiveCallBar, JoinCallBar } from '@/features/calls/CallBar';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 
 import { ChatContext, createChatStore } from './ChatContext';
@@ -34,6 +35,8 @@ export function ChatView({ scope, targetSequenceNumber }: ChatViewProps): ReactN
   return (
     <ChatContext value={context}>
       <ConnectionBanner />
+      <ActiveCallBar />
+      <JoinCallBar scopeId={scope.id} />
       {/* The keyboard covers the home indicator, so the offset takes that inset back. */}
       <KeyboardAvoidingView
         behavior="padding"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/account/Account';
 import type { Conversation } from '@/api/generated';
 import { Span } from '@/components/Text';
+import { describeCallEntry } from '@/features/calls/callText';
 import { GroupEventText } from '@/features/groups/GroupEventText';
 import { useDraft } from '@/features/messages/drafts';
 import { MessageSnippet } from '@/features/messages/MessageSnippet';
@@ -36,7 +37,8 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
   const unsentEntry = outboxEntries.at(-1);
   const message = unsentEntry ? createUnsentMessage(unsentEntry, userId) : conversation.lastMessage;
   if (!message) return t('conversations.noMessages');
-  if (message.systemEvent && message.systemEvent.type !== 'call') {
+  if (message.systemEvent?.type === 'call') return describeCallEntry(message.systemEvent);
+  if (message.systemEvent) {
     return <GroupEventText actorId={message.authorId} event={message.systemEvent} />;
   }
   const isOwn = message.authorId === userId;

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SideDrawer } from '@/components/SideDrawer';
+import { CallButtons } from '@/features/calls/CallButtons';
 import { ChatFallbackScreen } from '@/features/chat/ChatFallbackScreen';
 import { ChatView } from '@/features/chat/ChatView';
 import { useLeaveWhenNotFound } from '@/features/connection/useLeaveWhenNotFound';
@@ -42,12 +43,15 @@ export function ConversationScreen({
         <ScreenHeader
           title={<ConversationHeading conversation={conversation} onPress={drawer.open} />}
           actions={
-            <IconButton
-              icon={conversation.kind === 'group' ? UsersIcon : InfoIcon}
-              label={t('conversations.details')}
-              color="primaryText"
-              onPress={drawer.open}
-            />
+            <>
+              <CallButtons conversationId={conversation.id} />
+              <IconButton
+                icon={conversation.kind === 'group' ? UsersIcon : InfoIcon}
+                label={t('conversations.details')}
+                color="primaryText"
+                onPress={drawer.open}
+              />
+            </>
           }
         />
         <ChatView scope={scope} targetSequenceNumber={targetSequenceNumber} />

@@ -1,4 +1,4 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
 import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
 import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge } from '@/components/Badge';
 import { Icon, type IconComponent } from '@/components/Icon';
+import { ActiveCallBar } from '@/features/calls/CallBar';
 import { useReceivedRequestCount } from '@/features/friends/friendQueries';
 import { sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/ThemeContext';
@@ -23,6 +24,12 @@ export function MainTabs(): ReactNode {
   const requestCount = useReceivedRequestCount();
   return (
     <Tabs
+      tabBar={(props) => (
+        <>
+          <ActiveCallBar />
+          <BottomTabBar {...props} />
+        </>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primaryText,

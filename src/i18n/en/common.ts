@@ -25,6 +25,7 @@ export const common = {
   crashDescription: 'Your messages and drafts are safe. Try opening this screen again.',
   notFoundTitle: "This link doesn't lead anywhere",
   notFoundDescription: 'It may be mistyped or out of date.',
+  backgroundActivity: 'Running in the background',
   goHome: 'Go to Home',
   discardTitle: 'Discard changes?',
   discardMessage: "What you entered here won't be saved.",

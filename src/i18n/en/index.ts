@@ -1,4 +1,5 @@
 import { auth, authErrors } from './auth';
+import { callErrors, calls } from './calls';
 import { chat, chatErrors } from './chat';
 import { common, commonErrors, time } from './common';
 import { conversations } from './conversations';
@@ -9,6 +10,7 @@ import { settings } from './settings';
 
 export const en = {
   auth,
+  calls,
   chat,
   common,
   conversations,
@@ -20,6 +22,7 @@ export const en = {
   // User text by API error code.
   errors: {
     ...authErrors,
+    ...callErrors,
     ...chatErrors,
     ...commonErrors,
     ...friendErrors,

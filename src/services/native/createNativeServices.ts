@@ -2,12 +2,18 @@ import Constants from 'expo-constants';
 import { Appearance } from 'react-native';
 
 import type { Services } from '../Services';
+import { createNativeForegroundService } from './createNativeForegroundService';
+import { nativeCallAudio } from './nativeCallAudio';
 import { nativeSecureStorage } from './nativeSecureStorage';
+import { nativeWebRtc } from './nativeWebRtc';
 
 export function createNativeServices(): Services {
   return {
     hostedServiceUrl: Constants.expoConfig?.extra?.hostedServiceUrl,
     secureStorage: nativeSecureStorage,
+    webRtc: nativeWebRtc,
+    callAudio: nativeCallAudio,
+    foregroundService: createNativeForegroundService(),
     setNativeColorScheme: Appearance.setColorScheme,
   };
 }
