@@ -91,6 +91,14 @@ def delete_friendship(user_id: str, friendship_id: str) -> None:
     )
 
 
+def delete_friendship_between(user_id: str, other_id: str) -> None:
+    friendship_id = db.session.scalar(
+        select(Friendship.id).where(build_pair_condition(user_id, other_id)).with_for_update()
+    )
+    if friendship_id:
+        delete_friendship(user_id, friendship_id)
+
+
 def lock_own_friendship(user_id: str, friendship_id: str) -> Friendship:
     friendship = db.session.scalar(
         select(Friendship)

@@ -7,7 +7,7 @@ from veranda.conversations.models import ConversationMember
 from veranda.core.database import IdExpression, db
 from veranda.friends.models import Friendship, FriendshipStatus
 from veranda.presence.schemas import PresenceEvent
-from veranda.privacy.policy import build_admission_condition
+from veranda.privacy.policy import build_admission_condition, build_block_condition
 from veranda.realtime.events import publish_event
 from veranda.realtime.models import Connection
 from veranda.users.models import User
@@ -34,7 +34,18 @@ def select_contact_ids(user_id: str) -> CompoundSelect[str]:
     )
 
 
+def list_connected_contact_ids(user_id: str) -> Sequence[str]:
+    """Return the contacts who receive events about the user."""
+    contact_id = select_contact_ids(user_id).subquery().c.user_id
+    return db.session.scalars(
+        select(contact_id).where(
+            build_online_condition(contact_id), ~build_block_condition(contact_id, user_id)
+        )
+    ).all()
+
+
 def list_online_contact_ids(viewer_id: str) -> Sequence[str]:
+    """Return the contacts whom the viewer may see as online."""
     return db.session.scalars(
         select(User.id).where(
             User.id.in_(select_contact_ids(viewer_id)),

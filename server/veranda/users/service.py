@@ -38,6 +38,14 @@ def lock_user(user_id: str) -> User:
     return user
 
 
+def lock_undeleted_user(user_id: str) -> User:
+    """Lock the row for an edit, which must not undo a concurrent deletion's anonymisation."""
+    user = lock_user(user_id)
+    if user.is_deleted:
+        raise NotFoundError(f"user {user_id} is deleted")
+    return user
+
+
 def is_user_active(user_id: str) -> bool:
     """Return whether the account is neither suspended nor deleted."""
     return bool(db.session.scalar(select(IS_ACTIVE_USER).where(User.id == user_id)))
