@@ -1,4 +1,34 @@
 from tests.support.clients import get_json
+from tests.support.communities import CommunityFactory
+from tests.support.factories import create_friendship, request_friendship
+
+RELATIONSHIPS = ["stranger", "requester", "member", "friend", "blocked", "blocker"]
+ADMITTED_RELATIONSHIPS = {
+    "everyone": {"stranger", "requester", "member", "friend"},
+    "friends_members": {"member", "friend"},
+    "friends": {"friend"},
+    "nobody": set(),
+}
+# Each case is a privacy level, a relationship, and whether the level admits the relationship.
+PRIVACY_CASES = [
+    (level, relationship, relationship in admitted)
+    for level, admitted in ADMITTED_RELATIONSHIPS.items()
+    for relationship in RELATIONSHIPS
+]
+
+
+def create_relationship(user, actor, relationship):
+    """Make `actor` the `relationship` of `user`. Blocks override a friendship and a community."""
+    if relationship in {"member", "blocked", "blocker"}:
+        CommunityFactory(user).add_member(actor)
+    if relationship in {"friend", "blocked", "blocker"}:
+        create_friendship(user, actor)
+    if relationship == "requester":
+        request_friendship(actor, user)
+    elif relationship == "blocked":
+        block_user(user, actor)
+    elif relationship == "blocker":
+        block_user(actor, user)
 
 
 def block_user(blocker, blocked):
