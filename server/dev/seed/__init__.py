@@ -2,6 +2,7 @@
 
 from sqlalchemy import func, select
 
+from dev.seed.blocks import seed_blocks
 from dev.seed.communities import seed_communities
 from dev.seed.direct_messages import seed_direct_messages
 from dev.seed.groups import seed_groups
@@ -18,4 +19,5 @@ def seed_database() -> None:
     seed_direct_messages(user_ids)
     seed_groups(user_ids)
     seed_communities(user_ids)
+    seed_blocks(user_ids)
     commit_transaction()

@@ -6,7 +6,6 @@ from pathlib import Path
 
 import pytest
 from pydantic import SecretStr
-from sqlalchemy import update
 
 from tests.support.calls import accept_call, start_call
 from tests.support.factories import create_friendship
@@ -14,10 +13,7 @@ from tests.support.processes import find_free_port, require_program, run_process
 from veranda.calls.enforcement import enforce_calls
 from veranda.conversations.models import Conversation, ConversationKind, ConversationMember
 from veranda.core.database import commit_transaction, db
-from veranda.privacy.models import Block
 from veranda.scopes.service import create_scope
-from veranda.users.models import User
-from veranda.users.signals import user_access_changed
 
 START_SCRIPT = Path(__file__).parents[3] / "deploy" / "janus" / "start-janus.sh"
 API_SECRET = secrets.token_hex(16)
@@ -75,25 +71,3 @@ def group_id(app, alice, bob, carol):
         db.session.add(group)
         commit_transaction()
         return group.id
-
-
-@pytest.fixture
-def block_user(app):
-    def block_user(blocker, blocked):
-        with app.app_context():
-            db.session.add(Block(blocker_id=blocker.id, blocked_id=blocked.id))
-            user_access_changed.send(blocker.id)
-            commit_transaction()
-
-    return block_user
-
-
-@pytest.fixture
-def refuse_calls(app):
-    def refuse_calls(user):
-        with app.app_context():
-            db.session.execute(update(User).filter_by(id=user.id).values(call_from="nobody"))
-            user_access_changed.send(user.id)
-            commit_transaction()
-
-    return refuse_calls

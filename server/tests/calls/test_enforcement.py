@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.calls import emit_call_start, list_calls, list_removal_reasons, start_call
 from tests.support.clients import get_error, get_json
+from tests.support.privacy import block_user, set_privacy
 from veranda.communities.changes import publish_access_change
 from veranda.communities.models import Timeout
 from veranda.core.clock import get_utc_now
@@ -110,19 +111,19 @@ def test_signing_out_on_another_device_keeps_the_participant(alice, bob, channel
     assert owner.get_call()["participantIds"] == [alice.id, bob.id]
 
 
-def test_block_ends_a_dm_call(alice, bob, dm_call, block_user):
+def test_block_ends_a_dm_call(alice, bob, dm_call):
     block_user(alice, bob)
 
     assert list_calls(alice) == []
 
 
-def test_changing_the_call_setting_ends_a_dm_call(alice, bob, dm_call, refuse_calls):
-    refuse_calls(bob)
+def test_changing_the_call_setting_ends_a_dm_call(alice, bob, dm_call):
+    set_privacy(bob, "callFrom", "nobody")
 
     assert list_calls(alice) == []
 
 
-def test_block_hides_sources_in_a_shared_call(alice, bob, channel_call, block_user):
+def test_block_hides_sources_in_a_shared_call(alice, bob, channel_call):
     owner, member = channel_call
     owner.emit("call.update", activeSources=ALL_SOURCES)
 

@@ -11,6 +11,7 @@ from tests.support.calls import (
     list_calls,
     start_call,
 )
+from tests.support.privacy import block_user, set_privacy
 from veranda.calls.ringing import RING_TIMEOUT
 from veranda.calls.service import RING_LIMIT
 
@@ -105,8 +106,8 @@ def test_users_who_call_each_other_at_once_share_one_call(alice, bob, dm_id):
     assert first.get_call()["state"] == "active"
 
 
-def test_call_setting_refuses_the_call(alice, bob, dm_id, refuse_calls):
-    refuse_calls(bob)
+def test_call_setting_refuses_the_call(alice, bob, dm_id):
+    set_privacy(bob, "callFrom", "nobody")
 
     ack = emit_call_start(alice, dm_id)
 
@@ -114,7 +115,7 @@ def test_call_setting_refuses_the_call(alice, bob, dm_id, refuse_calls):
     assert list_calls(bob) == []
 
 
-def test_block_refuses_calls_both_ways(alice, bob, dm_id, block_user):
+def test_block_refuses_calls_both_ways(alice, bob, dm_id):
     block_user(alice, bob)
 
     codes = [emit_call_start(user, dm_id)["error"]["code"] for user in (alice, bob)]
@@ -143,10 +144,8 @@ def test_ringing_is_rate_limited(alice, dm_id):
     assert emit_call_start(alice, dm_id)["error"]["code"] == "rate_limited"
 
 
-def test_group_call_rings_only_members_who_admit_the_caller(
-    alice, bob, carol, group_id, refuse_calls
-):
-    refuse_calls(carol)
+def test_group_call_rings_only_members_who_admit_the_caller(alice, bob, carol, group_id):
+    set_privacy(carol, "callFrom", "nobody")
 
     start_call(alice, group_id)
 
