@@ -75,6 +75,8 @@ export default function getConfig(): ExpoConfig {
       ],
       ['./plugins/withForegroundService', { types: ['mediaPlayback', 'microphone', 'camera'] }],
       './plugins/withCalls',
+      ['expo-audio', { enableBackgroundPlayback: false }],
+      ['expo-image-picker', { photosPermission: 'Veranda sends only the photos that you pick.' }],
       '@bacons/apple-targets',
     ],
     experiments: { typedRoutes: true, reactCompiler: true },

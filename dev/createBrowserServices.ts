@@ -3,6 +3,7 @@ import { asyncNoop } from 'es-toolkit/function';
 import type { Services } from '@/services/Services';
 
 import { browserCallAudio } from './browserCallAudio';
+import { browserDeviceFiles } from './browserDeviceFiles';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserWebRtc } from './browserWebRtc';
 
@@ -17,6 +18,7 @@ export function createBrowserServices(): Services {
       globalThis.hostedServiceUrlOverride ??
       `http://${location.hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT}`,
     secureStorage: browserSecureStorage,
+    deviceFiles: browserDeviceFiles,
     webRtc: browserWebRtc,
     callAudio: browserCallAudio,
     foregroundService: { setHolder: asyncNoop, removeHolder: asyncNoop },

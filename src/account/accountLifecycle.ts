@@ -52,6 +52,9 @@ export async function closeAccount(
   await Promise.all([account.tokens.erase(), account.storage.erase(options)]);
   removeSession(account.id);
   openAccounts.delete(account.id);
+  const { deviceFiles } = account.services;
+  if (!options.keepsUnsent) await deviceFiles.removeDirectory(account.id);
+  await deviceFiles.clearCache();
 }
 
 export async function createAccount(session: Session, services: Services): Promise<Account> {

@@ -1,6 +1,7 @@
 import { createRequiredContext } from '@/lib/createRequiredContext';
 
 import type { CallAudio } from './CallAudio';
+import type { DeviceFiles } from './DeviceFiles';
 import type { ForegroundService } from './ForegroundService';
 import type { SecureStorage } from './SecureStorage';
 import type { WebRtc } from './WebRtc';
@@ -9,6 +10,7 @@ import type { WebRtc } from './WebRtc';
 export type Services = {
   hostedServiceUrl: string;
   secureStorage: SecureStorage;
+  deviceFiles: DeviceFiles;
   webRtc: WebRtc;
   callAudio: CallAudio;
   foregroundService: ForegroundService;

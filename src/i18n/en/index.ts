@@ -1,3 +1,4 @@
+import { attachmentErrors, attachments } from './attachments';
 import { auth, authErrors } from './auth';
 import { callErrors, calls } from './calls';
 import { chat, chatErrors } from './chat';
@@ -9,6 +10,7 @@ import { servers } from './servers';
 import { settings } from './settings';
 
 export const en = {
+  attachments,
   auth,
   calls,
   chat,
@@ -21,6 +23,7 @@ export const en = {
   time,
   // User text by API error code.
   errors: {
+    ...attachmentErrors,
     ...authErrors,
     ...callErrors,
     ...chatErrors,
