@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from dev.seed.calls import CALLS_BY_PARTNER, post_call
 from dev.seed.timeline import SeedMessage, UserIds, rewind_clock, send_messages
 from veranda.conversations.service import open_dm
 
@@ -92,7 +93,10 @@ EXCHANGES = [
 
 
 def seed_direct_messages(user_ids: UserIds) -> None:
+    remaining_calls = dict(CALLS_BY_PARTNER)
     for partner, age, messages in EXCHANGES:
         with rewind_clock(timedelta(days=30)):
             conversation = open_dm(user_ids["sam"], user_ids[partner])
         send_messages(user_ids, conversation.id, age, messages)
+        if call := remaining_calls.pop(partner, None):
+            post_call(user_ids, conversation.id, age, call)

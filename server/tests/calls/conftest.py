@@ -8,12 +8,10 @@ import pytest
 from pydantic import SecretStr
 
 from tests.support.calls import accept_call, start_call
+from tests.support.clients import get_json
 from tests.support.factories import create_friendship
 from tests.support.processes import find_free_port, require_program, run_process
 from veranda.calls.enforcement import enforce_calls
-from veranda.conversations.models import Conversation, ConversationKind, ConversationMember
-from veranda.core.database import commit_transaction, db
-from veranda.scopes.service import create_scope
 
 START_SCRIPT = Path(__file__).parents[3] / "deploy" / "janus" / "start-janus.sh"
 API_SECRET = secrets.token_hex(16)
@@ -61,13 +59,8 @@ def channel_call(alice, bob, community):
 
 
 @pytest.fixture
-def group_id(app, alice, bob, carol):
+def group_id(alice, bob, carol):
     """A group of alice and her friends bob and carol."""
     create_friendship(alice, bob)
     create_friendship(alice, carol)
-    with app.app_context():
-        members = [ConversationMember(user_id=user.id) for user in (alice, bob, carol)]
-        group = Conversation(id=create_scope(), kind=ConversationKind.GROUP, members=members)
-        db.session.add(group)
-        commit_transaction()
-        return group.id
+    return get_json(alice.post("/groups", {"userIds": [bob.id, carol.id]}))["id"]

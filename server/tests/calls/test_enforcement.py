@@ -95,6 +95,15 @@ def test_deleting_the_channel_removes_its_participants(alice, bob, community, ch
     assert list_removal_reasons(bob) == ["access_lost"]
 
 
+def test_removal_from_a_group_removes_the_participant(alice, bob, group_id):
+    start_call(alice, group_id)
+    start_call(bob, group_id)
+
+    get_json(alice.delete(f"/groups/{group_id}/members/{bob.id}"))
+
+    assert list_removal_reasons(bob) == ["access_lost"]
+
+
 def test_signing_out_removes_the_participant(alice, bob, channel_call):
     owner, _ = channel_call
 

@@ -21,6 +21,7 @@ from veranda.realtime.events import publish_event
 from veranda.scopes.models import Scope
 from veranda.scopes.service import create_scope, lock_scope
 from veranda.users.models import User
+from veranda.users.signals import user_access_changed
 
 GROUP_CHANGE_LIMIT = RateLimit("group_change", count=60, minutes=10)
 
@@ -110,6 +111,7 @@ def require_addable(actor_id: str, user_ids: Collection[str]) -> None:
 def delete_membership(group: Conversation, user_id: str) -> None:
     group.members = [member for member in group.members if member.user_id != user_id]
     db.session.flush()
+    user_access_changed.send(user_id)
     publish_event(ConversationUpdateEvent(conversation_id=group.id), [user_id])
 
 
