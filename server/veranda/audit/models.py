@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 
 from sqlalchemy import Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from veranda.core.clock import get_utc_now
 from veranda.core.database import Model, foreign_key_column, id_column
+from veranda.users.models import User
 
 
 class AuditAction(StrEnum):
@@ -23,6 +24,15 @@ class AuditAction(StrEnum):
     ROLE_DELETE = "role_delete"
     ROLE_ASSIGN = "role_assign"
     ROLE_UNASSIGN = "role_unassign"
+    INVITE_REVOKE = "invite_revoke"
+    MEMBER_TIMEOUT = "member_timeout"
+    MEMBER_TIMEOUT_REMOVE = "member_timeout_remove"
+    MEMBER_KICK = "member_kick"
+    MEMBER_BAN = "member_ban"
+    MEMBER_UNBAN = "member_unban"
+    MEMBER_MESSAGES_VIEW = "member_messages_view"
+    MESSAGE_DELETE = "message_delete"
+    REPORT_DISMISS = "report_dismiss"
 
 
 class AuditEntry(Model):
@@ -42,3 +52,6 @@ class AuditEntry(Model):
     subject_name: Mapped[str | None]
     reason: Mapped[str] = mapped_column(default="")
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
+
+    actor: Mapped[User | None] = relationship(foreign_keys=actor_id, lazy="selectin")
+    target_user: Mapped[User | None] = relationship(foreign_keys=target_user_id, lazy="selectin")

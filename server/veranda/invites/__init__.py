@@ -1,0 +1,1 @@
+"""Codes that admit users to a community."""

@@ -1,0 +1,1 @@
+"""Timeouts, kicks, bans and the review of a member's messages."""

@@ -1,0 +1,1 @@
+"""Reports of messages and users, and the queues in which they are reviewed."""
