@@ -9,7 +9,7 @@ import { SelectionMark } from './SelectionMark';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type RowLabelProps = {
+export type RowLabelProps = {
   title: string;
   description?: string;
   icon?: IconComponent;

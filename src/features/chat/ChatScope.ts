@@ -18,6 +18,8 @@ export type ChatScope = {
   placeholder: string;
   /** Replaces the composer when the user may not send. */
   composerDisabledReason: string | null;
+  /** Shown above the composer, beside the typing indicator. */
+  composerNotice?: ReactNode;
   /** Whether the user may react, and edit their own messages. */
   canParticipate: boolean;
   canManageMessages: boolean;

@@ -6,7 +6,11 @@ import { showToast } from '@/components/toast';
 
 /** Returns to Home with `message` when the screen's query says that the user has lost access. */
 export function useLeaveWhenNotFound(queryError: unknown, message: string): void {
-  const shouldLeave = useIsFocused() && getErrorCode(queryError) === 'not_found';
+  useLeaveWhenAccessLost(getErrorCode(queryError) === 'not_found', message);
+}
+
+export function useLeaveWhenAccessLost(isAccessLost: boolean, message: string): void {
+  const shouldLeave = useIsFocused() && isAccessLost;
   useEffect(() => {
     if (!shouldLeave) return;
     showToast('warning', message);

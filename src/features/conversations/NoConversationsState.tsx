@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { StateView } from '@/components/StateView';
+import { CreateCommunityButton } from '@/features/communities/CreateCommunityButton';
 import { AddFriendButton } from '@/features/friends/AddFriendButton';
 import { useFriendshipsQuery } from '@/features/friends/friendQueries';
 
@@ -28,6 +29,7 @@ export function NoConversationsState(): ReactNode {
       ) : (
         <AddFriendButton />
       )}
+      <CreateCommunityButton />
     </StateView>
   );
 }

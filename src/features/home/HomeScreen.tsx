@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CommunityPanel } from '@/features/communities/CommunityPanel';
+import { useSelectedCommunity } from '@/features/communities/communitySelection';
 import { ConversationListPanel } from '@/features/conversations/ConversationListPanel';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
@@ -11,11 +13,16 @@ import { Rail } from './Rail';
 export function HomeScreen(): ReactNode {
   const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
+  const community = useSelectedCommunity();
   return (
     <View style={[styles.screen, { paddingTop: insets.top + spacing.xs }]}>
-      <Rail />
+      <Rail selectedCommunityId={community?.id} />
       <View style={styles.panel}>
-        <ConversationListPanel />
+        {community ? (
+          <CommunityPanel key={community.id} summary={community} />
+        ) : (
+          <ConversationListPanel />
+        )}
       </View>
     </View>
   );

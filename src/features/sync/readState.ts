@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { useStore } from 'zustand';
 
 import { type Account, defineAccountResource, useAccount } from '@/account/Account';
@@ -43,6 +44,23 @@ export function useScopeState(scopeId: string): ScopeState | undefined {
   const { writes } = useStore(getReadMarkQueue(useAccount()).store);
   const state = useSyncSelector((snapshot) => snapshot.scopes[scopeId]);
   return state && applyReadMarks(state, writes);
+}
+
+type UnreadTotals = Pick<ScopeState, 'unreadCount' | 'mentionCount'>;
+
+/** Sums the counts of a community's channels or, when `communityId` is null, of conversations. */
+export function useUnreadTotals(communityId: string | null): UnreadTotals {
+  const { writes } = useStore(getReadMarkQueue(useAccount()).store);
+  const totals = useSyncSelector((snapshot) => {
+    const states = Object.values(snapshot.scopes)
+      .filter((state) => state.communityId === communityId)
+      .map((state) => applyReadMarks(state, writes));
+    return {
+      unreadCount: sumBy(states, (state) => state.unreadCount),
+      mentionCount: sumBy(states, (state) => state.mentionCount),
+    };
+  });
+  return totals ?? { unreadCount: 0, mentionCount: 0 };
 }
 
 function applyReadMarks(state: ScopeState, writes: QueuedWrite<ReadMark>[]): ScopeState {

@@ -1,0 +1,45 @@
+import { compact, uniq, without } from 'es-toolkit/array';
+
+import type { Channel } from '@/api/generated';
+
+export type ChannelListRow =
+  | { type: 'category'; key: string; name: string }
+  | { type: 'channel'; key: string; channel: Channel };
+
+/** Puts a row for each category before its channels, which the server lists together. */
+export function buildChannelRows(channels: Channel[]): ChannelListRow[] {
+  return channels.flatMap((channel, index): ChannelListRow[] => {
+    const { category } = channel;
+    const row: ChannelListRow = { type: 'channel', key: channel.id, channel };
+    if (category === null || category === channels[index - 1]?.category) return [row];
+    return [{ type: 'category', key: `category:${category}`, name: category }, row];
+  });
+}
+
+/** The inverse of `buildChannelRows`: each channel takes the nearest category above it. */
+export function extractChannels(rows: ChannelListRow[]): Channel[] {
+  const channels: Channel[] = [];
+  let category: string | null = null;
+  for (const row of rows) {
+    if (row.type === 'category') {
+      category = row.name;
+    } else {
+      channels.push({ ...row.channel, category });
+    }
+  }
+  return channels;
+}
+
+export function listCategories(channels: Channel[]): string[] {
+  return uniq(compact(channels.map((channel) => channel.category)));
+}
+
+/** Moves the channels of `category` past `offset` other categories. */
+export function moveCategory(channels: Channel[], category: string, offset: number): Channel[] {
+  const categories = listCategories(channels);
+  const movedCategories = without(categories, category);
+  movedCategories.splice(categories.indexOf(category) + offset, 0, category);
+  return [null, ...movedCategories].flatMap((name) =>
+    channels.filter((channel) => channel.category === name),
+  );
+}

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import { HashIcon } from 'phosphor-react-native/src/icons/Hash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Community } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { StateView } from '@/components/StateView';
+
+export function NoChannelsState({ community }: { community: Community }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StateView
+      icon={HashIcon}
+      title={t('channels.emptyTitle')}
+      description={t('channels.emptyDescription')}
+    >
+      {community.permissions.includes('manage_channels') && (
+        <Button
+          label={t('channels.create')}
+          onPress={() => router.push(`/communities/${community.id}/settings/channels/new`)}
+        />
+      )}
+    </StateView>
+  );
+}

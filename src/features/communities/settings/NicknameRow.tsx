@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
+import { IdentificationBadgeIcon } from 'phosphor-react-native/src/icons/IdentificationBadge';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+
+import type { Community } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormTextField';
+import { InlineError } from '@/components/InlineError';
+import { SettingsRow } from '@/components/SettingsRow';
+import { Sheet } from '@/components/Sheet';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { hasLengthBetween } from '@/lib/text';
+
+import { useSetNicknameMutation } from '../communityMutations';
+
+const nicknameSchema = z.object({
+  nickname: z
+    .string()
+    .check(
+      z.trim(),
+      z.refine(hasLengthBetween(0, 32), { error: () => t('communities.nickname.tooLong') }),
+    ),
+});
+
+export function NicknameRow({ community }: { community: Community }): ReactNode {
+  const sheet = useDisclosure();
+  return (
+    <>
+      <SettingsRow
+        icon={IdentificationBadgeIcon}
+        title={t('communities.nickname.label')}
+        value={community.nickname ?? t('communities.nickname.none')}
+        onPress={sheet.open}
+      />
+      <Sheet title={t('communities.nickname.title')} isOpen={sheet.isOpen} onClose={sheet.close}>
+        <NicknameForm community={community} onSaved={sheet.close} />
+      </Sheet>
+    </>
+  );
+}
+
+type NicknameFormProps = { community: Community; onSaved: () => void };
+
+function NicknameForm({ community, onSaved }: NicknameFormProps): ReactNode {
+  const nicknameMutation = useSetNicknameMutation(community.id);
+  const form = useForm({
+    resolver: zodResolver(nicknameSchema),
+    defaultValues: { nickname: community.nickname ?? '' },
+  });
+  const { submit, isSubmitting, formError } = useFormSubmit(form, ({ nickname }) =>
+    nicknameMutation.mutateAsync(nickname || null, { onSuccess: onSaved }),
+  );
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="nickname"
+        label={t('communities.nickname.label')}
+        hint={t('communities.nickname.hint', { name: community.name })}
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+      <InlineError message={formError} />
+      <Button label={t('common.save')} isLoading={isSubmitting} onPress={submit} />
+    </>
+  );
+}

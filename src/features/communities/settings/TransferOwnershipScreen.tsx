@@ -1,0 +1,67 @@
+import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@/account/Account';
+import type { Community, Member } from '@/api/generated';
+import { confirmAction } from '@/components/confirmAction';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { StateView } from '@/components/StateView';
+import { showToast } from '@/components/toast';
+import { navigateBack } from '@/lib/navigation';
+
+import { useTransferOwnershipMutation } from '../communityMutations';
+import { getMemberName } from '../members/memberDetails';
+import { MemberRow } from '../members/MemberRow';
+import { SearchableMemberList } from '../members/SearchableMemberList';
+import { NoAccessScreen } from '../NoAccessScreen';
+
+export function TransferOwnershipScreen({ community }: { community: Community }): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useAccount();
+  const transferMutation = useTransferOwnershipMutation(community.id);
+
+  async function confirmTransfer(member: Member): Promise<void> {
+    const names = { member: getMemberName(member), name: community.name };
+    const isConfirmed = await confirmAction({
+      title: t('communities.transfer.title', names),
+      message: t('communities.transfer.message', names),
+      confirmLabel: t('communities.transfer.confirm'),
+    });
+    if (!isConfirmed) return;
+    transferMutation.mutate(member.user.id, {
+      onSuccess: () => {
+        showToast('success', t('communities.transfer.done', names));
+        navigateBack();
+      },
+    });
+  }
+
+  if (community.ownerId !== userId && transferMutation.isIdle) return <NoAccessScreen />;
+  return (
+    <Screen>
+      <ScreenHeader title={t('communities.transfer.action')} />
+      {community.memberCount === 1 ? (
+        <StateView
+          icon={CrownIcon}
+          title={t('communities.transfer.emptyTitle')}
+          description={t('communities.transfer.emptyDescription')}
+        />
+      ) : (
+        <SearchableMemberList
+          communityId={community.id}
+          renderMember={(member) => (
+            <MemberRow
+              community={community}
+              member={member}
+              showsUsername
+              disabled={member.user.id === userId || transferMutation.isPending}
+              onPress={() => confirmTransfer(member)}
+            />
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

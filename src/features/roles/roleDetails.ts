@@ -1,0 +1,21 @@
+import type { Role } from '@/api/generated';
+
+export function isEveryoneRole(role: Role): boolean {
+  return role.id === role.communityId;
+}
+
+/** The name that follows "@" in a mention. */
+export function getRoleMentionName(role: Role): string {
+  return role.name.replace(/^@/, '');
+}
+
+/** Returns `roles`, highest first, with `role` at `position` and the others renumbered. */
+export function moveRole(roles: Role[], role: Role, position: number): Role[] {
+  const highestPosition = roles.length - 1;
+  const movedRoles = roles.filter(({ id }) => id !== role.id);
+  movedRoles.splice(highestPosition - position, 0, role);
+  return movedRoles.map((movedRole, index) => ({
+    ...movedRole,
+    position: highestPosition - index,
+  }));
+}
