@@ -2,6 +2,7 @@ import type { Account } from '@/account/Account';
 import { startQueryPersistence } from '@/account/queryPersistence';
 import { startConnection } from '@/account/startConnection';
 import { startCalls } from '@/features/calls/activeCall';
+import { subscribeToCommunityEvents } from '@/features/communities/communityEvents';
 import { subscribeToConversationEvents } from '@/features/conversations/conversationEvents';
 import { subscribeToFriendEvents } from '@/features/friends/friendQueries';
 import { getMessageChangeQueue } from '@/features/messages/messageChanges';
@@ -19,6 +20,7 @@ export function startAccount(account: Account): Unsubscribe {
     startSync(account),
     startCalls(account),
 
+    subscribeToCommunityEvents(account),
     subscribeToConversationEvents(account),
     subscribeToFriendEvents(account),
     subscribeToMessageEvents(account),

@@ -1,6 +1,7 @@
-import { compact, uniq, without } from 'es-toolkit/array';
+import { compact, uniq } from 'es-toolkit/array';
 
 import type { Channel } from '@/api/generated';
+import { moveItem } from '@/lib/moveItem';
 
 export type ChannelListRow =
   | { type: 'category'; key: string; name: string }
@@ -37,9 +38,8 @@ export function listCategories(channels: Channel[]): string[] {
 /** Moves the channels of `category` past `offset` other categories. */
 export function moveCategory(channels: Channel[], category: string, offset: number): Channel[] {
   const categories = listCategories(channels);
-  const movedCategories = without(categories, category);
-  movedCategories.splice(categories.indexOf(category) + offset, 0, category);
-  return [null, ...movedCategories].flatMap((name) =>
+  const index = categories.indexOf(category);
+  return [null, ...moveItem(categories, index, index + offset)].flatMap((name) =>
     channels.filter((channel) => channel.category === name),
   );
 }

@@ -47,7 +47,12 @@ export function ChatView({ scope, targetSequenceNumber }: ChatViewProps): ReactN
           <MessageHistory />
         </View>
         <View style={{ paddingBottom: insets.bottom }}>
-          <TypingIndicator />
+          <View style={styles.status}>
+            <View style={styles.typing}>
+              <TypingIndicator />
+            </View>
+            {scope.composerNotice}
+          </View>
           {scope.composerDisabledReason === null ? (
             <Composer />
           ) : (
@@ -62,4 +67,6 @@ export function ChatView({ scope, targetSequenceNumber }: ChatViewProps): ReactN
 
 const styles = StyleSheet.create({
   chat: { flex: 1 },
+  status: { flexDirection: 'row' },
+  typing: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import type { Role } from '@/api/generated';
+import { moveItem } from '@/lib/moveItem';
 
 export function isEveryoneRole(role: Role): boolean {
   return role.id === role.communityId;
@@ -12,8 +13,7 @@ export function getRoleMentionName(role: Role): string {
 /** Returns `roles`, highest first, with `role` at `position` and the others renumbered. */
 export function moveRole(roles: Role[], role: Role, position: number): Role[] {
   const highestPosition = roles.length - 1;
-  const movedRoles = roles.filter(({ id }) => id !== role.id);
-  movedRoles.splice(highestPosition - position, 0, role);
+  const movedRoles = moveItem(roles, highestPosition - role.position, highestPosition - position);
   return movedRoles.map((movedRole, index) => ({
     ...movedRole,
     position: highestPosition - index,

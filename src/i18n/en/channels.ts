@@ -6,6 +6,7 @@ export const channels = {
   noLongerAvailable: 'That channel is no longer available to you.',
   welcome: 'Welcome to #{{name}}',
   introduction: 'This is the start of the channel.',
+  authorProfile: 'Profile of {{name}}',
   cannotSend: "You can't send messages in this channel.",
   timedOutUntilTime: "You're timed out until {{time}}.",
   timedOutUntilDate: "You're timed out until {{date}} at {{time}}.",
@@ -23,10 +24,7 @@ export const channels = {
   create: 'Create channel',
   newTitle: 'New channel',
   editTitle: 'Edit channel',
-  edit: 'Edit {{name}}',
   reorderHint: 'Drag a channel to reorder it or to move it to another category.',
-  moveCategoryUp: 'Move {{name}} up',
-  moveCategoryDown: 'Move {{name}} down',
   kinds: {
     text: { title: 'Text', description: 'Messages, photos and files' },
     voice: { title: 'Voice', description: 'Drop in to talk, with video and screen sharing' },
@@ -46,7 +44,9 @@ export const channels = {
   deleteMessage: "It will be deleted for everyone, with everything in it. This can't be undone.",
   overrides: {
     title: 'Permissions in this channel',
-    description: 'Inherit follows the permissions of the member’s roles. Allow wins over Deny.',
+    editorTitle: '{{role}} in {{channel}}',
+    description:
+      "Inherit follows a member's roles. If their roles disagree here, Allow wins. Changes apply at once.",
     count_zero: 'Inherited',
     count_one: '{{count}} change',
     count_other: '{{count}} changes',

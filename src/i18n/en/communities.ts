@@ -23,7 +23,9 @@ export const communities = {
     membership: 'Your membership',
     rename: 'Rename',
     renameTitle: 'Rename community',
+    edit: 'Edit {{name}}',
   },
+  reorder: { handle: 'Reorder {{name}}', up: 'Move {{name}} up', down: 'Move {{name}} down' },
   nickname: {
     label: 'Nickname',
     title: 'Your nickname',

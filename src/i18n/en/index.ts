@@ -1,11 +1,14 @@
 import { attachmentErrors, attachments } from './attachments';
 import { auth, authErrors } from './auth';
 import { callErrors, calls } from './calls';
+import { channelErrors, channels } from './channels';
 import { chat, chatErrors } from './chat';
 import { common, commonErrors, time } from './common';
+import { communities, communityErrors } from './communities';
 import { conversations } from './conversations';
 import { friendErrors, friends } from './friends';
 import { groupErrors, groups } from './groups';
+import { roleErrors, roles } from './roles';
 import { servers } from './servers';
 import { settings } from './settings';
 
@@ -13,11 +16,14 @@ export const en = {
   attachments,
   auth,
   calls,
+  channels,
   chat,
   common,
+  communities,
   conversations,
   friends,
   groups,
+  roles,
   servers,
   settings,
   time,
@@ -26,9 +32,12 @@ export const en = {
     ...attachmentErrors,
     ...authErrors,
     ...callErrors,
+    ...channelErrors,
     ...chatErrors,
     ...commonErrors,
+    ...communityErrors,
     ...friendErrors,
     ...groupErrors,
+    ...roleErrors,
   },
 };

@@ -3,7 +3,8 @@ export const roles = {
   create: 'Create role',
   newTitle: 'New role',
   editTitle: 'Edit role',
-  edit: 'Edit {{name}}',
+  emptyHint:
+    'Roles give members a colour and extra permissions. Tap + to create one, such as Moderators.',
   reorderHint:
     'Members take the colour of their highest role, and can manage only the roles below it. Drag to reorder.',
   everyoneDescription: 'What every member can do',

@@ -12,6 +12,7 @@ import { MemberRow } from '@/features/communities/members/MemberRow';
 import { insertGroupTitles } from '@/features/communities/members/memberSections';
 import { PagedMemberList } from '@/features/communities/members/PagedMemberList';
 import { QueryContent } from '@/features/connection/QueryContent';
+import { useOpenProfile } from '@/features/users/profileTarget';
 import { sizes, spacing } from '@/theme/metrics';
 
 import { getChannelSettingsHref } from '../channelRoutes';
@@ -21,6 +22,7 @@ type ChannelDrawerProps = { community: Community; channel: Channel };
 
 export function ChannelDrawer({ community, channel }: ChannelDrawerProps): ReactNode {
   const { t } = useTranslation();
+  const openProfile = useOpenProfile();
   const query = useMemberListQuery(community.id, { channelId: channel.id });
   return (
     <>
@@ -47,7 +49,13 @@ export function ChannelDrawer({ community, channel }: ChannelDrawerProps): React
           <PagedMemberList
             query={query}
             rows={insertGroupTitles(data, community.roles)}
-            renderMember={(member) => <MemberRow community={community} member={member} />}
+            renderMember={(member) => (
+              <MemberRow
+                community={community}
+                member={member}
+                onPress={() => openProfile(member.user.id)}
+              />
+            )}
           />
         )}
       </QueryContent>

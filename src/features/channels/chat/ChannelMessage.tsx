@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Message } from '@/api/generated';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import type { ChatRow } from '@/features/chat/list/chatRows';
 import { MessageMenu } from '@/features/chat/message/MessageMenu';
 import { SendStatus } from '@/features/chat/message/SendStatus';
@@ -14,6 +16,7 @@ import { MentionName } from '@/features/messages/MentionNameContext';
 import { RoleColoredSpan } from '@/features/roles/RoleColoredSpan';
 import { useSyncSelector } from '@/features/sync/syncQueries';
 import { mentionsUser } from '@/features/sync/syncSnapshot';
+import { useOpenProfile } from '@/features/users/profileTarget';
 import { UserAvatar } from '@/features/users/UserAvatar';
 import { useUser } from '@/features/users/userQueries';
 import { formatTime } from '@/i18n/formatters';
@@ -27,14 +30,13 @@ import { ReplyReference } from './ReplyReference';
 export function ChannelMessage({ row }: { row: ChatRow }): ReactNode {
   const styles = useStyles(themedStyles);
   const { message, sendState, startsGroup } = row;
-  const author = useUser(message.authorId);
   const isMentioned = useSyncSelector((snapshot) => mentionsUser(message, snapshot));
   return (
     <View style={[styles.row, startsGroup && styles.groupStart, isMentioned && styles.mentioned]}>
       {message.replyToId !== null && <ReplyReference original={message.replyTo} />}
       <View style={styles.columns}>
         <View style={styles.avatar}>
-          {startsGroup && <UserAvatar user={author} size={sizes.messageAvatar} />}
+          {startsGroup && <AuthorAvatar userId={message.authorId} />}
         </View>
         <View style={styles.content}>
           <MessageMenu row={row}>
@@ -48,6 +50,21 @@ export function ChannelMessage({ row }: { row: ChatRow }): ReactNode {
         </View>
       </View>
     </View>
+  );
+}
+
+function AuthorAvatar({ userId }: { userId: string }): ReactNode {
+  const { t } = useTranslation();
+  const user = useUser(userId);
+  const openProfile = useOpenProfile();
+  return (
+    <Touchable
+      aria-label={t('channels.authorProfile', { name: user?.displayName })}
+      hitSlop={spacing.xxs}
+      onPress={() => openProfile(userId)}
+    >
+      <UserAvatar user={user} size={sizes.messageAvatar} />
+    </Touchable>
   );
 }
 

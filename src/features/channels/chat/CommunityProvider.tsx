@@ -8,6 +8,7 @@ import { useMemberQuery } from '@/features/communities/memberQueries';
 import { MentionNameContext } from '@/features/messages/MentionNameContext';
 import type { Mention } from '@/features/messages/mentions';
 import { getRoleMentionName } from '@/features/roles/roleDetails';
+import { ProfileCommunityContext } from '@/features/users/profileTarget';
 import { UserName } from '@/features/users/UserName';
 
 import { getChannelHref } from '../channelRoutes';
@@ -19,7 +20,9 @@ type CommunityProviderProps = { community: Community; children: ReactNode };
 export function CommunityProvider({ community, children }: CommunityProviderProps): ReactNode {
   return (
     <CommunityContext value={community}>
-      <MentionNameContext value={renderMentionName}>{children}</MentionNameContext>
+      <ProfileCommunityContext value={community.id}>
+        <MentionNameContext value={renderMentionName}>{children}</MentionNameContext>
+      </ProfileCommunityContext>
     </CommunityContext>
   );
 }

@@ -22,7 +22,7 @@ type ChannelRowProps = {
   /** Read out after the channel's name. */
   statusLabel?: string;
   trailing?: ReactNode;
-  onPress?: () => void;
+  onPress: () => void;
 };
 
 /** A row of the channel list. A long press offers a manager the channel's settings. */

@@ -3,32 +3,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Community } from '@/api/generated';
-import { confirmAction } from '@/components/confirmAction';
-import { SettingsRow } from '@/components/SettingsRow';
-import { Spinner } from '@/components/Spinner';
 
 import { useLeaveCommunityMutation } from '../communityMutations';
+import { DestructiveRow } from './DestructiveRow';
 
 export function LeaveCommunityRow({ community }: { community: Community }): ReactNode {
   const { t } = useTranslation();
   const leaveMutation = useLeaveCommunityMutation(community.id);
-
-  async function confirmLeaving(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('communities.leave.title', { name: community.name }),
-      message: t('communities.leave.message'),
-      confirmLabel: t('communities.leave.confirm'),
-    });
-    if (isConfirmed) leaveMutation.mutate();
-  }
-
   return (
-    <SettingsRow
+    <DestructiveRow
       icon={SignOutIcon}
       title={t('communities.leave.action')}
-      isDestructive
-      trailing={leaveMutation.isPending && <Spinner />}
-      onPress={confirmLeaving}
+      confirmation={{
+        title: t('communities.leave.title', { name: community.name }),
+        message: t('communities.leave.message'),
+        confirmLabel: t('communities.leave.confirm'),
+      }}
+      isPending={leaveMutation.isPending}
+      onConfirm={leaveMutation.mutate}
     />
   );
 }

@@ -1,0 +1,88 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import type { ReactNode } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { RoleColor } from '@/api/generated';
+import { FormTextField } from '@/components/FormTextField';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { radius, sizes, spacing } from '@/theme/metrics';
+import { useRoleColors } from '@/theme/roleColors';
+
+import type { RoleValues } from './roleForm';
+
+const ROLE_COLORS: RoleColor[] = [
+  'blue',
+  'purple',
+  'pink',
+  'orange',
+  'green',
+  'teal',
+  'red',
+  'yellow',
+];
+const SWATCH_SIZE = 32;
+
+export function RoleAppearanceFields({ control }: { control: Control<RoleValues> }): ReactNode {
+  const { t } = useTranslation();
+  const roleColors = useRoleColors();
+  const { field } = useController({ control, name: 'color' });
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('roles.nameLabel')}
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <View style={styles.field}>
+        <Text variant="footnote" font="semibold" aria-hidden>
+          {t('roles.colorLabel')}
+        </Text>
+        <View role="radiogroup" aria-label={t('roles.colorLabel')} style={styles.swatches}>
+          {ROLE_COLORS.map((color) => (
+            <Touchable
+              key={color}
+              role="radio"
+              aria-label={t(`roles.colors.${color}`)}
+              aria-checked={color === field.value}
+              onPress={() => field.onChange(color)}
+              style={[styles.ring, color === field.value && { borderColor: roleColors[color] }]}
+            >
+              <View style={[styles.swatch, { backgroundColor: roleColors[color] }]}>
+                {color === field.value && (
+                  <Icon icon={CheckIcon} color="textOnFill" size={16} weight="bold" />
+                )}
+              </View>
+            </Touchable>
+          ))}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  swatches: { flexDirection: 'row', flexWrap: 'wrap' },
+  ring: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  swatch: {
+    width: SWATCH_SIZE,
+    height: SWATCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+});
