@@ -18,14 +18,23 @@ export type RowLabelProps = {
 
 type SettingsRowProps = RowLabelProps & {
   value?: string;
+  /** Takes the place of `icon`, for example an avatar. */
+  leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
 };
 
 /** A row of a `Card`. With `onPress` it has a chevron, unless it is destructive. */
-export function SettingsRow({ value, trailing, onPress, ...label }: SettingsRowProps): ReactNode {
+export function SettingsRow({
+  value,
+  leading,
+  trailing,
+  onPress,
+  ...label
+}: SettingsRowProps): ReactNode {
   const content = (
     <>
+      {leading}
       <RowLabel {...label} />
       {value !== undefined && (
         <Text color="textMuted" numberOfLines={1} style={styles.value}>

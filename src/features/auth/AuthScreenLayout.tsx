@@ -14,13 +14,15 @@ import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 
 type AuthScreenLayoutProps = {
   title: string;
+  description?: string;
   children: ReactNode;
   submitButton: ReactNode;
-  alternative: { prompt: string; label: string; onPress: () => void };
+  alternative?: { prompt: string; label: string; onPress: () => void };
 };
 
 export function AuthScreenLayout({
   title,
+  description,
   children,
   submitButton,
   alternative,
@@ -43,12 +45,15 @@ export function AuthScreenLayout({
             </Text>
           </View>
         </View>
+        {description !== undefined && <Text color="textMuted">{description}</Text>}
         <View style={styles.fields}>{children}</View>
         {submitButton}
-        <View style={styles.alternative}>
-          <Text color="textMuted">{alternative.prompt}</Text>
-          <TextButton label={alternative.label} onPress={alternative.onPress} />
-        </View>
+        {alternative && (
+          <View style={styles.alternative}>
+            <Text color="textMuted">{alternative.prompt}</Text>
+            <TextButton label={alternative.label} onPress={alternative.onPress} />
+          </View>
+        )}
       </ScreenScrollView>
     </Screen>
   );

@@ -1,20 +1,48 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
+import { IdentificationBadgeIcon } from 'phosphor-react-native/src/icons/IdentificationBadge';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { InlineError } from '@/components/InlineError';
+import { StateView } from '@/components/StateView';
+import { TextButton } from '@/components/TextButton';
+import { useSelectedServer } from '@/features/servers/serverSelection';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import { signInSchema } from './authSchemas';
 import { AuthScreenLayout } from './AuthScreenLayout';
+import { HostedLoginButton } from './HostedLoginButton';
 import { EMAIL_INPUT_PROPS, getNextFieldProps } from './inputProps';
 import { useAuthActions } from './useAuthActions';
 
 export function SignInScreen(): ReactNode {
+  const { info } = useSelectedServer();
+  return info.authMode === 'oidc' ? <HostedSignInScreen /> : <PasswordSignInScreen />;
+}
+
+function HostedSignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  const providerName = useSelectedServer().info.hostedLoginName;
+  return (
+    <AuthScreenLayout
+      title={t('auth.signIn')}
+      submitButton={<HostedLoginButton variant="primary" />}
+    >
+      <StateView
+        icon={IdentificationBadgeIcon}
+        title={t('auth.hostedLoginTitle', { providerName })}
+        description={t('auth.hostedLoginDescription')}
+      />
+    </AuthScreenLayout>
+  );
+}
+
+function PasswordSignInScreen(): ReactNode {
   const { t } = useTranslation();
   const { signIn } = useAuthActions();
   const form = useForm({
@@ -27,7 +55,12 @@ export function SignInScreen(): ReactNode {
   return (
     <AuthScreenLayout
       title={t('auth.signInTitle')}
-      submitButton={<Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={submit} />}
+      submitButton={
+        <>
+          <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={submit} />
+          <HostedLoginButton variant="soft" />
+        </>
+      }
       alternative={{
         prompt: t('auth.signUpPrompt'),
         label: t('auth.signUpLink'),
@@ -51,6 +84,20 @@ export function SignInScreen(): ReactNode {
         onSubmitEditing={submit}
       />
       <InlineError message={formError} />
+      <View style={styles.forgotPassword}>
+        <TextButton
+          label={t('auth.forgotPassword')}
+          variant="footnote"
+          onPress={() =>
+            router.push({
+              pathname: '/forgot-password',
+              params: { email: form.getValues('email') },
+            })
+          }
+        />
+      </View>
     </AuthScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ forgotPassword: { alignItems: 'flex-start' } });

@@ -8,7 +8,7 @@ export const usernameSchema = z.string().check(
   z.regex(/^[a-z0-9_.]{3,32}$/, { error: () => t('auth.usernameInvalid') }),
 );
 
-const displayNameSchema = z
+export const displayNameSchema = z
   .string()
   .check(
     z.trim(),
@@ -16,22 +16,41 @@ const displayNameSchema = z
   );
 
 // The server applies the full address syntax; this only catches slips before a request.
-const emailSchema = z
+export const emailSchema = z
   .string()
   .check(z.trim(), z.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, { error: () => t('auth.emailInvalid') }));
 
-const newPasswordSchema = z
+export const newPasswordSchema = z
   .string()
   .check(z.refine(hasLengthBetween(8, 256), { error: () => t('auth.passwordInvalid') }));
 
-export const signInSchema = z.object({
-  email: emailSchema,
-  password: z.string().check(z.minLength(1, { error: () => t('auth.passwordRequired') })),
-});
+export const currentPasswordSchema = z
+  .string()
+  .check(z.minLength(1, { error: () => t('auth.passwordRequired') }));
 
-export const signUpSchema = z.object({
+export const mailedCodeSchema = z
+  .string()
+  .check(z.trim(), z.regex(/^\w{4}[\s-]*\w{4}$/, { error: () => t('auth.mailedCodeInvalid') }));
+
+export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+
+/** What every new account needs. `inviteCode` is null on a server that anyone may join. */
+export const newcomerSchema = z.object({
+  inviteCode: z.nullable(
+    z
+      .string()
+      .check(
+        z.trim(),
+        z.refine(hasLengthBetween(1, 64), { error: () => t('auth.inviteCodeInvalid') }),
+      ),
+  ),
   displayName: displayNameSchema,
   username: usernameSchema,
+});
+
+export type NewcomerValues = z.infer<typeof newcomerSchema>;
+
+export const signUpSchema = z.extend(newcomerSchema, {
   email: emailSchema,
   password: newPasswordSchema,
 });

@@ -17,6 +17,13 @@ export const USERNAME_INPUT_PROPS: Partial<TextFieldProps> = {
   autoCorrect: false,
 };
 
+export const MAILED_CODE_INPUT_PROPS: Partial<TextFieldProps> = {
+  placeholder: 'XXXX-XXXX',
+  autoComplete: 'one-time-code',
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+};
+
 /** Makes the return key move to the next field without closing the keyboard. */
 export function getNextFieldProps(focusNextField: () => void): Partial<TextFieldProps> {
   return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField };

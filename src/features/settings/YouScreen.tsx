@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { HardDrivesIcon } from 'phosphor-react-native/src/icons/HardDrives';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
+import { UserGearIcon } from 'phosphor-react-native/src/icons/UserGear';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ import { getServerAddress } from '@/account/Server';
 import { Card } from '@/components/Card';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { SettingsRow } from '@/components/SettingsRow';
+import { DevicesRow } from '@/features/account-settings/DevicesRow';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 
 import { CurrentUserHeader } from './CurrentUserHeader';
@@ -31,6 +33,14 @@ export function YouScreen(): ReactNode {
             title={server.name}
             description={getServerAddress(server)}
           />
+        </Card>
+        <Card>
+          <SettingsRow
+            icon={UserGearIcon}
+            title={t('accountSettings.title')}
+            onPress={() => router.push('/settings/account')}
+          />
+          <DevicesRow />
         </Card>
         <Card>
           <SettingsRow

@@ -17,6 +17,44 @@ export const auth = {
   passwordHint: 'At least 8 characters',
   passwordRequired: 'Enter your password.',
   passwordInvalid: 'Use 8 to 256 characters.',
+  newPassword: 'New password',
+  inviteCode: 'Invite code or link',
+  inviteCodeInvalid: 'Enter the code or link that you were given.',
+  registrationModes: {
+    invite: {
+      title: 'Invite only',
+      description: 'Ask anyone on this server for an invite to one of their communities.',
+    },
+    closed: {
+      title: 'Private server',
+      description: "Ask this server's admin for a registration code or an invite.",
+    },
+  },
+  forgotPassword: 'Forgot your password?',
+  resetTitle: 'Reset password',
+  resetDescription: "Enter your account's email, and we'll send you a code.",
+  resetUnavailableTitle: "Ask this server's admin",
+  resetUnavailableDescription:
+    "{{serverName}} doesn't send email. Its admin can set a new password for you.",
+  backToSignIn: 'Back to sign in',
+  sendCode: 'Send code',
+  checkEmailTitle: 'Check your email',
+  resetCodeSent: 'If {{email}} has an account here, a code is on its way. It works for 30 minutes.',
+  mailedCode: 'Code',
+  mailedCodeInvalid: 'Enter the 8-character code from the email.',
+  resendPrompt: 'No email?',
+  resendCode: 'Send a new code',
+  codeResent: 'A new code is on its way',
+  setPassword: 'Set password and sign in',
+  hostedLogin: 'Continue with {{providerName}}',
+  hostedLoginTitle: 'Sign in with {{providerName}}',
+  hostedLoginDescription:
+    "Your browser opens to sign you in, then brings you back. If you're new here, you pick a username next.",
+  hostedLoginFailed:
+    "Signing in with {{providerName}} didn't work. Try again, or ask this server's admin.",
+  chooseUsernameTitle: 'Pick a username',
+  chooseUsernameDescription:
+    "You're signed in with {{providerName}}. Choose how people find you here.",
   sessionEnded: 'You were signed out of {{serverName}}. Sign in again to continue.',
 };
 
@@ -24,5 +62,12 @@ export const authErrors = {
   invalid_credentials: "That email and password don't match.",
   username_taken: 'That username is taken.',
   email_taken: 'That email already has an account. Try signing in.',
+  invalid_registration_code:
+    "That invite is invalid or expired, or can't be used to join this server.",
+  account_suspended: "This account is suspended. Contact the server's admin.",
+  password_login_disabled: 'This server no longer uses passwords. Go back and connect again.',
+  hosted_login_expired: 'That sign-in has expired. Go back and sign in again.',
+  invalid_mailed_code: 'That code is wrong or has expired.',
+  mail_unavailable: "This server doesn't send email. Ask its admin to reset your password.",
   registration_closed: "This server isn't open for sign-ups. Ask its admin for an invite.",
 };

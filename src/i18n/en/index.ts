@@ -1,3 +1,4 @@
+import { accountSettings, accountSettingsErrors } from './accountSettings';
 import { attachmentErrors, attachments } from './attachments';
 import { auth, authErrors } from './auth';
 import { callErrors, calls } from './calls';
@@ -13,6 +14,7 @@ import { servers } from './servers';
 import { settings } from './settings';
 
 export const en = {
+  accountSettings,
   attachments,
   auth,
   calls,
@@ -29,6 +31,7 @@ export const en = {
   time,
   // User text by API error code.
   errors: {
+    ...accountSettingsErrors,
     ...attachmentErrors,
     ...authErrors,
     ...callErrors,

@@ -1,0 +1,1 @@
+export { ChooseUsernameScreen as default } from '@/features/auth/ChooseUsernameScreen';

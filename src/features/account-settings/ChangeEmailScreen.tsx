@@ -1,0 +1,144 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+
+import { useAccount } from '@/account/Account';
+import type { ChangeEmailRequest, CurrentUser } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormTextField';
+import { showToast } from '@/components/toast';
+import { currentPasswordSchema, emailSchema, mailedCodeSchema } from '@/features/auth/authSchemas';
+import {
+  EMAIL_INPUT_PROPS,
+  getNextFieldProps,
+  MAILED_CODE_INPUT_PROPS,
+} from '@/features/auth/inputProps';
+import { getCurrentUserQuery, useCurrentUserQuery } from '@/features/users/userQueries';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { navigateBack } from '@/lib/navigation';
+
+import { AccountFormScreen } from './AccountFormScreen';
+
+const emailChangeSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+const confirmationSchema = z.object({ code: mailedCodeSchema });
+
+export function ChangeEmailScreen(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const [unconfirmedRequest, setUnconfirmedRequest] = useState<ChangeEmailRequest | null>(null);
+
+  function completeChange(user: CurrentUser): void {
+    account.queryClient.setQueryData(getCurrentUserQuery(account).queryKey, user);
+    showToast('success', t('accountSettings.email.changed', { email: user.email }));
+    navigateBack();
+  }
+
+  async function changeEmail(body: ChangeEmailRequest): Promise<void> {
+    const { data } = await account.api.changeEmail({ body });
+    if (data.isConfirmationRequired) {
+      setUnconfirmedRequest(body);
+    } else {
+      completeChange(data.user);
+    }
+  }
+
+  return unconfirmedRequest ? (
+    <ConfirmationForm request={unconfirmedRequest} onConfirmed={completeChange} />
+  ) : (
+    <NewEmailForm onSubmit={changeEmail} />
+  );
+}
+
+type NewEmailFormProps = { onSubmit: (request: ChangeEmailRequest) => Promise<void> };
+
+function NewEmailForm({ onSubmit }: NewEmailFormProps): ReactNode {
+  const { t } = useTranslation();
+  const email = useCurrentUserQuery().data?.email;
+  const form = useForm({
+    resolver: zodResolver(emailChangeSchema),
+    mode: 'onTouched',
+    defaultValues: { email: '', password: '' },
+  });
+  const { submit } = useFormSubmit(form, onSubmit, {
+    email_taken: 'email',
+    wrong_password: 'password',
+  });
+
+  return (
+    <AccountFormScreen
+      control={form.control}
+      title={t('accountSettings.email.title')}
+      description={t('accountSettings.email.description')}
+      submitLabel={t('accountSettings.email.title')}
+      onSubmit={submit}
+    >
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('accountSettings.email.newEmail')}
+        hint={email ? t('accountSettings.email.currentEmail', { email }) : undefined}
+        {...EMAIL_INPUT_PROPS}
+        {...getNextFieldProps(() => form.setFocus('password'))}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t('accountSettings.currentPassword')}
+        isPassword
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+    </AccountFormScreen>
+  );
+}
+
+type ConfirmationFormProps = {
+  request: ChangeEmailRequest;
+  onConfirmed: (user: CurrentUser) => void;
+};
+
+function ConfirmationForm({ request, onConfirmed }: ConfirmationFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { api } = useAccount();
+  const form = useForm({ resolver: zodResolver(confirmationSchema), defaultValues: { code: '' } });
+  const { submit } = useFormSubmit(
+    form,
+    async (body) => onConfirmed((await api.confirmEmail({ body })).data),
+    { invalid_mailed_code: 'code' },
+  );
+  const resendMutation = useMutation({
+    mutationFn: () => api.changeEmail({ body: request }),
+    onSuccess: () => showToast('success', t('auth.codeResent')),
+  });
+
+  return (
+    <AccountFormScreen
+      control={form.control}
+      title={t('auth.checkEmailTitle')}
+      description={t('accountSettings.email.codeSent', { email: request.email })}
+      submitLabel={t('accountSettings.email.confirm')}
+      onSubmit={submit}
+      secondaryAction={
+        <Button
+          label={t('auth.resendCode')}
+          variant="soft"
+          isLoading={resendMutation.isPending}
+          onPress={resendMutation.mutate}
+        />
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={t('auth.mailedCode')}
+        {...MAILED_CODE_INPUT_PROPS}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+    </AccountFormScreen>
+  );
+}

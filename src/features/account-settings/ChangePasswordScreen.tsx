@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+
+import { useAccount } from '@/account/Account';
+import type { ChangePasswordRequest } from '@/api/generated';
+import { FormTextField } from '@/components/FormTextField';
+import { showToast } from '@/components/toast';
+import { currentPasswordSchema, newPasswordSchema } from '@/features/auth/authSchemas';
+import { getNextFieldProps } from '@/features/auth/inputProps';
+import { NewPasswordField } from '@/features/auth/NewPasswordField';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { navigateBack } from '@/lib/navigation';
+
+import { AccountFormScreen } from './AccountFormScreen';
+import { refreshDevices } from './deviceQueries';
+
+const passwordChangeSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export function ChangePasswordScreen(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const form = useForm({
+    resolver: zodResolver(passwordChangeSchema),
+    mode: 'onTouched',
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+
+  async function changePassword(body: ChangePasswordRequest): Promise<void> {
+    await account.api.changePassword({ body });
+    void refreshDevices(account);
+    showToast('success', t('accountSettings.password.changed'));
+    navigateBack();
+  }
+
+  const { submit } = useFormSubmit(form, changePassword, { wrong_password: 'currentPassword' });
+
+  return (
+    <AccountFormScreen
+      control={form.control}
+      title={t('accountSettings.password.title')}
+      description={t('accountSettings.password.description')}
+      submitLabel={t('accountSettings.password.title')}
+      onSubmit={submit}
+    >
+      <FormTextField
+        control={form.control}
+        name="currentPassword"
+        label={t('accountSettings.currentPassword')}
+        isPassword
+        autoComplete="current-password"
+        {...getNextFieldProps(() => form.setFocus('newPassword'))}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="newPassword"
+        label={t('auth.newPassword')}
+        onSubmitEditing={submit}
+      />
+    </AccountFormScreen>
+  );
+}

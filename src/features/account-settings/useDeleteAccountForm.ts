@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
+import { type Control, useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+
+import { useAccount } from '@/account/Account';
+import { closeAccount } from '@/account/accountLifecycle';
+import type { CommunitySummary, CurrentUser, UserSummary } from '@/api/generated';
+import { confirmAction } from '@/components/confirmAction';
+import { showToast } from '@/components/toast';
+import { currentPasswordSchema } from '@/features/auth/authSchemas';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { formatList } from '@/i18n/formatters';
+
+/** By community id. Null deletes the community. */
+type NewOwners = Record<string, UserSummary | null>;
+/** `password` is null for an account that has none. */
+type DeletionValues = { newOwners: NewOwners; password: string | null };
+type DeleteAccountForm = ReturnType<typeof useFormSubmit> & { control: Control<DeletionValues> };
+
+export function useDeleteAccountForm(
+  user: CurrentUser,
+  communities: CommunitySummary[],
+): DeleteAccountForm {
+  const account = useAccount();
+  const schema = z.object({
+    newOwners: z.custom<NewOwners>().check(
+      z.refine((newOwners) => communities.every(({ id }) => id in newOwners), {
+        error: () => t('accountSettings.deletion.choiceRequired'),
+      }),
+    ),
+    password: z.nullable(currentPasswordSchema),
+  });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { newOwners: {}, password: user.hasPassword ? '' : null },
+  });
+
+  function confirmDeletion(newOwners: NewOwners): Promise<boolean> {
+    const names = formatList(
+      communities.filter(({ id }) => !newOwners[id]).map(({ name }) => name),
+    );
+    return confirmAction({
+      title: t('accountSettings.deletion.confirmTitle', { username: user.username }),
+      message: names
+        ? t('accountSettings.deletion.confirmMessageWithCommunities', { names })
+        : t('accountSettings.deletion.confirmMessage'),
+      confirmLabel: t('accountSettings.deletion.title'),
+    });
+  }
+
+  async function deleteAccount({ newOwners, password }: DeletionValues): Promise<void> {
+    if (!(await confirmDeletion(newOwners))) return;
+    const ownedCommunities = communities.map(({ id }) => ({
+      communityId: id,
+      newOwnerId: newOwners[id]?.id ?? null,
+    }));
+    await account.api.deleteAccount({ body: { password, ownedCommunities } });
+    await closeAccount(account, { keepsUnsent: false });
+    showToast('success', t('accountSettings.deletion.deleted'));
+  }
+
+  const formSubmit = useFormSubmit(form, deleteAccount, { wrong_password: 'password' });
+  return { ...formSubmit, control: form.control };
+}

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+
+import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormTextField';
+import { InlineError } from '@/components/InlineError';
+import { StateView } from '@/components/StateView';
+import { useSelectedServer } from '@/features/servers/serverSelection';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { navigateBack } from '@/lib/navigation';
+
+import { emailSchema } from './authSchemas';
+import { AuthScreenLayout } from './AuthScreenLayout';
+import { EMAIL_INPUT_PROPS } from './inputProps';
+import { useAuthActions } from './useAuthActions';
+
+const codeRequestSchema = z.object({ email: emailSchema });
+
+type ForgotPasswordScreenProps = { initialEmail: string };
+
+export function ForgotPasswordScreen(props: ForgotPasswordScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { server, info } = useSelectedServer();
+  if (info.isMailEnabled) return <CodeRequestForm {...props} />;
+  return (
+    <AuthScreenLayout
+      title={t('auth.resetTitle')}
+      submitButton={<Button label={t('auth.backToSignIn')} onPress={navigateBack} />}
+    >
+      <StateView
+        icon={LifebuoyIcon}
+        title={t('auth.resetUnavailableTitle')}
+        description={t('auth.resetUnavailableDescription', { serverName: server.name })}
+      />
+    </AuthScreenLayout>
+  );
+}
+
+function CodeRequestForm({ initialEmail }: ForgotPasswordScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { requestResetCode } = useAuthActions();
+  const form = useForm({
+    resolver: zodResolver(codeRequestSchema),
+    mode: 'onTouched',
+    defaultValues: { email: initialEmail },
+  });
+  const { submit, isSubmitting, formError } = useFormSubmit(form, async ({ email }) => {
+    await requestResetCode(email);
+    router.push({ pathname: '/reset-password', params: { email } });
+  });
+
+  return (
+    <AuthScreenLayout
+      title={t('auth.resetTitle')}
+      description={t('auth.resetDescription')}
+      submitButton={<Button label={t('auth.sendCode')} isLoading={isSubmitting} onPress={submit} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('auth.email')}
+        {...EMAIL_INPUT_PROPS}
+        returnKeyType="send"
+        onSubmitEditing={submit}
+      />
+      <InlineError message={formError} />
+    </AuthScreenLayout>
+  );
+}
