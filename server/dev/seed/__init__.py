@@ -6,6 +6,7 @@ from dev.seed.blocks import seed_blocks
 from dev.seed.communities import seed_communities
 from dev.seed.direct_messages import seed_direct_messages
 from dev.seed.groups import seed_groups
+from dev.seed.moderation import seed_moderation
 from dev.seed.people import seed_friendships, seed_people
 from veranda.core.database import commit_transaction, db
 from veranda.users.models import User
@@ -19,5 +20,6 @@ def seed_database() -> None:
     seed_direct_messages(user_ids)
     seed_groups(user_ids)
     seed_communities(user_ids)
+    seed_moderation(user_ids)
     seed_blocks(user_ids)
     commit_transaction()

@@ -1,10 +1,11 @@
 from veranda.audit.models import AuditAction, AuditEntry
+from veranda.channels.access import ChannelAccess
 from veranda.communities.access import CommunityAccess
 from veranda.core.database import db
 
 
 def record_audit_entry(
-    access: CommunityAccess,
+    access: CommunityAccess | ChannelAccess,
     action: AuditAction,
     *,
     target_user_id: str | None = None,
@@ -13,7 +14,7 @@ def record_audit_entry(
 ) -> None:
     db.session.add(
         AuditEntry(
-            community_id=access.community.id,
+            community_id=access.membership.community_id,
             action=action,
             actor_id=access.user_id,
             target_user_id=target_user_id,

@@ -6,6 +6,9 @@ from sqlalchemy import ColumnElement, delete, func, select, update
 
 from veranda.attachments.linking import discard_attachments
 from veranda.attachments.models import Attachment
+from veranda.audit.models import AuditAction
+from veranda.audit.service import record_audit_entry
+from veranda.channels.access import ChannelAccess
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db, is_any_of
 from veranda.core.errors import ForbiddenError
@@ -48,6 +51,8 @@ def delete_message(user_id: str, message_id: str) -> MessageSchema:
     message, access = lock_visible_message(user_id, message_id)
     if message.author_id != user_id or message.system_event:
         require_permission(access, Permission.MANAGE_MESSAGES)
+        if isinstance(access, ChannelAccess) and not message.deleted_at:
+            record_audit_entry(access, AuditAction.MESSAGE_DELETE, target_user_id=message.author_id)
     erase_messages(message.scope_id, Message.id == message_id)
     db.session.refresh(message)
     return publish_message(MessageDeleteEvent, message, get_recipient_ids(access)).get_view(user_id)

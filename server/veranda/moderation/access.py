@@ -13,12 +13,8 @@ MODERATOR_PERMISSIONS = frozenset(
 )
 
 
-def is_moderator(access: CommunityAccess) -> bool:
-    return bool(access.permissions & MODERATOR_PERMISSIONS)
-
-
 def require_moderator(access: CommunityAccess) -> None:
-    if not is_moderator(access):
+    if not access.permissions & MODERATOR_PERMISSIONS:
         raise MissingPermissionError(
             f"manage_messages, kick, ban or timeout is required in community {access.community.id}"
         )
