@@ -10,6 +10,7 @@ import { t } from 'i18next';
 import { type Account, useAccount } from '@/account/Account';
 import type { Community } from '@/api/generated';
 import { showErrorToast, showToast } from '@/components/toast';
+import { pickSquarePicture } from '@/features/attachments/pickSquarePicture';
 
 import { discardCommunity, getCommunityQuery, refreshCommunity } from './communityQueries';
 import { selectCommunity } from './communitySelection';
@@ -79,6 +80,23 @@ export function useRenameCommunityMutation(
   return useCommunityMutation(communityId, {
     mutationFn: (body) => api.renameCommunity({ path: { communityId }, body }),
     onError: noop,
+  });
+}
+
+export function usePickCommunityIconMutation(communityId: string): CommunityMutation {
+  const { api, services } = useAccount();
+  return useCommunityMutation(communityId, {
+    mutationFn: async () => {
+      const upload = await pickSquarePicture(services.deviceFiles);
+      if (upload) await api.setCommunityIcon({ path: { communityId }, ...upload });
+    },
+  });
+}
+
+export function useRemoveCommunityIconMutation(communityId: string): CommunityMutation {
+  const { api } = useAccount();
+  return useCommunityMutation(communityId, {
+    mutationFn: () => api.removeCommunityIcon({ path: { communityId } }),
   });
 }
 

@@ -26,6 +26,7 @@ export const communities = {
     edit: 'Edit {{name}}',
   },
   reorder: { handle: 'Reorder {{name}}', up: 'Move {{name}} up', down: 'Move {{name}} down' },
+  icon: { change: 'Change icon', choose: 'Choose a picture', remove: 'Remove icon' },
   nickname: {
     label: 'Nickname',
     title: 'Your nickname',
@@ -40,7 +41,6 @@ export const communities = {
     offline: 'Offline',
     owner: 'Owner',
     timedOut: 'Timed out',
-    loadMoreFailed: "Couldn't load more members.",
   },
   leave: {
     action: 'Leave community',

@@ -1,15 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { Member } from '@/api/generated';
-import { InlineError } from '@/components/InlineError';
+import { getPagingProps } from '@/components/getPagingProps';
 import { SectionHeader } from '@/components/SectionHeader';
-import { Spinner } from '@/components/Spinner';
-import { TextButton } from '@/components/TextButton';
-import { spacing } from '@/theme/metrics';
 
 import type { MemberListData } from '../memberQueries';
 
@@ -28,13 +23,6 @@ export function PagedMemberList({
   renderMember,
   bottomInset = 0,
 }: PagedMemberListProps): ReactNode {
-  const { t } = useTranslation();
-  const hasFailed = query.isFetchNextPageError && !query.isFetching;
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
   return (
     <FlashList
       data={rows}
@@ -43,21 +31,11 @@ export function PagedMemberList({
       renderItem={({ item }) =>
         typeof item === 'string' ? <SectionHeader title={item} /> : renderMember(item)
       }
-      onEndReached={loadNextPage}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      ListFooterComponent={
-        <View style={[styles.footer, { marginBottom: bottomInset }]}>
-          {query.isFetchingNextPage && <Spinner />}
-          {hasFailed && <InlineError message={t('communities.members.loadMoreFailed')} />}
-          {hasFailed && <TextButton label={t('common.retry')} onPress={loadNextPage} />}
-        </View>
-      }
+      contentContainerStyle={{ paddingBottom: bottomInset }}
+      {...getPagingProps(query)}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
-});

@@ -12,6 +12,7 @@ import { spacing } from '@/theme/metrics';
 import { CommunityAvatar } from '../CommunityAvatar';
 import { useRenameCommunityMutation } from '../communityMutations';
 import { CommunityNameForm } from '../CommunityNameForm';
+import { CommunityIconEditor } from './CommunityIconEditor';
 
 const ICON_SIZE = 68;
 
@@ -23,7 +24,11 @@ export function CommunityOverview({ community, isOwner }: CommunityOverviewProps
   const renameMutation = useRenameCommunityMutation(community.id);
   return (
     <View style={styles.overview}>
-      <CommunityAvatar community={community} size={ICON_SIZE} />
+      {isOwner ? (
+        <CommunityIconEditor community={community} size={ICON_SIZE} />
+      ) : (
+        <CommunityAvatar community={community} size={ICON_SIZE} />
+      )}
       <View style={styles.text}>
         <Text variant="headline" numberOfLines={3}>
           {community.name}
