@@ -50,7 +50,7 @@ export function requireRelay(): void {
 }
 
 export async function connectCall(
-  { alicePage, bobPage }: OpenDm,
+  { alicePage, bobPage }: Pick<OpenDm, 'alicePage' | 'bobPage'>,
   kind: CallKind = 'voice',
 ): Promise<void> {
   await tapButton(alicePage, `Start ${kind} call`);
@@ -121,7 +121,7 @@ export async function denyCapture(
 }
 
 /** Runs in the page. */
-function recordMediaObjects(): void {
+export function recordMediaObjects(): void {
   globalThis.recordedPeerConnections = [];
   globalThis.recordedTracks = [];
   globalThis.RTCPeerConnection = class extends RTCPeerConnection {

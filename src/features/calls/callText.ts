@@ -25,7 +25,7 @@ export function describeCallEntry({ outcome, kind, durationSeconds }: CallSystem
 export function describeParticipant(
   name: string,
   { isConnected, activeSources }: CallParticipant,
-  isSpeaking: boolean,
+  isSpeaking = false,
 ): string {
   if (!isConnected) return `${name}, ${t('calls.participantState.connecting')}`;
   const parts = [name];

@@ -2,9 +2,6 @@ export const calls = {
   start: { voice: 'Start voice call', video: 'Start video call' },
   joinChannel: { voice: 'Join voice channel', video: 'Join voice channel with video' },
   chooseChannel: 'Choose a voice channel',
-  noVoiceChannels: 'This community has no voice channel that you can join.',
-  cannotConnect: "You don't have permission to join this voice channel.",
-  voiceChannel: '{{name}}, voice channel',
   offline: 'Calls need a connection. Try again when you are back online.',
 
   incoming: { voice: 'Incoming voice call', video: 'Incoming video call' },

@@ -14,8 +14,8 @@ import { sizes, spacing } from '@/theme/metrics';
 
 import { getCallSubject } from '../callText';
 import { ElapsedTime } from '../ElapsedTime';
+import { ParticipantsSheet } from '../ParticipantsSheet';
 import type { CallSession } from '../session/CallSession';
-import { ParticipantsSheet } from './ParticipantsSheet';
 
 /** Until the call is answered, it has only the minimise button. */
 export function CallHeader({ session }: { session: CallSession }): ReactNode {

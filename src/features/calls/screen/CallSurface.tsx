@@ -1,3 +1,4 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,9 +14,12 @@ export function CallSurface({ children }: { children: ReactNode }): ReactNode {
   return (
     <ThemeContext value="dark">
       <StatusBar style="light" />
-      <View style={[styles.surface, { paddingTop: top, paddingBottom: bottom + spacing.sm }]}>
-        {children}
-      </View>
+      {/* Sheets render in the nearest provider, so this one gives them the dark theme. */}
+      <BottomSheetModalProvider>
+        <View style={[styles.surface, { paddingTop: top, paddingBottom: bottom + spacing.sm }]}>
+          {children}
+        </View>
+      </BottomSheetModalProvider>
     </ThemeContext>
   );
 }

@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit/function';
 import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Vibration } from 'react-native';
 
 import { useAccount } from '@/account/Account';
@@ -14,6 +15,7 @@ const RING_TIMEOUT_MS = 45_000;
 
 /** Rendered once per account. Covers the app while a call is ringing for the user. */
 export function IncomingCallHost(): ReactNode {
+  const { t } = useTranslation();
   const account = useAccount();
   const { callAudio } = account.services;
   const [dismissedIds, setDismissedIds] = useState<string[]>([]);
@@ -52,6 +54,7 @@ export function IncomingCallHost(): ReactNode {
   if (!call) return null;
   return (
     <Modal
+      aria-label={t(`calls.incoming.${call.kind}`)}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent

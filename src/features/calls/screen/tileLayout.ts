@@ -61,8 +61,8 @@ export function computeSelfViewFrames(viewport: Size): TileFrame[] {
 }
 
 function getColumnCount({ screenCount, personCount }: TileCounts): number {
-  if (screenCount > 0) return personCount <= 4 ? 2 : 3;
-  if (personCount <= 2) return 1;
+  if (screenCount > 0) return personCount <= 2 || personCount === 4 ? 2 : 3;
+  if (personCount <= 3) return 1;
   return personCount <= 8 ? 2 : 3;
 }
 

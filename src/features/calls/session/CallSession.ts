@@ -86,7 +86,7 @@ export class CallSession {
     const { participantId, endReason: previousReason } = this.store.getState();
     if (previousReason) return;
     this.lifetime.abort();
-    this.store.setState({ endReason });
+    this.store.setState({ endReason, speakingParticipantIds: [] });
     this.publisher.close();
     this.subscriber.close();
     this.localMedia.releaseAll();

@@ -7,7 +7,7 @@ import type { CapturedStream, WebRtc } from '@/services/WebRtc';
 import { type CallSessionStore, MEDIA_SOURCES } from './sessionState';
 
 const CAMERA_FORMAT = { width: 1280, height: 720, frameRate: 24 };
-const SCREEN_CONSENT_TIMEOUT_MS = 30_000;
+export const SCREEN_CONSENT_TIMEOUT_MS = 30_000;
 const SCREEN_POLL_INTERVAL_MS = 250;
 
 type LocalMediaOptions = {

@@ -29,7 +29,8 @@ export function startSpeakingDetection(
       publisher.readAudioLevel(),
       subscriber.readAudioLevels(),
     ]);
-    const { call, participantId, speakingParticipantIds } = store.getState();
+    const { call, participantId, speakingParticipantIds, endReason } = store.getState();
+    if (endReason) return;
     const unmuted = call.participants.filter((item) => item.activeSources.includes('microphone'));
     for (const { id, feedId } of unmuted) {
       const level = id === participantId ? ownLevel : levelsByFeedId.get(feedId ?? '');

@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SideDrawer } from '@/components/SideDrawer';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { ChannelCallButtons } from '@/features/calls/ChannelCallButtons';
 import { ChatFallbackScreen } from '@/features/chat/ChatFallbackScreen';
 import { ChatView } from '@/features/chat/ChatView';
 import { useCommunityQuery } from '@/features/communities/communityQueries';
@@ -87,11 +88,14 @@ function ChannelChat({ community, channel, targetSequenceNumber }: ChannelChatPr
             </Touchable>
           }
           actions={
-            <IconButton
-              icon={UsersIcon}
-              label={t('communities.members.title')}
-              onPress={drawer.open}
-            />
+            <>
+              <ChannelCallButtons community={community} />
+              <IconButton
+                icon={UsersIcon}
+                label={t('communities.members.title')}
+                onPress={drawer.open}
+              />
+            </>
           }
         />
         <ChatView scope={scope} targetSequenceNumber={targetSequenceNumber} />

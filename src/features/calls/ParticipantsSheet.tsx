@@ -8,7 +8,8 @@ import { Text } from '@/components/Text';
 import { UserAvatar } from '@/features/users/UserAvatar';
 import { sizes, spacing } from '@/theme/metrics';
 
-import { ParticipantStateIcons } from '../ParticipantStateIcons';
+import { ParticipantModerationButtons } from './ParticipantModerationButtons';
+import { ParticipantStateIcons } from './ParticipantStateIcons';
 
 export function ParticipantsSheet({
   call,
@@ -32,6 +33,13 @@ export function ParticipantsSheet({
               </Text>
             </View>
             <ParticipantStateIcons participant={participant} />
+            {call.scope.communityId !== null && (
+              <ParticipantModerationButtons
+                communityId={call.scope.communityId}
+                channelId={call.scopeId}
+                participant={participant}
+              />
+            )}
           </View>
         ))}
       </View>
