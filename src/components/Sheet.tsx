@@ -4,7 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -28,7 +28,14 @@ type SheetFrameProps = SheetControlProps & {
  * A bottom sheet whose child is one of the library's scrollables. The child is mounted while the
  * sheet is open, in a portal: it sees the account's context but not the screen's.
  */
-export function SheetFrame({ isOpen, onClose, height, children }: SheetFrameProps): ReactNode {
+export function SheetFrame(props: SheetFrameProps): ReactNode {
+  // Many screens hold sheets that are never opened.
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.isOpen && !hasOpened) setHasOpened(true);
+  return hasOpened ? <SheetModal {...props} /> : null;
+}
+
+function SheetModal({ isOpen, onClose, height, children }: SheetFrameProps): ReactNode {
   const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);

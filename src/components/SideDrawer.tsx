@@ -9,9 +9,6 @@ import type { Disclosure } from '@/hooks/useDisclosure';
 import { sizes } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 
-/** A swipe that starts this close to the right edge opens the drawer. Other gestures leave it. */
-export const DRAWER_EDGE_WIDTH = 32;
-
 type SideDrawerProps = { disclosure: Disclosure; content: ReactNode; children: ReactNode };
 
 /** A drawer that slides over the screen from the right. Its content is mounted while visible. */
@@ -31,7 +28,7 @@ export function SideDrawer({ disclosure, content, children }: SideDrawerProps): 
       onTransitionEnd={(isClosing) => setIsOnScreen(!isClosing)}
       drawerPosition="right"
       drawerType="front"
-      swipeEdgeWidth={DRAWER_EDGE_WIDTH}
+      swipeEdgeWidth={sizes.drawerSwipeEdge}
       overlayAccessibilityLabel={t('common.close')}
       style={styles.container}
       overlayStyle={styles.overlay}

@@ -14,6 +14,7 @@ export const sizes = {
   listAvatar: 44,
   messageAvatar: 40,
   drawer: 300,
+  drawerSwipeEdge: 32,
 } as const;
 
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;

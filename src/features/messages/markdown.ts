@@ -5,13 +5,12 @@ type Token = ReturnType<MarkdownIt['parse']>[number];
 /** A token with what it encloses. `type` has no "_open" suffix. */
 export type MarkdownNode = { type: string; token: Token; children: MarkdownNode[] };
 
-// Every other construct, such as HTML, headings and images, stays the text that was typed.
+// Every other construct, such as HTML, headings and backslashes, stays the text that was typed.
 const parser = new MarkdownIt('zero', { linkify: true }).enable([
   'autolink',
   'backticks',
   'blockquote',
   'emphasis',
-  'escape',
   'fence',
   'link',
   'linkify',
@@ -20,6 +19,16 @@ const parser = new MarkdownIt('zero', { linkify: true }).enable([
   'strikethrough',
 ]);
 parser.validateLink = (url) => /^(https?:\/\/|mailto:)/i.test(url);
+
+// CommonMark reads ">_<" as a quote, and a lone "-" or "42." as an empty list item.
+const LITERAL_LINE_PATTERN = /^(>\S|([-+*>]|\d+[.)])\s*$)/;
+const parseParagraph = parser.block.ruler.getRules('').at(-1);
+parser.block.ruler.before('blockquote', 'literal_line', (state, startLine, endLine) => {
+  const line = state.getLines(startLine, startLine + 1, state.blkIndent, false);
+  return (
+    LITERAL_LINE_PATTERN.test(line) && Boolean(parseParagraph?.(state, startLine, endLine, false))
+  );
+});
 
 export function parseMarkdown(body: string): MarkdownNode[] {
   return buildTree(parser.parse(body, {}));
