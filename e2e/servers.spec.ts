@@ -3,10 +3,8 @@ import type { Page } from '@playwright/test';
 import { connectToCustomServer, signIn, tapButton } from './support/actions';
 import { getMessageRow, openConversation, sendFromComposer } from './support/chat';
 import { expect, test } from './support/fixtures';
-import { startTlsProxy } from './support/tlsProxy';
+import { startTlsProxy, TRUST_TEST_CERTIFICATE } from './support/tlsProxy';
 import { createDm, listMessageBodies, sendMessages } from './support/users';
-
-const TRUST_TEST_CERTIFICATE = { ignoreHTTPSErrors: true };
 
 async function overrideServerInfo(page: Page, overrides: object) {
   await page.route('**/.well-known', async (route) => {

@@ -1,8 +1,9 @@
-import { type ChildProcess, spawn } from 'node:child_process';
+import { type ChildProcess, execFileSync, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { fillField, tapButton } from './actions';
 import { getDatabaseUrl, PREVIEW_URL, SERVER_PORT } from './environment';
@@ -13,12 +14,12 @@ export const PROVIDER_NAME = 'Riverside School';
 
 type Settings = Record<string, string>;
 
-/** A second server on the test database, for a test that needs other settings or the mail. */
+/** A second server, for a test that needs other settings, other data or the mail. */
 export class ConfiguredServer {
   private readonly processes: ChildProcess[] = [];
   private output = '';
 
-  /** Starts the server, and opens its sign-in screen on `page`. */
+  /** Starts the server on the test database, and opens its sign-in screen on `page`. */
   async connectApp(page: Page, settings: Settings = {}): Promise<void> {
     const port = await findFreePort();
     const serverUrl = `http://127.0.0.1:${port}`;
@@ -31,6 +32,24 @@ export class ConfiguredServer {
     await page.addInitScript((url) => (globalThis.hostedServiceUrlOverride = url), serverUrl);
     await page.goto('/');
     await tapButton(page, 'Connect');
+  }
+
+  /** Starts the server with its own database and secret key, and returns its port. */
+  async startWithOwnDatabase(serverName: string): Promise<number> {
+    const port = await findFreePort();
+    const serverUrl = `http://127.0.0.1:${port}`;
+    const settings = {
+      DATABASE_URL: getDatabaseUrl(`veranda_e2e_${SERVER_PORT}_${test.info().parallelIndex}`),
+      PUBLIC_URL: serverUrl,
+      SECRET_KEY: randomUUID(),
+      SERVER_NAME: serverName,
+    };
+    execFileSync('.venv/bin/python', ['-m', 'dev', 'prepare-database', '--reset'], {
+      cwd: 'server',
+      env: { ...process.env, ...settings },
+    });
+    await this.startModule(['dev', 'run-server', `--port=${port}`], serverUrl, settings);
+    return port;
   }
 
   /** Waits for the development mailer to print a code for `recipient`. */

@@ -10,6 +10,8 @@ import { SERVER_PORT } from './environment';
 
 const OPENSSL_ARGUMENTS = 'req -x509 -newkey rsa:2048 -nodes -keyout - -subj /CN=localhost';
 
+export const TRUST_TEST_CERTIFICATE = { ignoreHTTPSErrors: true };
+
 /** Serves a server over TLS with a self-signed certificate, and returns its address to type. */
 export async function startTlsProxy(serverPort = SERVER_PORT): Promise<string> {
   const pem = execFileSync('openssl', OPENSSL_ARGUMENTS.split(' '), { stdio: 'pipe' });

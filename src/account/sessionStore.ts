@@ -10,22 +10,40 @@ export type Session = { accountId: string; server: Server; userId: string };
 type SessionState = {
   /** The active session comes first. */
   sessions: Session[];
+  /** While true no session is active, so the router shows the server picker. */
+  isAddingServer: boolean;
 };
 
 export const sessionStore = createStore(
-  persist((): SessionState => ({ sessions: [] }), {
+  persist((): SessionState => ({ sessions: [], isAddingServer: false }), {
     name: 'sessions',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ sessions }) => ({ sessions }),
   }),
 );
 
 export function useActiveSession(): Session | undefined {
-  return useStore(sessionStore, (state) => state.sessions[0]);
+  return useStore(sessionStore, (state) => (state.isAddingServer ? undefined : state.sessions[0]));
+}
+
+export function useSessions(): Session[] {
+  return useStore(sessionStore, (state) => state.sessions);
+}
+
+export function findServerSession(baseUrl: string): Session | undefined {
+  return sessionStore.getState().sessions.find(({ server }) => server.baseUrl === baseUrl);
+}
+
+export function setIsAddingServer(isAddingServer: boolean): void {
+  sessionStore.setState({ isAddingServer });
 }
 
 export function activateSession(session: Session): void {
-  sessionStore.setState({ sessions: [session, ...listOtherSessions(session.accountId)] });
+  sessionStore.setState({
+    sessions: [session, ...listOtherSessions(session.accountId)],
+    isAddingServer: false,
+  });
 }
 
 export function removeSession(accountId: string): void {

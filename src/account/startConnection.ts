@@ -10,10 +10,16 @@ import type { Account } from './Account';
 export function startConnection({ connection, queryClient }: Account): Unsubscribe {
   return combineSubscriptions(
     connection.subscribeToConnect(() => void refreshQueries(queryClient)),
+    retainWhile(connection, focusManager.subscribe, () => focusManager.isFocused()),
+  );
+}
+
+/** Skips the reconnection backoff when the network or the app returns. */
+export function subscribeToNetworkChanges({ connection }: Account): Unsubscribe {
+  return combineSubscriptions(
     onlineManager.subscribe((isOnline) => connection.handleNetworkChange(isOnline)),
     focusManager.subscribe((isFocused) => {
       if (isFocused) connection.handleNetworkChange(true);
     }),
-    retainWhile(connection, focusManager.subscribe, () => focusManager.isFocused()),
   );
 }

@@ -13,28 +13,21 @@ export type RowLabelProps = {
   title: string;
   description?: string;
   icon?: IconComponent;
+  /** Takes the place of `icon`, for example an avatar. */
+  leading?: ReactNode;
   isDestructive?: boolean;
 };
 
 type SettingsRowProps = RowLabelProps & {
   value?: string;
-  /** Takes the place of `icon`, for example an avatar. */
-  leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
 };
 
 /** A row of a `Card`. With `onPress` it has a chevron, unless it is destructive. */
-export function SettingsRow({
-  value,
-  leading,
-  trailing,
-  onPress,
-  ...label
-}: SettingsRowProps): ReactNode {
+export function SettingsRow({ value, trailing, onPress, ...label }: SettingsRowProps): ReactNode {
   const content = (
     <>
-      {leading}
       <RowLabel {...label} />
       {value !== undefined && (
         <Text color="textMuted" numberOfLines={1} style={styles.value}>
@@ -70,9 +63,16 @@ export function RadioRow({ isSelected, onSelect, ...label }: RadioRowProps): Rea
   );
 }
 
-function RowLabel({ title, description, icon, isDestructive = false }: RowLabelProps): ReactNode {
+function RowLabel({
+  title,
+  description,
+  icon,
+  leading,
+  isDestructive = false,
+}: RowLabelProps): ReactNode {
   return (
     <>
+      {leading}
       {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
       <View style={styles.label}>
         <Text color={isDestructive ? 'dangerText' : 'textPrimary'}>{title}</Text>

@@ -21,6 +21,8 @@ export type SheetControlProps = { isOpen: boolean; onClose: () => void };
 type SheetFrameProps = SheetControlProps & {
   /** Without it, the sheet is as tall as its content. */
   height?: `${number}%`;
+  /** Draws the handle over the content, which then starts at the sheet's top edge. */
+  hasFloatingHandle?: boolean;
   children: ReactNode;
 };
 
@@ -35,7 +37,13 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
   return hasOpened ? <SheetModal {...props} /> : null;
 }
 
-function SheetModal({ isOpen, onClose, height, children }: SheetFrameProps): ReactNode {
+function SheetModal({
+  isOpen,
+  onClose,
+  height,
+  hasFloatingHandle,
+  children,
+}: SheetFrameProps): ReactNode {
   const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -74,7 +82,7 @@ function SheetModal({ isOpen, onClose, height, children }: SheetFrameProps): Rea
       accessibilityLabel={null}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
-      handleComponent={Handle}
+      handleComponent={hasFloatingHandle ? FloatingHandle : Handle}
       style={styles.sheet}
     >
       {children}
@@ -137,6 +145,11 @@ function Handle(): ReactNode {
   );
 }
 
+function FloatingHandle(): ReactNode {
+  const styles = useStyles(themedStyles);
+  return <View style={[styles.handleIndicator, styles.floatingIndicator]} />;
+}
+
 const themedStyles = createThemedStyles((colors) => ({
   sheet: { overflow: 'hidden', borderTopLeftRadius: 24, borderTopRightRadius: 24 },
   backdrop: { backgroundColor: colors.scrim },
@@ -148,6 +161,12 @@ const themedStyles = createThemedStyles((colors) => ({
     borderRadius: radius.full,
     opacity: 0.6,
     backgroundColor: colors.textMuted,
+  },
+  floatingIndicator: {
+    position: 'absolute',
+    top: spacing.sm,
+    alignSelf: 'center',
+    backgroundColor: colors.textOnFill,
   },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
 }));

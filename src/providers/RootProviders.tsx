@@ -11,6 +11,7 @@ import { preferenceStore } from '@/features/settings/preferenceStore';
 import { useIsHydrated } from '@/hooks/useIsHydrated';
 import { fontAssets } from '@/theme/typography';
 
+import { InactiveAccounts } from './InactiveAccounts';
 import { ThemeProvider } from './ThemeProvider';
 
 export function RootProviders({ children }: { children: ReactNode }): ReactNode {
@@ -29,6 +30,7 @@ export function RootProviders({ children }: { children: ReactNode }): ReactNode 
       <KeyboardProvider>
         <ThemeProvider>
           {children}
+          <InactiveAccounts />
           <ConfirmationDialog />
           <ToastHost />
         </ThemeProvider>

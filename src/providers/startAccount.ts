@@ -1,6 +1,6 @@
 import type { Account } from '@/account/Account';
 import { startQueryPersistence } from '@/account/queryPersistence';
-import { startConnection } from '@/account/startConnection';
+import { startConnection, subscribeToNetworkChanges } from '@/account/startConnection';
 import { startCalls } from '@/features/calls/activeCall';
 import { subscribeToCommunityEvents } from '@/features/communities/communityEvents';
 import { subscribeToConversationEvents } from '@/features/conversations/conversationEvents';
@@ -9,6 +9,12 @@ import { getMessageChangeQueue } from '@/features/messages/messageChanges';
 import { subscribeToMessageEvents } from '@/features/messages/messageEvents';
 import { getOutbox } from '@/features/messages/outbox';
 import { subscribeToTypingEvents } from '@/features/messages/typing';
+import { getBlockQueue } from '@/features/privacy/blocks';
+import {
+  getPrivacyChangeQueue,
+  startPrivacySettingsUpdates,
+} from '@/features/privacy/privacySettings';
+import { subscribeToProfileEvents } from '@/features/profile/profileEvents';
 import { getReadMarkQueue } from '@/features/sync/readState';
 import { startSync } from '@/features/sync/startSync';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
@@ -16,20 +22,32 @@ import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
 /** Starts everything that runs for the active account outside React. */
 export function startAccount(account: Account): Unsubscribe {
   return combineSubscriptions(
-    startQueryPersistence(account),
     startSync(account),
     startCalls(account),
+    startPrivacySettingsUpdates(account),
 
     subscribeToCommunityEvents(account),
     subscribeToConversationEvents(account),
     subscribeToFriendEvents(account),
     subscribeToMessageEvents(account),
+    subscribeToProfileEvents(account),
     subscribeToTypingEvents(account),
+
+    startAccountWrites(account),
+    startConnection(account),
+  );
+}
+
+/** The part that also runs for an inactive account, which connects only while it has writes. */
+export function startAccountWrites(account: Account): Unsubscribe {
+  return combineSubscriptions(
+    startQueryPersistence(account),
+    subscribeToNetworkChanges(account),
 
     getOutbox(account).start(),
     getMessageChangeQueue(account).start(),
     getReadMarkQueue(account).start(),
-
-    startConnection(account),
+    getBlockQueue(account).start(),
+    getPrivacyChangeQueue(account).start(),
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useActiveSession } from '@/account/sessionStore';
 import { IncomingCallHost } from '@/features/calls/screen/IncomingCallHost';
+import { ProfileSheet } from '@/features/profile/ProfileSheet';
 import { AccountProvider } from '@/providers/AccountProvider';
 
 export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
@@ -21,6 +22,7 @@ export default function AccountLayout(): ReactNode {
           animation: route.name === 'call' ? 'slide_from_bottom' : 'default',
         })}
       />
+      <ProfileSheet />
       <IncomingCallHost />
     </AccountProvider>
   );

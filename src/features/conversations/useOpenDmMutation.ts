@@ -17,7 +17,7 @@ export function useOpenDmMutation(
   });
 }
 
-async function getOrCreateDmId(account: Account, userId: string): Promise<string> {
+export async function getOrCreateDmId(account: Account, userId: string): Promise<string> {
   const cachedDm = getCachedConversations(account).find(
     ({ kind, members }) => kind === 'dm' && members.some(({ id }) => id === userId),
   );

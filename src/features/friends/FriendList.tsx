@@ -5,14 +5,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Friendship } from '@/api/generated';
-import { confirmAction } from '@/components/confirmAction';
 import { IconButton } from '@/components/IconButton';
 import { SectionedList } from '@/components/SectionedList';
 import { useOpenDmMutation } from '@/features/conversations/useOpenDmMutation';
 import { useOnlineUserIds } from '@/features/sync/syncQueries';
 import { UserRow } from '@/features/users/UserRow';
 
-import { useDeleteFriendshipMutation } from './friendMutations';
+import { useRemoveFriend } from './friendMutations';
 import { NoFriendsState } from './NoFriendsState';
 
 export function FriendList({ friendships }: { friendships: Friendship[] }): ReactNode {
@@ -35,22 +34,12 @@ export function FriendList({ friendships }: { friendships: Friendship[] }): Reac
 function FriendRow({ friendship }: { friendship: Friendship }): ReactNode {
   const { t } = useTranslation();
   const openDmMutation = useOpenDmMutation();
-  const deleteMutation = useDeleteFriendshipMutation();
+  const removeFriend = useRemoveFriend();
   const { id: userId, displayName: name } = friendship.otherUser;
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('friends.removeTitle', { name }),
-      message: t('friends.removeMessage'),
-      confirmLabel: t('common.remove'),
-    });
-    if (isConfirmed) deleteMutation.mutate(friendship);
-  }
 
   return (
     <UserRow
       user={friendship.otherUser}
-      onPress={() => openDmMutation.mutate(userId)}
       actions={
         <>
           <IconButton
@@ -58,7 +47,7 @@ function FriendRow({ friendship }: { friendship: Friendship }): ReactNode {
             label={t('friends.remove', { name })}
             variant="subtle"
             color="textMuted"
-            onPress={confirmRemoval}
+            onPress={() => removeFriend(friendship)}
           />
           <IconButton
             icon={ChatTeardropIcon}

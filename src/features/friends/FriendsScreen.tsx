@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
 import { TopTabs } from '@/components/TopTabs';
-import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { QueryContent } from '@/features/connection/QueryContent';
+import { BlockedUserList } from '@/features/privacy/BlockedUserList';
+import { PendingChangesBanner } from '@/features/privacy/PendingChangesBanner';
 
 import { AddFriendButton } from './AddFriendButton';
 import { FriendList } from './FriendList';
@@ -15,7 +16,7 @@ import { PendingRequestList } from './PendingRequestList';
 export function FriendsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useFriendshipsQuery();
-  const [tab, setTab] = useState<'all' | 'pending'>('all');
+  const [tab, setTab] = useState<'all' | 'pending' | 'blocked'>('all');
   return (
     <Screen>
       <TabHeader title={t('friends.title')} action={<AddFriendButton isCompact />} />
@@ -23,20 +24,25 @@ export function FriendsScreen(): ReactNode {
         tabs={[
           { key: 'all', label: t('friends.all') },
           { key: 'pending', label: t('friends.pending'), badgeCount: query.data?.received.length },
+          { key: 'blocked', label: t('privacy.blocked') },
         ]}
         selectedKey={tab}
         onSelect={setTab}
       />
-      <ConnectionBanner />
-      <QueryContent query={query}>
-        {({ accepted, received, sent }) =>
-          tab === 'all' ? (
-            <FriendList friendships={accepted} />
-          ) : (
-            <PendingRequestList received={received} sent={sent} />
-          )
-        }
-      </QueryContent>
+      <PendingChangesBanner />
+      {tab === 'blocked' ? (
+        <BlockedUserList />
+      ) : (
+        <QueryContent query={query}>
+          {({ accepted, received, sent }) =>
+            tab === 'all' ? (
+              <FriendList friendships={accepted} />
+            ) : (
+              <PendingRequestList received={received} sent={sent} />
+            )
+          }
+        </QueryContent>
+      )}
     </Screen>
   );
 }

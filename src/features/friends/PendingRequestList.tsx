@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { SectionedList } from '@/components/SectionedList';
 import { StateView } from '@/components/StateView';
+import { useProfileQuery } from '@/features/users/profileQueries';
 import { UserRow } from '@/features/users/UserRow';
 import { formatTimeAgo } from '@/i18n/formatters';
 
@@ -46,12 +47,13 @@ function PendingRequestRow({ request }: { request: Friendship }): ReactNode {
   const { t } = useTranslation();
   const acceptMutation = useAcceptFriendRequestMutation();
   const deleteMutation = useDeleteFriendshipMutation();
+  const mutualCommunitiesText = useMutualCommunitiesText(request.otherUser.id);
   const name = request.otherUser.displayName;
   const isReceived = request.requesterId === request.otherUser.id;
   return (
     <UserRow
       user={request.otherUser}
-      detail={formatTimeAgo(request.createdAt)}
+      detail={(isReceived && mutualCommunitiesText) || formatTimeAgo(request.createdAt)}
       actions={
         isReceived ? (
           <>
@@ -81,4 +83,12 @@ function PendingRequestRow({ request }: { request: Friendship }): ReactNode {
       }
     />
   );
+}
+
+/** The name of the only mutual community, or the number of several. */
+function useMutualCommunitiesText(userId: string): string | undefined {
+  const { t } = useTranslation();
+  const communities = useProfileQuery(userId).data?.details?.mutualCommunities ?? [];
+  const count = communities.length;
+  return count > 1 ? t('profile.mutualCommunityCount', { count }) : communities[0]?.name;
 }

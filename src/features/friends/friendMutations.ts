@@ -1,9 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { noop } from 'es-toolkit/function';
+import { useTranslation } from 'react-i18next';
 
 import { type Account, useAccount } from '@/account/Account';
 import { getErrorCode } from '@/api/ApiError';
 import type { Friendship } from '@/api/generated';
+import { confirmAction } from '@/components/confirmAction';
 import { showErrorToast } from '@/components/toast';
 
 import { cacheFriendship, evictFriendship } from './friendQueries';
@@ -35,6 +37,20 @@ export function useDeleteFriendshipMutation(): UseMutationResult<unknown, Error,
     onMutate: ({ id }) => evictFriendship(account, id),
     onError: (error, friendship) => rollBackFriendship(account, friendship, error),
   });
+}
+
+/** Returns a function that removes a friend once the user has confirmed it. */
+export function useRemoveFriend(): (friendship: Friendship) => Promise<void> {
+  const { t } = useTranslation();
+  const deleteMutation = useDeleteFriendshipMutation();
+  return async (friendship) => {
+    const isConfirmed = await confirmAction({
+      title: t('friends.removeTitle', { name: friendship.otherUser.displayName }),
+      message: t('friends.removeMessage'),
+      confirmLabel: t('common.remove'),
+    });
+    if (isConfirmed) deleteMutation.mutate(friendship);
+  };
 }
 
 function rollBackFriendship(account: Account, friendship: Friendship, error: unknown): void {

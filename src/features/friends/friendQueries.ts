@@ -3,16 +3,16 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { type Account, useAccount } from '@/account/Account';
 import { fetchAllPages } from '@/api/fetchAllPages';
 import type { Friendship } from '@/api/generated';
+import { useBlockedUserIds } from '@/features/privacy/blocks';
 import { requestSync } from '@/features/sync/syncQueries';
+import { compareUserNames } from '@/features/users/compareUserNames';
 import { defineQuery, type QueryDefinition } from '@/lib/defineQuery';
 import { updateQuery } from '@/lib/queryUpdates';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
 
 export type FriendshipGroups = Record<'accepted' | 'received' | 'sent', Friendship[]>;
 
-const nameCollator = new Intl.Collator();
-
-function getFriendshipsQuery({ api }: Account): QueryDefinition<Friendship[]> {
+export function getFriendshipsQuery({ api }: Account): QueryDefinition<Friendship[]> {
   return defineQuery({
     queryKey: ['friendships'],
     queryFn: () => fetchAllPages((query) => api.listFriendships({ query })),
@@ -20,11 +20,17 @@ function getFriendshipsQuery({ api }: Account): QueryDefinition<Friendship[]> {
   });
 }
 
+/** Omits the friendships that a pending block is about to remove. */
 export function useFriendshipsQuery(): UseQueryResult<FriendshipGroups> {
   const account = useAccount();
+  const blockedIds = useBlockedUserIds();
   return useQuery({
     ...getFriendshipsQuery(account),
-    select: (friendships) => groupFriendships(friendships, account.userId),
+    select: (friendships) =>
+      groupFriendships(
+        friendships.filter(({ otherUser }) => !blockedIds.has(otherUser.id)),
+        account.userId,
+      ),
   });
 }
 
@@ -64,7 +70,7 @@ function groupFriendships(friendships: Friendship[], userId: string): Friendship
   return {
     accepted: friendships
       .filter(({ status }) => status === 'accepted')
-      .sort((a, b) => nameCollator.compare(a.otherUser.displayName, b.otherUser.displayName)),
+      .sort((a, b) => compareUserNames(a.otherUser, b.otherUser)),
     received: pending.filter(({ addresseeId }) => addresseeId === userId),
     sent: pending.filter(({ requesterId }) => requesterId === userId),
   };

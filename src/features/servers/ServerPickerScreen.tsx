@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { activateSession, findServerSession } from '@/account/sessionStore';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { InlineError } from '@/components/InlineError';
@@ -16,6 +17,7 @@ import { useServices } from '@/services/Services';
 import { spacing } from '@/theme/metrics';
 import { useColors, useThemeScheme } from '@/theme/ThemeContext';
 
+import { CancelAddServerButton } from './CancelAddServerButton';
 import { checkServer } from './checkServer';
 import { RecentServerList } from './RecentServerList';
 import { addRecentServer } from './recentServers';
@@ -47,6 +49,8 @@ export function ServerPickerScreen(): ReactNode {
 
   async function openSignIn(typedAddress: string): Promise<void> {
     const baseUrl = isHosted ? hostedServiceUrl : parseServerAddress(typedAddress);
+    const session = findServerSession(baseUrl);
+    if (session) return activateSession(session);
     const checkedServer = await checkServer(baseUrl, isHosted);
     if (!isHosted) addRecentServer(checkedServer.server);
     selectServer(checkedServer);
@@ -64,6 +68,7 @@ export function ServerPickerScreen(): ReactNode {
   return (
     <Screen>
       <RadialGlow color={colors.primaryFill} opacity={glowOpacity} />
+      <CancelAddServerButton />
       <ScreenScrollView>
         <WelcomeHeader />
         <View style={styles.options}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { QueryContent } from '@/features/connection/QueryContent';
+import { EditProfileButton } from '@/features/profile/EditProfileButton';
 import { UserAvatar } from '@/features/users/UserAvatar';
 import { useCurrentUserQuery } from '@/features/users/userQueries';
 import { spacing } from '@/theme/metrics';
@@ -34,6 +35,7 @@ export function CurrentUserHeader(): ReactNode {
               @{user.username}
             </Text>
           </View>
+          <EditProfileButton />
         </View>
       )}
     </QueryContent>

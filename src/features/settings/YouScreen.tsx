@@ -1,18 +1,17 @@
 import { router } from 'expo-router';
-import { HardDrivesIcon } from 'phosphor-react-native/src/icons/HardDrives';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
 import { UserGearIcon } from 'phosphor-react-native/src/icons/UserGear';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '@/account/Account';
-import { getServerAddress } from '@/account/Server';
 import { Card } from '@/components/Card';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { SettingsRow } from '@/components/SettingsRow';
 import { DevicesRow } from '@/features/account-settings/DevicesRow';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
+import { ServerSwitcher } from '@/features/servers/ServerSwitcher';
 
 import { CurrentUserHeader } from './CurrentUserHeader';
 import { useThemePreference } from './preferenceStore';
@@ -20,25 +19,23 @@ import { SignOutRow } from './SignOutRow';
 
 export function YouScreen(): ReactNode {
   const { t } = useTranslation();
-  const { server } = useAccount();
   const theme = useThemePreference();
   return (
     <Screen>
       <ConnectionBanner />
       <ScreenScrollView isAboveTabBar>
         <CurrentUserHeader />
-        <Card>
-          <SettingsRow
-            icon={HardDrivesIcon}
-            title={server.name}
-            description={getServerAddress(server)}
-          />
-        </Card>
+        <ServerSwitcher />
         <Card>
           <SettingsRow
             icon={UserGearIcon}
             title={t('accountSettings.title')}
             onPress={() => router.push('/settings/account')}
+          />
+          <SettingsRow
+            icon={LockSimpleIcon}
+            title={t('privacy.title')}
+            onPress={() => router.push('/settings/privacy')}
           />
           <DevicesRow />
         </Card>

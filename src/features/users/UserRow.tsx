@@ -7,6 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { useIsOnline } from '@/features/sync/syncQueries';
 import { sizes, spacing } from '@/theme/metrics';
 
+import { useOpenProfile } from './profileTarget';
 import { UserAvatar } from './UserAvatar';
 
 type UserRowProps = Pick<PressableProps, 'onPress' | 'role' | 'aria-checked' | 'disabled'> & {
@@ -19,32 +20,30 @@ type UserRowProps = Pick<PressableProps, 'onPress' | 'role' | 'aria-checked' | '
   actions?: ReactNode;
 };
 
+/** Without `onPress`, the row opens the user's profile. */
 export function UserRow({ user, detail, trailing, actions, ...props }: UserRowProps): ReactNode {
   const isOnline = useIsOnline(user.id);
-  const content = (
-    <>
-      <UserAvatar user={user} size={sizes.listAvatar} isOnline={isOnline} />
-      <View style={styles.text}>
-        <Text font="semibold" numberOfLines={1}>
-          {user.displayName}
-        </Text>
-        <Text variant="footnote" color="textMuted" numberOfLines={1}>
-          @{user.username}
-          {detail !== undefined && ` · ${detail}`}
-        </Text>
-      </View>
-      {trailing}
-    </>
-  );
+  const openProfile = useOpenProfile();
   return (
     <View style={styles.row}>
-      {props.onPress ? (
-        <Touchable feedback="highlight" style={styles.content} {...props}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.content}>{content}</View>
-      )}
+      <Touchable
+        feedback="highlight"
+        onPress={() => openProfile(user.id)}
+        style={styles.content}
+        {...props}
+      >
+        <UserAvatar user={user} size={sizes.listAvatar} isOnline={isOnline} />
+        <View style={styles.text}>
+          <Text font="semibold" numberOfLines={1}>
+            {user.displayName}
+          </Text>
+          <Text variant="footnote" color="textMuted" numberOfLines={1}>
+            @{user.username}
+            {detail !== undefined && ` · ${detail}`}
+          </Text>
+        </View>
+        {trailing}
+      </Touchable>
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );

@@ -27,6 +27,10 @@ export function useCurrentUserQuery(): UseQueryResult<CurrentUser> {
   return useQuery(getCurrentUserQuery(useAccount()));
 }
 
+export function cacheCurrentUser(account: Account, user: CurrentUser): void {
+  account.queryClient.setQueryData(getCurrentUserQuery(account).queryKey, user);
+}
+
 export function getUserQuery(
   account: Account,
   userId: string,

@@ -9,6 +9,8 @@ import { communities, communityErrors } from './communities';
 import { conversations } from './conversations';
 import { friendErrors, friends } from './friends';
 import { groupErrors, groups } from './groups';
+import { privacy } from './privacy';
+import { profile } from './profile';
 import { roleErrors, roles } from './roles';
 import { servers } from './servers';
 import { settings } from './settings';
@@ -25,6 +27,8 @@ export const en = {
   conversations,
   friends,
   groups,
+  privacy,
+  profile,
   roles,
   servers,
   settings,

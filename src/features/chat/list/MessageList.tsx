@@ -10,6 +10,8 @@ import { getMessageChangeQueue } from '@/features/messages/messageChanges';
 import type { PageDirection } from '@/features/messages/messagePaging';
 import type { MessageWindow } from '@/features/messages/messageWindow';
 import { useOutboxEntries } from '@/features/messages/outbox';
+import { useBlockedUserIds } from '@/features/privacy/blocks';
+import { hideBlockedContent } from '@/features/privacy/hideBlockedContent';
 
 import { type ScrollRequest, useChat } from '../ChatContext';
 import { MessageRow } from '../message/MessageRow';
@@ -46,9 +48,10 @@ export function MessageList({
   const { messages, hasOlder, hasNewer } = window;
   const outboxEntries = useOutboxEntries(scope.id);
   const changes = useStore(getMessageChangeQueue(account).store).writes;
+  const blockedIds = useBlockedUserIds();
   const rows = buildChatRows({
     userId: account.userId,
-    messages,
+    messages: hideBlockedContent(messages, blockedIds),
     outboxEntries: hasNewer ? [] : outboxEntries,
     changes,
     unreadAfter,

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/account/Account';
 import { SheetFrame } from '@/components/Sheet';
 import { EmojiPicker } from '@/features/emoji/EmojiPicker';
+import { useOpenProfile } from '@/features/users/profileTarget';
 
 import { useChat } from '../ChatContext';
 import { ReactorList } from './ReactorList';
@@ -14,6 +15,7 @@ const QUICK_REACTIONS = ['👍', '❤️', '😂', '😮', '🙏', '🔥'];
 export function ReactionSheets(): ReactNode {
   const account = useAccount();
   const { store } = useChat();
+  const openProfile = useOpenProfile();
   const sheet = useStore(store, (state) => state.reactionSheet);
   // Outlives `sheet`, so that the content stays while the sheet slides away.
   const [message, setMessage] = useState(sheet?.message);
@@ -36,7 +38,7 @@ export function ReactionSheets(): ReactNode {
         />
       </SheetFrame>
       <SheetFrame isOpen={sheet?.kind === 'list'} onClose={closeSheet} height="50%">
-        <ReactorList reactions={message.reactions} />
+        <ReactorList reactions={message.reactions} onSelectUser={openProfile} />
       </SheetFrame>
     </>
   );

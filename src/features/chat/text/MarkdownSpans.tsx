@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import { Span } from '@/components/Text';
 import type { MarkdownNode } from '@/features/messages/markdown';
-import { MentionLabel } from '@/features/messages/MentionNameContext';
 import { splitMentions } from '@/features/messages/mentions';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 import { textStyles } from '@/theme/typography';
 
+import { MentionSpan } from './MentionSpan';
 import { openLink } from './openLink';
 
 type SpanFormat = { isOnFill: boolean; isBold?: boolean; isItalic?: boolean };
@@ -30,14 +30,7 @@ function MarkdownSpan({ node, format }: { node: MarkdownNode; format: SpanFormat
         typeof part === 'string' ? (
           part
         ) : (
-          <Span
-            key={index}
-            font="semibold"
-            color={accentColor}
-            style={[styles.mention, isOnFill && styles.onFill]}
-          >
-            <MentionLabel {...part} />
-          </Span>
+          <MentionSpan key={index} mention={part} isOnFill={isOnFill} />
         ),
       );
     case 'softbreak':
@@ -84,11 +77,6 @@ function MarkdownSpan({ node, format }: { node: MarkdownNode; format: SpanFormat
 }
 
 const themedStyles = createThemedStyles((colors) => ({
-  mention: {
-    paddingHorizontal: spacing.xxs,
-    borderRadius: spacing.xs,
-    backgroundColor: colors.primaryTint,
-  },
   code: {
     paddingHorizontal: spacing.xxs,
     borderRadius: spacing.xs,

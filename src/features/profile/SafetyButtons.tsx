@@ -1,0 +1,34 @@
+import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount } from '@/account/Account';
+import type { UserSummary } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { confirmBlockChange } from '@/features/privacy/blocks';
+import { spacing } from '@/theme/metrics';
+
+type SafetyButtonsProps = { user: UserSummary; isBlocked: boolean };
+
+export function SafetyButtons({ user, isBlocked }: SafetyButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const type = isBlocked ? 'unblock' : 'block';
+  return (
+    <View style={styles.row}>
+      <Button
+        label={t(`privacy.${type}`)}
+        icon={ProhibitIcon}
+        variant={isBlocked ? 'neutral' : 'dangerSoft'}
+        onPress={() => confirmBlockChange(account, { type, user })}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import type { Account } from '@/account/Account';
+import type { PresenceEvent, UserSummary } from '@/api/generated';
+import type { ConversationDetails } from '@/features/conversations/conversationDetails';
+import { getConversationListQuery } from '@/features/conversations/conversationQueries';
+import { getFriendshipsQuery } from '@/features/friends/friendQueries';
+import { getProfileQuery } from '@/features/users/profileQueries';
+import { getCurrentUserQuery, getUserQuery } from '@/features/users/userQueries';
+import { refreshQueries, updateQuery } from '@/lib/queryUpdates';
+import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
+
+export function subscribeToProfileEvents(account: Account): Unsubscribe {
+  return combineSubscriptions(
+    account.connection.subscribe('user.update', ({ user }) => applyUserUpdate(account, user)),
+    account.connection.subscribe('presence', (event) => applyPresence(account, event)),
+  );
+}
+
+function applyUserUpdate(account: Account, user: UserSummary): void {
+  const { queryClient } = account;
+  updateQuery(queryClient, getUserQuery(account, user.id).queryKey, () => user);
+  updateQuery(queryClient, getFriendshipsQuery(account).queryKey, (friendships) =>
+    friendships.map((item) =>
+      item.otherUser.id === user.id ? { ...item, otherUser: user } : item,
+    ),
+  );
+  updateQuery(queryClient, getConversationListQuery(account).queryKey, (conversations) =>
+    conversations.map((conversation) => replaceMember(conversation, user)),
+  );
+  queryClient.setQueriesData<ConversationDetails>(
+    { queryKey: ['scopes'], predicate: ({ queryKey }) => queryKey.at(-1) === 'conversation' },
+    (conversation) => conversation && replaceMember(conversation, user),
+  );
+  // The event omits what a privacy setting can hide.
+  void refreshQueries(queryClient, getProfileQuery(account, user.id).queryKey);
+  if (user.id === account.userId) {
+    void refreshQueries(queryClient, getCurrentUserQuery(account).queryKey);
+  }
+}
+
+function replaceMember<Item extends ConversationDetails>(item: Item, user: UserSummary): Item {
+  if (!item.members.some(({ id }) => id === user.id)) return item;
+  return {
+    ...item,
+    members: item.members.map((member) => (member.id === user.id ? user : member)),
+  };
+}
+
+function applyPresence(account: Account, { userId, isOnline }: PresenceEvent): void {
+  updateQuery(account.queryClient, getProfileQuery(account, userId).queryKey, (profile) => ({
+    ...profile,
+    details: profile.details && { ...profile.details, isOnline },
+  }));
+}
