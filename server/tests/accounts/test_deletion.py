@@ -1,11 +1,12 @@
 from tests.support.attachments import send_file, upload_file
 from tests.support.clients import PASSWORD, get_error, get_json
 from tests.support.factories import set_reaction
+from tests.support.groups import create_group
+from tests.support.privacy import block_user
 from veranda.accounts.deletion import continue_deletion
 from veranda.accounts.models import DeletionRequest, DeletionState
 from veranda.accounts.tasks import resume_account_jobs
 from veranda.core.database import db
-from veranda.privacy.models import Block
 from veranda.scopes.models import Scope
 
 
@@ -78,6 +79,15 @@ def test_deleted_user_cannot_be_messaged(alice, bob, dm_id):
     assert bob.emit_message(dm_id)["error"]["code"] == "privacy_refused"
 
 
+def test_group_passes_to_another_member(alice, bob, carol, delete_account):
+    group_id = create_group(alice, [bob, carol])
+
+    delete_account(alice)
+
+    group = get_json(bob.get(f"/conversations/{group_id}"))
+    assert (group["ownerId"], len(group["members"])) == (bob.id, 2)
+
+
 def test_friendships_are_removed(alice, bob, dm_id, delete_account):
     delete_account(alice)
 
@@ -122,11 +132,9 @@ def test_community_message_with_only_files_is_deleted(alice, bob, community, del
     assert alice.list_messages(community.general_id)[0]["deletedAt"]
 
 
-def test_community_message_stays_hidden_from_a_blocker(app, alice, bob, community, delete_account):
+def test_community_message_stays_hidden_from_a_blocker(alice, bob, community, delete_account):
     bob.send_message(community.general_id)
-    with app.app_context():
-        db.session.add(Block(blocker_id=alice.id, blocked_id=bob.id))
-        db.session.commit()
+    block_user(alice, bob)
 
     delete_account(bob)
 

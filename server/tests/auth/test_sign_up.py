@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.clients import ApiClient, build_sign_up_body, get_error, get_json
+from veranda.auth.service import SIGN_UP_ADDRESS_LIMIT
 
 
 def sign_up(api_client, **overrides):
@@ -55,3 +56,10 @@ def test_sign_up_rejects_a_registered_email(api_client, alice):
 
 def test_first_user_is_not_an_admin(api_client):
     assert get_json(sign_up(api_client))["user"]["isAdmin"] is False
+
+
+def test_sign_up_is_rate_limited_per_address(api_client):
+    for _ in range(SIGN_UP_ADDRESS_LIMIT.count):
+        sign_up(api_client)
+
+    assert get_error(sign_up(api_client)) == (429, "rate_limited")

@@ -9,6 +9,7 @@ from veranda.accounts.exports import delete_exports
 from veranda.accounts.models import DataExport
 from veranda.attachments.linking import discard_attachments
 from veranda.attachments.models import Attachment
+from veranda.audit.models import AuditEntry
 from veranda.channels.models import Channel
 from veranda.communities.changes import list_connected_member_ids
 from veranda.communities.models import Membership, Timeout
@@ -19,8 +20,10 @@ from veranda.core.database import db, is_any_of
 from veranda.core.ids import generate_id
 from veranda.friends.models import Friendship, build_participant_condition
 from veranda.friends.service import delete_friendship
+from veranda.invites.models import Invite
 from veranda.messages.editing import erase_messages, revise_messages
 from veranda.messages.models import Message, Reaction
+from veranda.moderation.models import Ban
 from veranda.pictures.service import get_picture_key
 from veranda.privacy.models import Block
 from veranda.realtime.events import publish_event
@@ -32,6 +35,8 @@ from veranda.users.models import User
 from veranda.users.service import lock_user
 
 SCOPE_BATCH_SIZE = 10
+# The `users` row stays, so no foreign key cascades. A row that has the user here is deleted.
+OWNER_COLUMNS = (Ban.user_id, Invite.creator_id, ReadState.user_id, Timeout.user_id)
 
 
 def erase_next_batch(user_id: str, new_owner_ids: Mapping[str, str | None]) -> bool:
@@ -118,8 +123,10 @@ def erase_remaining_data(user_id: str) -> None:
         delete_friendship(user_id, friendship_id)
     erase_own_blocks(user_id)
     erase_abandoned_dms(user_id)
-    for model in (ReadState, Timeout):
-        db.session.execute(delete(model).filter_by(user_id=user_id))
+    for column in OWNER_COLUMNS:
+        db.session.execute(delete(column.table).where(column == user_id))
+    # A moderator's reason is free text, which may name the user.
+    db.session.execute(update(AuditEntry).filter_by(target_user_id=user_id).values(reason=""))
     discard_attachments(Attachment.uploader_id == user_id)
     delete_exports(DataExport.user_id == user_id)
     erase_avatar(user_id)

@@ -11,13 +11,16 @@ DeviceName = Annotated[str, StringConstraints(strip_whitespace=True, max_length=
 TypedCode = Annotated[str, StringConstraints(strip_whitespace=True, max_length=64)]
 
 
-class SignUpRequest(RequestSchema):
+class NewcomerRequest(RequestSchema):
     username: Username
     display_name: DisplayName
-    email: Email
-    password: NewPassword
     # A registration code or a community invite code. Ignored when registration is open.
     invite_code: TypedCode | None = None
+
+
+class SignUpRequest(NewcomerRequest):
+    email: Email
+    password: NewPassword
     device_name: DeviceName = ""
 
 

@@ -4,11 +4,12 @@ from sqlalchemy.dialects.postgresql import insert
 from veranda.auth import errors
 from veranda.auth.models import AuthSession
 from veranda.auth.passwords import hash_password, verify_password
-from veranda.auth.schemas import SignInRequest, SignInResult, SignUpRequest
+from veranda.auth.schemas import NewcomerRequest, SignInRequest, SignInResult, SignUpRequest
 from veranda.auth.sessions import end_auth_sessions, start_auth_session
 from veranda.core.database import db
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
-from veranda.core.settings import AuthMode, get_settings
+from veranda.core.settings import AuthMode, RegistrationMode, get_settings
+from veranda.invites.redemption import redeem_invite
 from veranda.registration.service import admit_newcomer
 from veranda.users.models import User
 
@@ -26,9 +27,19 @@ def require_password_login() -> None:
 def sign_up(body: SignUpRequest, client_address: str) -> SignInResult:
     require_password_login()
     enforce_rate_limit(SIGN_UP_ADDRESS_LIMIT, client_address)
-    admit_newcomer(get_settings().registration_mode, body.invite_code)
-    user = create_user(body.username, body.display_name, body.email, hash_password(body.password))
+    password_hash = hash_password(body.password)
+    user = register_newcomer(get_settings().registration_mode, body, body.email, password_hash)
     return start_auth_session(user, body.device_name)
+
+
+def register_newcomer(
+    mode: RegistrationMode, body: NewcomerRequest, email: str | None, password_hash: str | None
+) -> User:
+    invite = admit_newcomer(mode, body.invite_code)
+    user = create_user(body.username, body.display_name, email, password_hash)
+    if invite:
+        redeem_invite(user.id, invite.code)
+    return user
 
 
 def create_user(

@@ -2,10 +2,9 @@ from typing import Annotated
 
 from pydantic import BaseModel, StringConstraints
 
-from veranda.auth.schemas import DeviceName, SignInResult, TypedCode
+from veranda.auth.schemas import DeviceName, NewcomerRequest, SignInResult, TypedCode
 from veranda.core.schemas import RequestSchema, Schema
 from veranda.core.settings import RegistrationMode
-from veranda.users.schemas import DisplayName, Username
 
 # The formats of RFC 7636 (PKCE), with the S256 method.
 CodeChallenge = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{43}$")]
@@ -33,10 +32,8 @@ class HostedSignInRequest(RequestSchema):
     device_name: DeviceName = ""
 
 
-class HostedSignUpRequest(HostedSignInRequest):
-    username: Username
-    display_name: DisplayName
-    invite_code: TypedCode | None = None
+class HostedSignUpRequest(HostedSignInRequest, NewcomerRequest):
+    """Repeats the sign-in that found no account, with the names for a new one."""
 
 
 class HostedNewcomer(Schema):

@@ -9,7 +9,7 @@ from sqlalchemy import delete, exists, select, tuple_
 
 from veranda.auth.codes import generate_code, hash_code
 from veranda.auth.schemas import SignInResult
-from veranda.auth.service import create_user
+from veranda.auth.service import register_newcomer
 from veranda.auth.sessions import start_auth_session
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db
@@ -19,7 +19,6 @@ from veranda.core.settings import AuthMode, RegistrationMode, get_settings
 from veranda.hosted_login import schemas
 from veranda.hosted_login.errors import HostedLoginExpiredError
 from veranda.hosted_login.models import HostedIdentity, HostedLoginGrant
-from veranda.registration.service import admit_newcomer
 from veranda.users.models import User
 
 GRANT_LIFETIME = timedelta(minutes=15)
@@ -123,8 +122,7 @@ def link_user_by_email(grant: HostedLoginGrant) -> User | None:
 def create_linked_user(grant: HostedLoginGrant, body: schemas.HostedSignUpRequest) -> User:
     is_email_taken = db.session.scalar(select(exists().where(User.email == grant.verified_email)))
     email = None if is_email_taken else grant.verified_email
-    admit_newcomer(get_registration_mode(), body.invite_code)
-    user = create_user(body.username, body.display_name, email, password_hash=None)
+    user = register_newcomer(get_registration_mode(), body, email, password_hash=None)
     user.is_email_verified = email is not None
     link_identity(grant, user)
     return user

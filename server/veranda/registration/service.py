@@ -6,6 +6,8 @@ from veranda.auth.codes import generate_code, hash_code
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db
 from veranda.core.settings import RegistrationMode
+from veranda.invites.models import Invite
+from veranda.invites.redemption import find_usable_invite
 from veranda.registration.errors import InvalidRegistrationCodeError, RegistrationClosedError
 from veranda.registration.models import RegistrationCode
 
@@ -20,14 +22,22 @@ def create_registration_code(use_count: int, lifetime: timedelta) -> str:
     return code
 
 
-def admit_newcomer(registration_mode: RegistrationMode, code: str | None) -> None:
-    """Raise unless the registration mode admits a newcomer who presents `code`."""
+def admit_newcomer(registration_mode: RegistrationMode, code: str | None) -> Invite | None:
+    """Raise unless `registration_mode` admits a newcomer who presents `code`.
+
+    Returns:
+        The community invite that `code` names, which the caller must redeem for the new user.
+    """
     if registration_mode == RegistrationMode.OPEN:
-        return
+        return None
     if not code:
         raise RegistrationClosedError(f"registration_mode is {registration_mode}")
-    if not consume_registration_code(code):
-        raise InvalidRegistrationCodeError("inviteCode does not admit a newcomer")
+    if consume_registration_code(code):
+        return None
+    invite = find_usable_invite(code)
+    if invite and (registration_mode == RegistrationMode.INVITE or invite.creator.is_admin):
+        return invite
+    raise InvalidRegistrationCodeError("inviteCode does not admit a newcomer")
 
 
 def consume_registration_code(code: str) -> bool:
