@@ -6,6 +6,7 @@ import { useAccount } from '@/account/Account';
 import { SectionHeader } from '@/components/SectionHeader';
 import { GroupActions } from '@/features/groups/GroupActions';
 import { RemoveMemberButton } from '@/features/groups/RemoveMemberButton';
+import { ScopeActions } from '@/features/scopes/ScopeActions';
 import { UserRow } from '@/features/users/UserRow';
 import { spacing } from '@/theme/metrics';
 
@@ -23,6 +24,7 @@ export function ConversationDrawer({ conversation }: ConversationDrawerProps): R
       <View style={styles.header}>
         <ConversationHeading conversation={conversation} />
       </View>
+      <ScopeActions scopeId={id} />
       <SectionHeader title={t('groups.membersSection', { count: members.length })} />
       {members.map((member) => (
         <UserRow
@@ -41,5 +43,5 @@ export function ConversationDrawer({ conversation }: ConversationDrawerProps): R
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import { accountSettings, accountSettingsErrors } from './accountSettings';
+import { activity } from './activity';
 import { attachmentErrors, attachments } from './attachments';
 import { auth, authErrors } from './auth';
 import { callErrors, calls } from './calls';
@@ -9,14 +10,17 @@ import { communities, communityErrors } from './communities';
 import { conversations } from './conversations';
 import { friendErrors, friends } from './friends';
 import { groupErrors, groups } from './groups';
+import { pinErrors, pins } from './pins';
 import { privacy } from './privacy';
 import { profile } from './profile';
 import { roleErrors, roles } from './roles';
+import { search } from './search';
 import { servers } from './servers';
 import { settings } from './settings';
 
 export const en = {
   accountSettings,
+  activity,
   attachments,
   auth,
   calls,
@@ -27,9 +31,11 @@ export const en = {
   conversations,
   friends,
   groups,
+  pins,
   privacy,
   profile,
   roles,
+  search,
   servers,
   settings,
   time,
@@ -45,6 +51,7 @@ export const en = {
     ...communityErrors,
     ...friendErrors,
     ...groupErrors,
+    ...pinErrors,
     ...roleErrors,
   },
 };

@@ -12,6 +12,7 @@ import { MemberRow } from '@/features/communities/members/MemberRow';
 import { insertGroupTitles } from '@/features/communities/members/memberSections';
 import { PagedMemberList } from '@/features/communities/members/PagedMemberList';
 import { QueryContent } from '@/features/connection/QueryContent';
+import { ScopeActions } from '@/features/scopes/ScopeActions';
 import { useOpenProfile } from '@/features/users/profileTarget';
 import { sizes, spacing } from '@/theme/metrics';
 
@@ -44,6 +45,7 @@ export function ChannelDrawer({ community, channel }: ChannelDrawerProps): React
           />
         )}
       </View>
+      <ScopeActions scopeId={channel.id} />
       <QueryContent query={query}>
         {(data) => (
           <PagedMemberList
