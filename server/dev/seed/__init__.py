@@ -8,6 +8,7 @@ from dev.seed.direct_messages import seed_direct_messages
 from dev.seed.groups import seed_groups
 from dev.seed.moderation import seed_moderation
 from dev.seed.people import seed_friendships, seed_people
+from dev.seed.pins import seed_pins
 from veranda.core.database import commit_transaction, db
 from veranda.users.models import User
 
@@ -20,6 +21,7 @@ def seed_database() -> None:
     seed_direct_messages(user_ids)
     seed_groups(user_ids)
     seed_communities(user_ids)
+    seed_pins(user_ids)
     seed_moderation(user_ids)
     seed_blocks(user_ids)
     commit_transaction()

@@ -30,6 +30,7 @@ CALLS_BY_PARTNER = {
 
 
 def post_call(user_ids: UserIds, scope_id: str, exchange_age: timedelta, call: SeedCall) -> None:
+    missed_ids = [user_ids["sam"]] if call.event.outcome == "missed" else []
     with rewind_clock(exchange_age - call.delay):
-        message = post_system_message(scope_id, user_ids[call.caller], call.event, [])
+        message = post_system_message(scope_id, user_ids[call.caller], call.event, [], missed_ids)
     mark_read(user_ids["sam"], scope_id, message.sequence_number)

@@ -40,6 +40,7 @@ def add_participant(call: Call, identity: Identity, access: ScopeAccess) -> Call
     )
     call.participants.append(participant)
     stop_ringing(call, [identity.user_id])
+    call.missed_user_ids = [item for item in call.missed_user_ids if item != identity.user_id]
     return participant
 
 
@@ -103,7 +104,13 @@ def post_call_entry(call: Call) -> None:
             "duration_seconds": None if duration is None else round(duration.total_seconds()),
         }
     )
-    post_system_message(call.scope_id, call.caller_id, event, conversation.member_ids)
+    post_system_message(
+        call.scope_id,
+        call.caller_id,
+        event,
+        conversation.member_ids,
+        mentioned_ids=call.missed_user_ids,
+    )
 
 
 def release_after_commit(release_resource: Callable[[], None]) -> None:

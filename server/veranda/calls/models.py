@@ -74,6 +74,8 @@ class Call(Model):
     # Incremented by every change, so that clients can discard an event that arrives late.
     revision: Mapped[int] = mapped_column(default=0)
     ringing_user_ids: Mapped[list[str]] = mapped_column(ARRAY(IdType), default=list)
+    # The users for whom it rang out, and who have not joined since.
+    missed_user_ids: Mapped[list[str]] = mapped_column(ARRAY(IdType), default=list)
     # Muted by a moderator. Stored on the call, so that rejoining does not unmute.
     muted_user_ids: Mapped[list[str]] = mapped_column(ARRAY(IdType), default=list)
     started_at: Mapped[datetime] = mapped_column(default=get_utc_now)

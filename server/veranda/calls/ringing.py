@@ -23,6 +23,7 @@ def stop_ringing(call: Call, user_ids: Collection[str]) -> None:
 
 def mark_rings_missed(call: Call) -> None:
     """Stop ringing for the users who neither accepted nor declined."""
+    call.missed_user_ids = [*call.missed_user_ids, *call.ringing_user_ids]
     stop_ringing(call, call.ringing_user_ids)
 
 

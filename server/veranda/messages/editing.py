@@ -28,6 +28,7 @@ from veranda.scopes.access import (
     require_permission,
 )
 from veranda.scopes.service import increment_revision, lock_scope
+from veranda.search.terms import build_search_vector
 
 EDIT_LIMIT = RateLimit("edit_message", count=120, minutes=1)
 
@@ -42,6 +43,7 @@ def edit_message(user_id: str, message_id: str, body: str) -> MessageSchema:
     if body != message.body:
         reply_to = db.session.get(Message, message.reply_to_id) if message.reply_to_id else None
         message.body = body
+        message.search_vector = build_search_vector(body)
         message.mentioned_ids = find_mentioned_ids(access, body, reply_to)
         message.edited_at = get_utc_now()
     return publish_update(message, access)
@@ -76,10 +78,12 @@ def erase_messages(scope_id: str, *conditions: ColumnElement[bool]) -> None:
         scope_id,
         message_ids,
         body="",
+        search_vector=None,
         attachment_kind=None,
         mentioned_ids=[],
         reply_to_id=None,
         system_event=None,
+        pinned_at=None,
         deleted_at=get_utc_now(),
     )
     db.session.execute(delete(Reaction).where(is_any_of(Reaction.message_id, message_ids)))

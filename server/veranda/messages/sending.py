@@ -31,6 +31,7 @@ from veranda.scopes.access import (
     require_permission,
 )
 from veranda.scopes.service import increment_revision, lock_scope
+from veranda.search.terms import build_search_vector
 
 SEND_LIMIT = RateLimit("send_message", count=120, minutes=1)
 
@@ -56,6 +57,7 @@ def send_message(author_id: str, request: SendMessageRequest) -> MessageSchema:
         author_id=author_id,
         client_message_id=request.client_message_id,
         body=request.body,
+        search_vector=build_search_vector(request.body),
         reply_to_id=request.reply_to_id,
         mentioned_ids=find_mentioned_ids(access, request.body, reply_to),
     )
@@ -69,13 +71,18 @@ def send_message(author_id: str, request: SendMessageRequest) -> MessageSchema:
 
 
 def post_system_message(
-    scope_id: str, actor_id: str, event: SystemEvent, recipient_ids: Collection[str]
+    scope_id: str,
+    actor_id: str,
+    event: SystemEvent,
+    recipient_ids: Collection[str],
+    mentioned_ids: Collection[str] = (),
 ) -> Message:
     message = insert_message(
         scope_id,
         author_id=actor_id,
         client_message_id=generate_id(),
         system_event=event.model_dump(mode="json"),
+        mentioned_ids=sorted(mentioned_ids),
     )
     assert message, "a generated client_message_id cannot conflict"
     publish_message(MessageNewEvent, message, recipient_ids)

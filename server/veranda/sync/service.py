@@ -33,10 +33,13 @@ def list_own_mention_ids(user_id: str) -> list[str]:
 
 
 def list_visible_scope_ids(user_id: str) -> list[str]:
-    conversation_ids = db.session.scalars(
-        select(ConversationMember.conversation_id).filter_by(user_id=user_id)
-    )
-    return [*conversation_ids, *(access.scope_id for access in list_channel_access(user_id))]
+    channel_ids = [access.scope_id for access in list_channel_access(user_id)]
+    return list_conversation_ids(user_id) + channel_ids
+
+
+def list_conversation_ids(user_id: str) -> list[str]:
+    statement = select(ConversationMember.conversation_id).filter_by(user_id=user_id)
+    return list(db.session.scalars(statement))
 
 
 def mark_read(user_id: str, scope_id: str, sequence_number: int) -> ScopeState:

@@ -1,0 +1,1 @@
+"""The mentions, replies and missed calls of a user."""

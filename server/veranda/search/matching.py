@@ -1,0 +1,59 @@
+"""Fetches the newest messages that meet a condition, quickly for few matches and for many.
+
+Many matches are best found by reading the newest rows, and few through an index. The planner
+cannot estimate how many rows a word prefix matches, and its wrong choice reads the whole table,
+so the first plan is tried on a bounded number of rows before the second.
+"""
+
+from collections.abc import Sequence
+
+from sqlalchemy import ColumnElement, ColumnExpressionArgument, and_, select, true
+
+from veranda.core.database import db, is_any_of
+from veranda.core.pagination import PageQuery, split_page
+from veranda.messages.lookup import build_unblocked_condition
+from veranda.messages.models import Message
+from veranda.messages.schemas import MessageSchema
+from veranda.messages.serialization import serialize_for_viewer
+
+RECENT_ROW_COUNT = 10_000
+
+
+def fetch_matching_page(
+    viewer_id: str, query: PageQuery, *conditions: ColumnExpressionArgument[bool]
+) -> tuple[list[MessageSchema], str | None]:
+    """Return a page and the next cursor. `conditions` must limit it to authorized scopes."""
+    is_match = and_(*conditions, Message.deleted_at.is_(None), build_unblocked_condition(viewer_id))
+    is_before_cursor = Message.id < query.cursor if query.cursor else true()
+    row_count = query.limit + 1
+    message_ids = scan_recent_rows(is_match, is_before_cursor, row_count)
+    if len(message_ids) < row_count:
+        message_ids = sort_all_matches(is_match & is_before_cursor, row_count)
+    page_ids, next_cursor = split_page(message_ids, query.limit, get_cursor=str)
+    messages = db.session.scalars(
+        select(Message).where(is_any_of(Message.id, page_ids)).order_by(Message.id.desc())
+    ).all()
+    return serialize_for_viewer(messages, viewer_id), next_cursor
+
+
+def scan_recent_rows(
+    is_match: ColumnElement[bool], is_before_cursor: ColumnElement[bool], row_count: int
+) -> Sequence[str]:
+    recent = (
+        select(Message.id, is_match.label("is_match"))
+        .where(is_before_cursor)
+        .order_by(Message.id.desc())
+        .limit(RECENT_ROW_COUNT)
+        .subquery()
+    )
+    return db.session.scalars(
+        select(recent.c.id).where(recent.c.is_match).order_by(recent.c.id.desc()).limit(row_count)
+    ).all()
+
+
+def sort_all_matches(is_match: ColumnElement[bool], row_count: int) -> Sequence[str]:
+    # MATERIALIZED hides the order and the limit, which would favor a scan of the primary key.
+    matches = select(Message.id).where(is_match).cte().prefix_with("MATERIALIZED")
+    return db.session.scalars(
+        select(matches.c.id).order_by(matches.c.id.desc()).limit(row_count)
+    ).all()

@@ -1,0 +1,76 @@
+"""Splits text into search terms, and writes them as `tsvector` and `tsquery` literals.
+
+PostgreSQL's own parser is not used: its results depend on the database's locale, and it does not
+segment scripts that have no spaces. Those scripts are indexed as overlapping character pairs.
+"""
+
+import re
+import unicodedata
+from functools import lru_cache
+
+from veranda.core.ids import ID_PATTERN
+
+MAX_TERM_LENGTH = 64
+
+MENTION = re.compile(f"<(?:@&?|#){ID_PATTERN}>")
+# Combining accents, Hebrew and Arabic vowel points, the soft hyphen and variation selectors.
+IGNORED_MARK = re.compile("[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\xad\ufe00-\ufe0f]")
+# Letters that Unicode does not decompose into a base letter and an accent.
+BASE_LETTERS = str.maketrans(
+    {"æ": "ae", "đ": "d", "ħ": "h", "\u0131": "i", "ł": "l", "ø": "o", "œ": "oe"}
+)
+# Thai, Lao, Myanmar, Khmer, kana and Han.
+UNSPACED_RANGES = (
+    "\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u30ff\u3400-\u9fff\U00020000-\U0003ffff"
+)
+UNSPACED_RUN = re.compile(f"[{UNSPACED_RANGES}]+")
+# A word, or consecutive characters of unspaced scripts.
+TOKEN = re.compile(f"{UNSPACED_RUN.pattern}|[^ {UNSPACED_RANGES}]+")
+
+
+def build_search_vector(body: str) -> str:
+    terms = [term for token in split_tokens(body) for term in split_terms(token)]
+    # Folded text has no quote or backslash, so a term needs no escaping.
+    return " ".join(f"'{term}':{position}" for position, term in enumerate(terms, start=1))
+
+
+def build_search_query(text: str) -> str:
+    """Return a query that requires every token of `text`. It is empty if `text` has no token."""
+    phrases = []
+    for token in split_tokens(text):
+        terms = split_terms(token)
+        # The last term of an unspaced run repeats a character of the pair before it.
+        phrases.append(" <-> ".join(f"'{term}':*" for term in terms[:-1] or terms))
+    return " & ".join(phrases)
+
+
+def split_tokens(text: str) -> list[str]:
+    return TOKEN.findall("".join(fold_characters(text)))
+
+
+def split_terms(token: str) -> list[str]:
+    """In an unspaced run each character starts a term, so a prefix query finds any of them."""
+    if UNSPACED_RUN.match(token):
+        return [token[index : index + 2] for index in range(len(token))]
+    return [token[:MAX_TERM_LENGTH]]
+
+
+def fold_characters(text: str) -> list[str]:
+    """Return the folded form of each character of `text`. Mentions become spaces."""
+    masked_text = MENTION.sub(lambda mention: " " * len(mention[0]), text)
+    return [fold_character(character) for character in masked_text]
+
+
+@lru_cache(maxsize=2**14)
+def fold_character(character: str) -> str:
+    """Remove case and accents. Punctuation becomes a space, and an emoji a word of its own."""
+    if unicodedata.category(character) == "So":
+        return f" {character} "
+    decomposed = unicodedata.normalize("NFKD", character).casefold()
+    unaccented = IGNORED_MARK.sub("", decomposed).translate(BASE_LETTERS)
+    return "".join(part if is_word_character(part) else " " for part in unaccented)
+
+
+def is_word_character(character: str) -> bool:
+    """Unlike `str.isalnum`, this accepts marks, such as the vowel signs of Indic scripts."""
+    return unicodedata.category(character).startswith(("L", "M", "N"))
