@@ -9,12 +9,15 @@ import { getMessageChangeQueue } from '@/features/messages/messageChanges';
 import { subscribeToMessageEvents } from '@/features/messages/messageEvents';
 import { getOutbox } from '@/features/messages/outbox';
 import { subscribeToTypingEvents } from '@/features/messages/typing';
+import { subscribeToModerationEvents } from '@/features/moderation/moderationQueries';
 import { getBlockQueue } from '@/features/privacy/blocks';
 import {
   getPrivacyChangeQueue,
   startPrivacySettingsUpdates,
 } from '@/features/privacy/privacySettings';
 import { subscribeToProfileEvents } from '@/features/profile/profileEvents';
+import { getReportOutbox } from '@/features/reports/reportOutbox';
+import { subscribeToReportEvents } from '@/features/reports/reportQueries';
 import { getReadMarkQueue } from '@/features/sync/readState';
 import { startSync } from '@/features/sync/startSync';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
@@ -31,6 +34,8 @@ export function startAccount(account: Account): Unsubscribe {
     subscribeToFriendEvents(account),
     subscribeToMessageEvents(account),
     subscribeToProfileEvents(account),
+    subscribeToModerationEvents(account),
+    subscribeToReportEvents(account),
     subscribeToTypingEvents(account),
 
     startAccountWrites(account),
@@ -47,6 +52,7 @@ export function startAccountWrites(account: Account): Unsubscribe {
     getOutbox(account).start(),
     getMessageChangeQueue(account).start(),
     getReadMarkQueue(account).start(),
+    getReportOutbox(account).start(),
     getBlockQueue(account).start(),
     getPrivacyChangeQueue(account).start(),
   );

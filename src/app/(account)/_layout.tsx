@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 
 import { useActiveSession } from '@/account/sessionStore';
 import { IncomingCallHost } from '@/features/calls/screen/IncomingCallHost';
+import { PendingInviteSheet } from '@/features/invites/PendingInviteSheet';
 import { ProfileSheet } from '@/features/profile/ProfileSheet';
+import { ReportSheet } from '@/features/reports/ReportSheet';
 import { AccountProvider } from '@/providers/AccountProvider';
 
 export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
@@ -23,6 +25,8 @@ export default function AccountLayout(): ReactNode {
         })}
       />
       <ProfileSheet />
+      <ReportSheet />
+      <PendingInviteSheet />
       <IncomingCallHost />
     </AccountProvider>
   );

@@ -9,6 +9,8 @@ import type { Community, CommunitySummary } from '@/api/generated';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { InviteButton } from '@/features/invites/InviteButton';
+import { OpenReportsNotice } from '@/features/reports/OpenReportsNotice';
 import { getAvatarGradient } from '@/theme/gradients';
 import { radius, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/ThemeContext';
@@ -28,28 +30,32 @@ export function CommunityHeader({ summary, community }: CommunityHeaderProps): R
   return (
     <View style={styles.header}>
       <LinearGradient colors={[accentColor, surfaceBase]} style={styles.gradient} />
-      <Touchable
-        aria-label={`${t('communities.settings.title')}, ${summary.name}`}
-        onPress={() => router.push(`/communities/${summary.id}/settings`)}
-        style={styles.heading}
-      >
-        <View style={styles.line}>
-          <Text variant="headline" numberOfLines={1} style={styles.text}>
-            {summary.name}
-          </Text>
-          <Icon icon={CaretRightIcon} color="textMuted" size={14} weight="bold" />
-        </View>
-        {community && (
+      <View style={styles.line}>
+        <Touchable
+          aria-label={`${t('communities.settings.title')}, ${summary.name}`}
+          onPress={() => router.push(`/communities/${summary.id}/settings`)}
+          style={styles.heading}
+        >
           <View style={styles.line}>
-            <View style={styles.onlineDot} />
-            <Text variant="footnote" color="textMuted" style={styles.text}>
-              {t('communities.onlineCount', { count: community.onlineCount })}
-              {' · '}
-              {t('communities.memberCount', { count: community.memberCount })}
+            <Text variant="headline" numberOfLines={1} style={styles.text}>
+              {summary.name}
             </Text>
+            <Icon icon={CaretRightIcon} color="textMuted" size={14} weight="bold" />
           </View>
-        )}
-      </Touchable>
+          {community && (
+            <View style={styles.line}>
+              <View style={styles.onlineDot} />
+              <Text variant="footnote" color="textMuted" style={styles.text}>
+                {t('communities.onlineCount', { count: community.onlineCount })}
+                {' · '}
+                {t('communities.memberCount', { count: community.memberCount })}
+              </Text>
+            </View>
+          )}
+        </Touchable>
+        {community && <InviteButton community={community} />}
+      </View>
+      {community && <OpenReportsNotice community={community} />}
     </View>
   );
 }
@@ -63,7 +69,7 @@ const themedStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
   },
   gradient: { position: 'absolute', inset: 0, opacity: 0.2 },
-  heading: { minHeight: sizes.touchTarget },
+  heading: { flex: 1, minHeight: sizes.touchTarget },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },
   onlineDot: {

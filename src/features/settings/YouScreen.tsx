@@ -11,6 +11,7 @@ import { Screen, ScreenScrollView } from '@/components/Screen';
 import { SettingsRow } from '@/components/SettingsRow';
 import { DevicesRow } from '@/features/account-settings/DevicesRow';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
+import { ServerAdminCard } from '@/features/reports/ServerAdminCard';
 import { ServerSwitcher } from '@/features/servers/ServerSwitcher';
 
 import { CurrentUserHeader } from './CurrentUserHeader';
@@ -52,6 +53,7 @@ export function YouScreen(): ReactNode {
             onPress={() => router.push('/settings/about')}
           />
         </Card>
+        <ServerAdminCard />
         <Card>
           <SignOutRow />
         </Card>

@@ -10,9 +10,12 @@ import { communities, communityErrors } from './communities';
 import { conversations } from './conversations';
 import { friendErrors, friends } from './friends';
 import { groupErrors, groups } from './groups';
+import { inviteErrors, invites } from './invites';
+import { moderation } from './moderation';
 import { pinErrors, pins } from './pins';
 import { privacy } from './privacy';
 import { profile } from './profile';
+import { reportErrors, reports } from './reports';
 import { roleErrors, roles } from './roles';
 import { search } from './search';
 import { servers } from './servers';
@@ -31,9 +34,12 @@ export const en = {
   conversations,
   friends,
   groups,
+  invites,
+  moderation,
   pins,
   privacy,
   profile,
+  reports,
   roles,
   search,
   servers,
@@ -51,7 +57,9 @@ export const en = {
     ...communityErrors,
     ...friendErrors,
     ...groupErrors,
+    ...inviteErrors,
     ...pinErrors,
+    ...reportErrors,
     ...roleErrors,
   },
 };

@@ -2,18 +2,22 @@ import { compact } from 'es-toolkit/array';
 import { setStringAsync } from 'expo-clipboard';
 import { ArrowBendUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowBendUpLeft';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
+import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { SmileyIcon } from 'phosphor-react-native/src/icons/Smiley';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/account/Account';
-import { confirmAction } from '@/components/confirmAction';
 import type { MenuAction } from '@/components/LongPressMenu';
 import { showToast } from '@/components/toast';
+import { confirmMessageDeletion } from '@/features/messages/confirmMessageDeletion';
 import { decodeMentions } from '@/features/messages/mentions';
 import { enqueueMessageChange } from '@/features/messages/messageChanges';
+import { openReportSheet } from '@/features/reports/openReportSheet';
+import { ProfileCommunityContext } from '@/features/users/profileTarget';
 
 import { useChat } from '../ChatContext';
 import type { ChatRow } from '../list/chatRows';
@@ -24,6 +28,7 @@ export function useMessageActions(row: ChatRow): MenuAction[] {
   const { t } = useTranslation();
   const account = useAccount();
   const { scope, store } = useChat();
+  const communityId = use(ProfileCommunityContext);
   const startReply = useStartReply(row);
   const { message } = row;
   const isStored = row.sendState === 'sent';
@@ -43,11 +48,7 @@ export function useMessageActions(row: ChatRow): MenuAction[] {
   }
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('chat.deleteTitle'),
-      message: t('chat.deleteMessage'),
-      confirmLabel: t('common.delete'),
-    });
+    const isConfirmed = await confirmMessageDeletion();
     if (isConfirmed) enqueueMessageChange(account, message.id, { type: 'delete' });
   }
 
@@ -89,6 +90,13 @@ export function useMessageActions(row: ChatRow): MenuAction[] {
       iosSymbol: 'trash',
       isDestructive: true,
       onSelect: confirmDeletion,
+    },
+    !isOwn && {
+      label: t('reports.report'),
+      icon: FlagIcon,
+      iosSymbol: 'flag',
+      isDestructive: true,
+      onSelect: () => openReportSheet(account, { userId: message.authorId, communityId, message }),
     },
   ]);
 }

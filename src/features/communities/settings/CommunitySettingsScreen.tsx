@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsRow } from '@/components/SettingsRow';
+import { ModerationCard } from '@/features/moderation/ModerationCard';
 
 import { CommunityOverview } from './CommunityOverview';
 import { DeleteCommunityRow } from './DeleteCommunityRow';
@@ -25,6 +26,7 @@ export function CommunitySettingsScreen({ community }: { community: Community })
       <ScreenScrollView>
         <CommunityOverview community={community} isOwner={isOwner} />
         <SetUpCard community={community} />
+        <ModerationCard community={community} />
         <Card title={t('communities.settings.membership')}>
           <NicknameRow community={community} />
           {!isOwner && <LeaveCommunityRow community={community} />}

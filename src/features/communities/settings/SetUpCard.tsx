@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
 import { HashIcon } from 'phosphor-react-native/src/icons/Hash';
 import { ShieldStarIcon } from 'phosphor-react-native/src/icons/ShieldStar';
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Community } from '@/api/generated';
 import { Card } from '@/components/Card';
 import { SettingsRow } from '@/components/SettingsRow';
+import { canListInvites } from '@/features/invites/inviteQueries';
+import { InvitesRow } from '@/features/invites/InvitesRow';
 import { formatNumber } from '@/i18n/formatters';
 
 export function SetUpCard({ community }: { community: Community }): ReactNode {
@@ -30,6 +33,13 @@ export function SetUpCard({ community }: { community: Community }): ReactNode {
           onPress={() => router.push(`/communities/${id}/settings/roles`)}
         />
       )}
+      <SettingsRow
+        icon={UsersIcon}
+        title={t('communities.members.title')}
+        value={formatNumber(community.memberCount)}
+        onPress={() => router.push(`/communities/${id}/settings/members`)}
+      />
+      {canListInvites(community) && <InvitesRow communityId={id} />}
     </Card>
   );
 }

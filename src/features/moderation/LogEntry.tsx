@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { UserSummary } from '@/api/generated';
+import { Span, Text } from '@/components/Text';
+import { UserAvatar } from '@/features/users/UserAvatar';
+import { sizes, spacing } from '@/theme/metrics';
+
+type LogEntryProps = {
+  user: UserSummary | null;
+  /** Follows the user's name. */
+  summary: ReactNode;
+  reason: string;
+  footnote: string;
+  trailing: ReactNode;
+};
+
+/** An entry of the bans list or the audit log. */
+export function LogEntry({ user, summary, reason, footnote, trailing }: LogEntryProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <UserAvatar user={user} size={sizes.messageAvatar} />
+      <View style={styles.text}>
+        <Text>
+          <Span font="semibold">{user?.displayName ?? t('common.unknownUser')}</Span> {summary}
+        </Text>
+        {reason !== '' && (
+          <Text variant="footnote">{t('moderation.quotedText', { text: reason })}</Text>
+        )}
+        <Text variant="footnote" color="textMuted">
+          {footnote}
+        </Text>
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  text: { flex: 1, gap: spacing.xxs },
+});

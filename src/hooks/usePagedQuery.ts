@@ -1,0 +1,31 @@
+import {
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import type { TRANSIENT_QUERY_OPTIONS } from '@/account/queryPersistence';
+
+type Page<Item> = { items: Item[]; nextCursor: string | null; totalCount?: number };
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<{ items: Item[]; totalCount?: number }>;
+
+/** An infinite query over a route with cursor pagination. */
+export function usePagedQuery<Item>(
+  queryKey: QueryKey,
+  fetchPage: (query: { cursor: string | null }) => Promise<{ data: Page<Item> }>,
+  options?: typeof TRANSIENT_QUERY_OPTIONS,
+): PagedQuery<Item> {
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: async ({ pageParam }: { pageParam: string | null }) =>
+      (await fetchPage({ cursor: pageParam })).data,
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => ({
+      items: pages.flatMap((page) => page.items),
+      totalCount: pages[0]?.totalCount,
+    }),
+    ...options,
+  });
+}
