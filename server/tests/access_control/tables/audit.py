@@ -1,0 +1,5 @@
+from tests.access_control.operations import PERMISSION, Route
+
+OPERATIONS = [
+    Route("GET /communities/{community_id}/audit-log", PERMISSION),
+]
