@@ -3,23 +3,16 @@ from datetime import timedelta
 import pytest
 
 from tests.support.calls import emit_call_start, list_calls, list_removal_reasons, start_call
-from tests.support.clients import get_error, get_json
+from tests.support.clients import PASSWORD, get_error, get_json
 from tests.support.privacy import block_user, set_privacy
-from veranda.communities.changes import publish_access_change
-from veranda.communities.models import Timeout
-from veranda.core.clock import get_utc_now
-from veranda.core.database import commit_transaction, db
 
 ALL_SOURCES = ["microphone", "camera", "screen"]
-TIMEOUT_DURATION = timedelta(minutes=1)
+TIMEOUT_MINUTES = 1
 
 
 def time_out_member(community, user):
-    with user.app.app_context():
-        ends_at = get_utc_now() + TIMEOUT_DURATION
-        db.session.add(Timeout(community_id=community.id, user_id=user.id, ends_at=ends_at))
-        publish_access_change(community.id, user.id)
-        commit_transaction()
+    body = {"timeoutMinutes": TIMEOUT_MINUTES}
+    get_json(community.owner.put(f"{community.path}/members/{user.id}/timeout", body))
 
 
 def get_participant_path(community, user):
@@ -81,12 +74,24 @@ def test_sources_are_allowed_again_when_the_timeout_expires(
 ):
     _, member = channel_call
     time_out_member(community, bob)
-    time_machine.move_to(TIMEOUT_DURATION)
+    time_machine.move_to(timedelta(minutes=TIMEOUT_MINUTES))
     member.get_call()
 
     run_periodic_enforcement()
 
     assert member.get_participant(bob)["allowedSources"] == ALL_SOURCES
+
+
+def test_ban_removes_the_participant(alice, bob, community, channel_call):
+    get_json(alice.put(f"{community.path}/bans/{bob.id}", {}))
+
+    assert list_removal_reasons(bob) == ["access_lost"]
+
+
+def test_deleting_the_account_ends_its_dm_call(alice, bob, dm_call):
+    get_json(alice.delete("/account", {"password": PASSWORD}))
+
+    assert list_calls(bob) == []
 
 
 def test_deleting_the_channel_removes_its_participants(alice, bob, community, channel_call):
@@ -184,3 +189,14 @@ def test_moderator_cannot_mute_the_owner(alice, bob, community, channel_call):
     community.grant_permissions(bob, "timeout")
 
     assert set_muted(bob, community, alice).status_code == 403
+
+
+def test_enforcement_query_count_does_not_grow_with_participants(
+    alice, bob, community, count_queries, run_periodic_enforcement
+):
+    start_call(alice, community.voice_id)
+    expected_count = count_queries(run_periodic_enforcement)
+
+    start_call(bob, community.voice_id)
+
+    assert count_queries(run_periodic_enforcement) == expected_count

@@ -6,16 +6,15 @@ from collections.abc import Collection
 from sqlalchemy import select
 
 from veranda.calls.models import Call
+from veranda.calls.policy import find_channel_rules
 from veranda.calls.schemas import CallList, CallRingEvent, CallStateEvent
 from veranda.calls.serialization import describe_scopes, serialize_call, serialize_calls
 from veranda.channels.access import (
-    build_channel_rules,
-    get_role_permissions,
     list_channel_access,
     list_viewer_ids,
 )
 from veranda.channels.models import Channel
-from veranda.communities.models import Community, Membership
+from veranda.communities.models import Membership
 from veranda.conversations.models import ConversationMember
 from veranda.core.database import db, is_any_of
 from veranda.presence.service import build_online_condition
@@ -65,10 +64,5 @@ def get_call_recipient_ids(call: Call) -> list[str]:
     if call.community_id is None:
         members = select(ConversationMember.user_id).filter_by(conversation_id=call.scope_id)
         return list(db.session.scalars(members))
-    channel = db.session.get(Channel, call.scope_id)
-    community = db.session.get(Community, call.community_id)
-    if channel is None or community is None:
-        return []
-    role_permissions = get_role_permissions([community.id])[community.id]
-    rules = build_channel_rules(channel, community.owner_id, role_permissions)
-    return list_viewer_ids(rules, build_online_condition(Membership.user_id))
+    rules = find_channel_rules(call)
+    return list_viewer_ids(rules, build_online_condition(Membership.user_id)) if rules else []

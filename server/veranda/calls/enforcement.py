@@ -3,12 +3,12 @@
 import logging
 
 from flask import current_app
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, select
 
 from veranda.auth.models import AuthSession
 from veranda.calls import lifecycle, lookup
-from veranda.calls.models import Call, CallParticipant, CallState
-from veranda.calls.policy import compute_allowed_sources, get_call_access
+from veranda.calls.models import Call, CallState
+from veranda.calls.policy import load_allowed_sources
 from veranda.calls.publishing import set_allowed_sources
 from veranda.calls.ringing import has_ring_timed_out, stop_ringing
 from veranda.calls.schemas import CallRemovalReason, CallSubscriptionClosedEvent
@@ -16,10 +16,8 @@ from veranda.calls.subscribing import close_subscriber, get_subscriptions
 from veranda.conversations.models import Conversation, ConversationKind
 from veranda.core.clock import get_utc_now
 from veranda.core.database import commit_transaction, db
-from veranda.core.errors import ApiError
 from veranda.privacy.policy import filter_admitting_user_ids, get_hidden_user_ids_by_viewer
 from veranda.realtime.events import publish_event
-from veranda.scopes.access import ScopeAccess
 from veranda.users.models import User
 
 logger = logging.getLogger(__name__)
@@ -46,8 +44,7 @@ def enforce_call(call: Call) -> None:
     enforce_call_privacy(call)
     if call.is_over:
         return
-    for participant in list(call.participants):
-        enforce_participant(call, participant)
+    enforce_participants(call)
     enforce_blocks(call)
     is_ringing = call.state == CallState.RINGING or bool(call.ringing_user_ids)
     if get_enforced_state(call) != previous_state or (is_ringing and has_ring_timed_out(call)):
@@ -69,24 +66,21 @@ def enforce_call_privacy(call: Call) -> None:
         lifecycle.end_call(call, CallState.ENDED if call.answered_at else CallState.MISSED)
 
 
-def enforce_participant(call: Call, participant: CallParticipant) -> None:
-    access = find_participant_access(call, participant)
-    if access is None:
-        lifecycle.remove_participant(call, participant, CallRemovalReason.ACCESS_LOST)
-    elif participant.expires_at <= get_utc_now():
-        lifecycle.remove_participant(call, participant, CallRemovalReason.CONNECTION_LOST)
-    elif (sources := compute_allowed_sources(call, access)) != participant.allowed_sources:
-        set_allowed_sources(participant, sources)
-
-
-def find_participant_access(call: Call, participant: CallParticipant) -> ScopeAccess | None:
-    """Return None after a loss of access, a sign-out, a suspension or an account deletion."""
-    if db.session.get(AuthSession, participant.auth_session_id) is None:
-        return None
-    try:
-        return get_call_access(participant.user_id, call.scope_id)
-    except ApiError:
-        return None
+def enforce_participants(call: Call) -> None:
+    # A sign-out, a suspension and an account deletion each delete the auth session.
+    auth_session_ids = [participant.auth_session_id for participant in call.participants]
+    signed_in_user_ids = db.session.scalars(
+        select(AuthSession.user_id).where(AuthSession.id.in_(auth_session_ids))
+    ).all()
+    sources_by_user_id = load_allowed_sources(call, signed_in_user_ids)
+    for participant in list(call.participants):
+        sources = sources_by_user_id.get(participant.user_id)
+        if sources is None:
+            lifecycle.remove_participant(call, participant, CallRemovalReason.ACCESS_LOST)
+        elif participant.expires_at <= get_utc_now():
+            lifecycle.remove_participant(call, participant, CallRemovalReason.CONNECTION_LOST)
+        elif sources != participant.allowed_sources:
+            set_allowed_sources(participant, sources)
 
 
 def enforce_blocks(call: Call) -> None:

@@ -9,7 +9,7 @@ from veranda.auth.tokens import Identity
 from veranda.calls.delivery import publish_call_state
 from veranda.calls.errors import CallFullError
 from veranda.calls.models import Call, CallParticipant, CallState
-from veranda.calls.policy import compute_allowed_sources
+from veranda.calls.policy import load_allowed_sources
 from veranda.calls.ringing import has_ring_timed_out, mark_rings_missed, stop_ringing
 from veranda.calls.schemas import MAX_PARTICIPANTS, CallRemovalReason, CallRemovedEvent
 from veranda.conversations.models import Conversation, ConversationKind
@@ -20,7 +20,6 @@ from veranda.messages.sending import post_system_message
 from veranda.messages.system_events import CallSystemEvent
 from veranda.realtime.events import publish_event
 from veranda.relay import janus, videoroom
-from veranda.scopes.access import ScopeAccess
 
 logger = logging.getLogger(__name__)
 
@@ -28,14 +27,15 @@ logger = logging.getLogger(__name__)
 PARTICIPANT_LIFETIME = timedelta(seconds=25)
 
 
-def add_participant(call: Call, identity: Identity, access: ScopeAccess) -> CallParticipant:
+def add_participant(call: Call, identity: Identity) -> CallParticipant:
     if len(call.participants) >= MAX_PARTICIPANTS:
         raise CallFullError(f"call {call.id} already has {MAX_PARTICIPANTS} participants")
+    sources_by_user_id = load_allowed_sources(call, [identity.user_id])
     participant = CallParticipant(
         user_id=identity.user_id,
         auth_session_id=identity.auth_session_id,
         expires_at=get_utc_now() + PARTICIPANT_LIFETIME,
-        allowed_sources=compute_allowed_sources(call, access),
+        allowed_sources=sources_by_user_id.get(identity.user_id, []),
         relay_session_id=janus.create_session(),
     )
     call.participants.append(participant)

@@ -2,7 +2,7 @@
 
 from veranda.calls import lifecycle, lookup
 from veranda.calls.models import Call, CallParticipant
-from veranda.calls.policy import compute_allowed_sources
+from veranda.calls.policy import load_allowed_sources
 from veranda.calls.publishing import set_allowed_sources
 from veranda.calls.schemas import CallRemovalReason
 from veranda.communities.access import get_community_access, get_membership, require_member_below
@@ -17,8 +17,7 @@ def set_participant_muted(
     call, participant = lock_moderation_target(moderator_id, scope_id, user_id, Permission.TIMEOUT)
     other_muted_ids = [item for item in call.muted_user_ids if item != user_id]
     call.muted_user_ids = [*other_muted_ids, user_id] if is_muted else other_muted_ids
-    access = get_scope_access(user_id, scope_id)
-    set_allowed_sources(participant, compute_allowed_sources(call, access))
+    set_allowed_sources(participant, load_allowed_sources(call, [user_id]).get(user_id, []))
     lifecycle.update_call_state(call)
 
 

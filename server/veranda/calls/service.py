@@ -30,19 +30,19 @@ def start_call(identity: Identity, scope_id: str, kind: CallKind) -> JoinedCall:
     access = get_call_access(identity.user_id, scope_id)
     call = lock_call_for_joining(identity.user_id, scope_id)
     if call:
-        return join_call(call, identity, access)
+        return join_call(call, identity)
     if isinstance(access, ChannelAccess):
-        return join_call(create_call(access, kind), identity, access)
+        return join_call(create_call(access, kind), identity)
     return ring_conversation(identity, access, kind)
 
 
 def accept_call(identity: Identity, call_id: str) -> JoinedCall:
     scope_id = lookup.get_call_scope_id(call_id)
-    access = get_call_access(identity.user_id, scope_id)
+    get_call_access(identity.user_id, scope_id)
     call = lock_call_for_joining(identity.user_id, scope_id)
     if call is None or call.id != call_id:
         raise CallEndedError(f"call {call_id} has ended")
-    return join_call(call, identity, access)
+    return join_call(call, identity)
 
 
 def decline_call(user_id: str, call_id: str) -> None:
@@ -76,7 +76,7 @@ def ring_conversation(identity: Identity, access: ConversationAccess, kind: Call
         require_admission(User.call_from, access.dm_partner_id, identity.user_id)
     callee_ids = set(access.member_ids) - {identity.user_id}
     call = create_call(access, kind)
-    participant = lifecycle.add_participant(call, identity, access)
+    participant = lifecycle.add_participant(call, identity)
     start_ringing(call, filter_admitting_user_ids(User.call_from, callee_ids, identity.user_id))
     lifecycle.update_call_state(call)
     enqueue_task(expire_ring.s(call.scope_id), RING_TIMEOUT.total_seconds())
@@ -96,8 +96,8 @@ def create_call(access: ScopeAccess, kind: CallKind) -> Call:
     return call
 
 
-def join_call(call: Call, identity: Identity, access: ScopeAccess) -> JoinedCall:
-    participant = lifecycle.add_participant(call, identity, access)
+def join_call(call: Call, identity: Identity) -> JoinedCall:
+    participant = lifecycle.add_participant(call, identity)
     lifecycle.update_call_state(call)
     return build_joined_call(call, participant)
 
