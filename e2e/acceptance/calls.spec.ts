@@ -29,3 +29,14 @@ test(
     await expect(getMessageRow(alicePage, 'Missed video call')).toBeVisible();
   },
 );
+
+test('a call from a blocked user is refused', { tag: '@acceptance-09' }, async ({ dm }) => {
+  await dm.alice.api.blockUser({ path: { userId: dm.bob.id } });
+
+  await tapButton(dm.bobPage, 'Start voice call');
+
+  await expect(
+    dm.bobPage.getByText("This person isn't accepting messages from you."),
+  ).toBeVisible();
+  expect((await dm.alice.api.listCalls()).data.items).toEqual([]);
+});

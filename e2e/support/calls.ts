@@ -5,6 +5,7 @@ import type { CallKind } from '@/api/generated';
 
 import { tapButton } from './actions';
 import { openConversation } from './chat';
+import { getChannelRow, getRailItem } from './communities';
 import { canRunRelay } from './environment';
 import { test as base, expect } from './fixtures';
 import { createDm, sendMessages, type TestUser } from './users';
@@ -59,12 +60,18 @@ export async function connectCall(
   await expectAudio(bobPage);
 }
 
+export async function joinVoiceChannel(page: Page): Promise<void> {
+  await getRailItem(page).tap();
+  await getChannelRow(page, 'Lounge').tap();
+  await expect(page.getByText(/^Connected ·/)).toBeVisible();
+}
+
 /** Matches the tile's label, such as "Bob, muted, camera on". */
 export function getTile(page: Page, label: string | RegExp): Locator {
   return page.getByRole('group', { name: label });
 }
 
-export function readRtpStats(page: Page): Promise<RtpStats[]> {
+function readRtpStats(page: Page): Promise<RtpStats[]> {
   return page.evaluate(async () => {
     const open = recordedPeerConnections.filter((item) => item.connectionState !== 'closed');
     const reports = await Promise.all(open.map((item) => item.getStats()));
@@ -74,7 +81,7 @@ export function readRtpStats(page: Page): Promise<RtpStats[]> {
   });
 }
 
-export async function readCounter(
+async function readCounter(
   page: Page,
   kind: 'audio' | 'video',
   counter: MediaCounter,
@@ -82,7 +89,7 @@ export async function readCounter(
   return sumBy(await readRtpStats(page), (item) => (item.kind === kind ? (item[counter] ?? 0) : 0));
 }
 
-export async function expectIncrease(read: () => Promise<number>, amount: number): Promise<void> {
+async function expectIncrease(read: () => Promise<number>, amount: number): Promise<void> {
   await expect.poll(read).toBeGreaterThan((await read()) + amount);
 }
 
@@ -92,6 +99,14 @@ export function expectAudio(page: Page): Promise<void> {
 
 export function expectVideo(page: Page): Promise<void> {
   return expectIncrease(() => readCounter(page, 'video', 'framesDecoded'), 5);
+}
+
+export async function countAudibleStreams(page: Page): Promise<number> {
+  return (await readRtpStats(page)).filter(({ totalAudioEnergy }) => totalAudioEnergy).length;
+}
+
+export async function readVideoWidth(page: Page): Promise<number | undefined> {
+  return (await readRtpStats(page)).find(({ framesDecoded }) => framesDecoded)?.frameWidth;
 }
 
 export async function countDecodedVideos(page: Page): Promise<number> {
@@ -118,6 +133,22 @@ export async function denyCapture(
   await page.evaluate((name) => {
     navigator.mediaDevices[name] = () => Promise.reject(new DOMException('', 'NotAllowedError'));
   }, method);
+}
+
+/** From its next heartbeat, the app gets no events or acks, so only the relay can restrict it. */
+export async function ignoreServerCallState(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    const { send } = WebSocket.prototype;
+    const socket = await new Promise<WebSocket>((resolve) => {
+      WebSocket.prototype.send = function (data) {
+        resolve(this);
+        send.call(this, data);
+      };
+    });
+    const { onmessage } = socket;
+    const pingPacket = '2';
+    socket.onmessage = (event) => event.data === pingPacket && onmessage?.call(socket, event);
+  });
 }
 
 /** Runs in the page. */

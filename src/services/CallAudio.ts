@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/lib/subscriptions';
 
-export type AudioRoutingOptions = {
+type AudioRoutingOptions = {
   /** Without a wired or Bluetooth headset, use the speaker instead of the earpiece. */
   prefersSpeaker: boolean;
   /** Reports a route change by the system, as when a headset connects. */

@@ -48,7 +48,7 @@ type Transceiver = {
 
 type SessionDescription = { type: 'offer' | 'answer'; sdp: string };
 
-export type PeerConfiguration = {
+type PeerConfiguration = {
   bundlePolicy: 'max-bundle';
   iceServers: { urls: string[]; username: string; credential: string }[];
 };

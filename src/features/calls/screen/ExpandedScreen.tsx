@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CallParticipant } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { useBackButton } from '@/hooks/useBackButton';
 import { sizes, spacing } from '@/theme/metrics';
 
@@ -39,6 +40,7 @@ export function ExpandedScreen({ session, participant, onClose }: ExpandedScreen
           onPress={onClose}
         />
       </View>
+      <ConnectionBanner />
       <ZoomableView>
         <CallVideo session={session} participant={participant} source="screen" />
       </ZoomableView>

@@ -1,0 +1,113 @@
+import { execFileSync } from 'node:child_process';
+
+import type { Page } from '@playwright/test';
+
+import { signIn, tapButton } from '../support/actions';
+import {
+  test as base,
+  connectCall,
+  expect,
+  expectAudio,
+  recordMediaObjects,
+  requireRelay,
+} from '../support/calls';
+import { openConversation } from '../support/chat';
+import { getDatabaseUrl, SERVER_PORT } from '../support/environment';
+import { ManagedProcess } from '../support/ManagedProcess';
+
+const PYTHON = '.venv/bin/python';
+const API_PORT = SERVER_PORT + 3;
+const JANUS_PORT = SERVER_PORT + 4;
+const API_URL = `http://127.0.0.1:${API_PORT}`;
+
+const environment = {
+  DATABASE_URL: getDatabaseUrl(`veranda_e2e_${API_PORT}`),
+  PUBLIC_URL: API_URL,
+  JANUS_URL: `http://127.0.0.1:${JANUS_PORT}/janus`,
+  JANUS_API_PORT: String(JANUS_PORT),
+  JANUS_API_SECRET: 'recovery-tests',
+};
+
+// These tests kill their server and relay, so they do not use the shared ones.
+const server = new ManagedProcess({
+  command: PYTHON,
+  args: ['-m', 'dev', 'run-server', `--port=${API_PORT}`],
+  cwd: 'server',
+  environment,
+  url: `${API_URL}/.well-known`,
+});
+const relay = new ManagedProcess({
+  command: 'deploy/janus/start-janus.sh',
+  args: [`--ice-enforce-list=${process.env.E2E_MEDIA_INTERFACE}`],
+  environment,
+  url: `${environment.JANUS_URL}/info`,
+});
+
+const test = base.extend<{ callerPage: Page }>({
+  /** The caller's page in a connected call between two seeded users. */
+  callerPage: async ({ installApp }, provide) => {
+    async function openDm(email: string): Promise<Page> {
+      const page = await installApp();
+      await page.addInitScript((url) => (globalThis.hostedServiceUrlOverride = url), API_URL);
+      await page.addInitScript(recordMediaObjects);
+      await page.reload();
+      await tapButton(page, 'Connect');
+      await signIn(page, { email, password: 'veranda-demo' });
+      await openConversation(page, 'Found the perfect campsite');
+      return page;
+    }
+
+    const [alicePage, bobPage] = await Promise.all([
+      openDm('sam.hikes@example.org'),
+      openDm('maya@example.org'),
+    ]);
+    await connectCall({ alicePage, bobPage });
+    await provide(alicePage);
+  },
+});
+
+function readIceUsernames(page: Page): Promise<(string | undefined)[]> {
+  return page.evaluate(() =>
+    recordedPeerConnections.map(
+      (item) => item.currentRemoteDescription?.sdp.match(/a=ice-ufrag:(\S+)/)?.[1],
+    ),
+  );
+}
+
+test.describe.configure({ mode: 'default', timeout: 180_000 });
+
+test.beforeEach(async () => {
+  requireRelay();
+  const options = { cwd: 'server', env: { ...process.env, ...environment } };
+  execFileSync(PYTHON, ['-m', 'dev', 'prepare-database', '--reset'], options);
+  await Promise.all([server.start(), relay.start()]);
+});
+
+test.afterEach(() => Promise.all([server.kill(), relay.kill()]));
+
+test('a call continues through a server restart, and restarts ICE', async ({ callerPage }) => {
+  const previousUsernames = await readIceUsernames(callerPage);
+
+  await server.kill();
+  await expect(callerPage.getByText('Reconnecting…').filter({ visible: true })).toBeVisible();
+  await server.start();
+
+  await expect(callerPage.getByText(/^Connected ·/)).toBeVisible();
+  await expect
+    .poll(async () =>
+      (await readIceUsernames(callerPage)).map((name) => previousUsernames.includes(name)),
+    )
+    .toEqual([false, false]);
+  await expectAudio(callerPage);
+});
+
+test('a dead relay ends the call with a message, and the user can try again', async ({
+  callerPage,
+}) => {
+  await relay.kill();
+
+  await expect(callerPage.getByText('call service stopped responding')).toBeVisible();
+  await relay.start();
+  await tapButton(callerPage, 'Try again');
+  await expect(callerPage.getByText('Ringing…').filter({ visible: true })).toBeVisible();
+});
