@@ -18,6 +18,7 @@ from veranda.core.domains import import_domain_modules
 from veranda.core.error_handling import create_error_response, register_error_handlers
 from veranda.core.ids import IdConverter
 from veranda.core.settings import Settings
+from veranda.notifications.devices import init_push_namespace
 from veranda.realtime.setup import init_realtime
 
 API_PREFIX = "/api/v1"
@@ -64,6 +65,7 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     register_routes(app)
     register_admin_commands(app)
     init_realtime(app, adapters.socket_manager)
+    init_push_namespace(app)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # Flask's documented middleware hook.
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
     )

@@ -7,6 +7,7 @@ from dev.seed.communities import seed_communities
 from dev.seed.direct_messages import seed_direct_messages
 from dev.seed.groups import seed_groups
 from dev.seed.moderation import seed_moderation
+from dev.seed.mutes import seed_mutes
 from dev.seed.people import seed_friendships, seed_people
 from dev.seed.pins import seed_pins
 from veranda.core.database import commit_transaction, db
@@ -24,4 +25,5 @@ def seed_database() -> None:
     seed_pins(user_ids)
     seed_moderation(user_ids)
     seed_blocks(user_ids)
+    seed_mutes(user_ids)
     commit_transaction()

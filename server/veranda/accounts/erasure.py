@@ -24,6 +24,7 @@ from veranda.invites.models import Invite
 from veranda.messages.editing import erase_messages, revise_messages
 from veranda.messages.models import Message, Reaction
 from veranda.moderation.models import Ban
+from veranda.notifications.models import Notification, NotificationSetting, PushDevice
 from veranda.pictures.service import get_picture_key
 from veranda.privacy.models import Block
 from veranda.realtime.events import publish_event
@@ -36,7 +37,15 @@ from veranda.users.service import lock_user
 
 SCOPE_BATCH_SIZE = 10
 # The `users` row stays, so no foreign key cascades. A row that has the user here is deleted.
-OWNER_COLUMNS = (Ban.user_id, Invite.creator_id, ReadState.user_id, Timeout.user_id)
+OWNER_COLUMNS = (
+    Ban.user_id,
+    Invite.creator_id,
+    Notification.user_id,
+    NotificationSetting.user_id,
+    PushDevice.user_id,
+    ReadState.user_id,
+    Timeout.user_id,
+)
 
 
 def erase_next_batch(user_id: str, new_owner_ids: Mapping[str, str | None]) -> bool:

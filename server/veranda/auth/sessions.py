@@ -1,5 +1,6 @@
 """The life cycle of an auth session."""
 
+from blinker import Signal
 from sqlalchemy import ColumnElement, delete, exists, select
 
 from veranda.auth.errors import AccountSuspendedError, InvalidCredentialsError
@@ -14,6 +15,8 @@ from veranda.users.models import User
 from veranda.users.schemas import CurrentUser
 from veranda.users.service import lock_user
 from veranda.users.signals import user_access_changed
+
+auth_sessions_ending = Signal("Sent with the ids of auth sessions before they are deleted.")
 
 
 def start_auth_session(user: User, device_name: str) -> SignInResult:
@@ -55,6 +58,7 @@ def end_auth_sessions(*conditions: ColumnElement[bool]) -> None:
     """Revoke the tokens and close the sockets of the auth sessions that match `conditions`."""
     auth_session_ids = db.session.scalars(select(AuthSession.id).where(*conditions)).all()
     disconnect_auth_sessions(auth_session_ids)
+    auth_sessions_ending.send(auth_session_ids)
     user_ids = db.session.scalars(
         delete(AuthSession)
         .where(AuthSession.id.in_(auth_session_ids))

@@ -3,6 +3,8 @@
 from collections.abc import Collection
 from datetime import timedelta
 
+from blinker import Signal
+
 from veranda.calls.delivery import publish_call
 from veranda.calls.models import Call
 from veranda.calls.schemas import CallRingEvent
@@ -10,15 +12,21 @@ from veranda.core.clock import get_utc_now
 
 RING_TIMEOUT = timedelta(seconds=45)
 
+ringing_started = Signal("Sent with a call id and the `user_ids` that it now rings for.")
+ringing_stopped = Signal("Sent with a call id and the `user_ids` that it no longer rings for.")
+
 
 def start_ringing(call: Call, user_ids: Collection[str]) -> None:
     call.ringing_user_ids = sorted(user_ids)
     publish_call(CallRingEvent, call, user_ids)
+    ringing_started.send(call.id, user_ids=user_ids)
 
 
 def stop_ringing(call: Call, user_ids: Collection[str]) -> None:
     """Stop ringing on every device of `user_ids`, with the next `call.state` event."""
     call.ringing_user_ids = [item for item in call.ringing_user_ids if item not in user_ids]
+    if user_ids:
+        ringing_stopped.send(call.id, user_ids=user_ids)
 
 
 def mark_rings_missed(call: Call) -> None:

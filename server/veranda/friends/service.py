@@ -1,3 +1,4 @@
+from blinker import Signal
 from sqlalchemy import select
 
 from veranda.core.database import db
@@ -26,6 +27,9 @@ from veranda.users.service import is_user_active, lock_users
 from veranda.users.signals import user_access_changed
 
 FRIEND_REQUEST_LIMIT = RateLimit("friend_request", count=60, minutes=10)
+
+friend_request_created = Signal("Sent with a friendship id and `addressee_id`.")
+friend_request_resolved = Signal("Sent with the id of a friendship that was accepted or deleted.")
 
 
 def list_friendships(user_id: str, query: PageQuery) -> FriendshipPage:
@@ -61,10 +65,12 @@ def send_friend_request(user_id: str, username: str) -> FriendshipSchema:
         friendship = Friendship(requester_id=user_id, addressee_id=addressee_id)
         db.session.add(friendship)
         db.session.flush()
+        friend_request_created.send(friendship.id, addressee_id=addressee_id)
     elif friendship.status == FriendshipStatus.ACCEPTED:
         raise errors.AlreadyFriendsError(f"user {addressee_id} is already a friend")
     elif friendship.addressee_id == user_id:
         friendship.status = FriendshipStatus.ACCEPTED
+        friend_request_resolved.send(friendship.id)
     publish_friendship(friendship)
     return serialize_friendship(friendship, user_id)
 
@@ -76,6 +82,7 @@ def accept_friend_request(user_id: str, friendship_id: str) -> FriendshipSchema:
     if not is_user_active(friendship.requester_id):
         raise PrivacyRefusedError(f"user {friendship.requester_id} does not admit {user_id}")
     friendship.status = FriendshipStatus.ACCEPTED
+    friend_request_resolved.send(friendship_id)
     publish_friendship(friendship)
     return serialize_friendship(friendship, user_id)
 
@@ -84,6 +91,7 @@ def delete_friendship(user_id: str, friendship_id: str) -> None:
     """Decline or cancel a request, or remove a friend."""
     friendship = lock_own_friendship(user_id, friendship_id)
     db.session.delete(friendship)
+    friend_request_resolved.send(friendship_id)
     user_access_changed.send(user_id)
     publish_event(
         FriendshipDeleteEvent(friendship_id=friendship_id),

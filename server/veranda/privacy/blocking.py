@@ -59,5 +59,6 @@ def publish_block_change(blocker_id: str, blocked_id: str) -> None:
     db.session.execute(
         update(User).where(User.id.in_(user_ids)).values(cache_version=generate_id())
     )
-    user_access_changed.send(blocker_id)
+    for user_id in user_ids:
+        user_access_changed.send(user_id)
     publish_event(SyncRequiredEvent(), user_ids)

@@ -1,5 +1,5 @@
 import logging
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from functools import partial
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
@@ -37,7 +37,7 @@ def init_realtime(app: Flask, socket_manager: Manager) -> None:
         ping_interval=12,
         ping_timeout=10,
     )
-    socketio.on_event("connect", handle_connect)
+    socketio.on_event("connect", partial(handle_handshake, accept_access_token))
     socketio.on_event("disconnect", handle_disconnect)
     import_domain_modules("socket_handlers")
     for name, event in client_events.items():
@@ -45,10 +45,14 @@ def init_realtime(app: Flask, socket_manager: Manager) -> None:
     app.wsgi_app = disable_websocket_compression(app.wsgi_app)  # type: ignore[assignment, method-assign]
 
 
-def handle_connect(auth: object = None) -> None:
+def accept_access_token(token: str) -> None:
+    connections.open_connection(authenticate_access_token(token))
+
+
+def handle_handshake(accept_token: Callable[[str], None], auth: object = None) -> None:
+    """Run `accept_token` in one transaction, and refuse the connection if it raises."""
     try:
-        token = AccessTokenRequest.model_validate(auth).token
-        connections.open_connection(authenticate_access_token(token))
+        accept_token(AccessTokenRequest.model_validate(auth).token)
         commit_transaction()
     except Exception as exception:
         error = convert_exception(exception)

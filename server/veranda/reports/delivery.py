@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from blinker import Signal
 from sqlalchemy import or_, select, true
 
 from veranda.channels.access import build_channel_rules, get_role_permissions, list_viewer_ids
@@ -13,9 +14,12 @@ from veranda.core.settings import get_settings
 from veranda.mail.tasks import send_mail
 from veranda.moderation.access import MODERATOR_PERMISSIONS
 from veranda.realtime.events import publish_event
-from veranda.reports.models import Report
+from veranda.reports.models import Report, ReportStatus
 from veranda.reports.schemas import ReportUpdateEvent
 from veranda.users.models import IS_ACTIVE_USER, User
+
+report_opened = Signal("Sent with a new report and `reviewer_ids`.")
+report_closed = Signal("Sent with a report id.")
 
 
 def publish_report_update(report: Report) -> None:
@@ -23,8 +27,10 @@ def publish_report_update(report: Report) -> None:
         reviewer_ids = list_moderator_ids(report.community_id, report.channel_id)
     else:
         reviewer_ids = [admin.id for admin in list_server_admins()]
-    event = ReportUpdateEvent(community_id=report.community_id)
-    publish_event(event, set(reviewer_ids) - {report.target_user_id})
+    recipient_ids = set(reviewer_ids) - {report.target_user_id}
+    publish_event(ReportUpdateEvent(community_id=report.community_id), recipient_ids)
+    if report.status == ReportStatus.OPEN:
+        report_opened.send(report, reviewer_ids=recipient_ids)
 
 
 def mail_server_admins(report: Report) -> None:

@@ -14,7 +14,7 @@ from veranda.core.database import db
 from veranda.core.errors import NotFoundError
 from veranda.moderation.messages import delete_member_message, erase_and_publish_message
 from veranda.moderation.sanctions import ban_user, kick_member, time_out_member
-from veranda.reports.delivery import publish_report_update
+from veranda.reports.delivery import publish_report_update, report_closed
 from veranda.reports.errors import ReportActionUnavailableError, ReportClosedError
 from veranda.reports.models import Report, ReportAction, ReportStatus
 from veranda.reports.reviewers import CommunityReviewer, Reviewer, get_reviewer
@@ -106,3 +106,4 @@ def close_report(report: Report, reviewer_id: str, actions: Collection[ReportAct
     report.status = ReportStatus.ACTIONED if applied_actions else ReportStatus.DISMISSED
     report.reviewer_id = reviewer_id
     report.closed_at = report.closed_at or get_utc_now()
+    report_closed.send(report.id)

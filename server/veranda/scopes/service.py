@@ -1,8 +1,11 @@
+from blinker import Signal
 from sqlalchemy import select, update
 
 from veranda.core.database import db
 from veranda.core.errors import NotFoundError
 from veranda.scopes.models import Scope
+
+scope_revised = Signal("Sent with a scope id when any of its messages is added or changed.")
 
 
 def create_scope() -> str:
@@ -25,6 +28,7 @@ def increment_revision(scope_id: str, *, count: int = 1, activity_id: str | None
     )
     if revision is None:
         raise NotFoundError(f"scope {scope_id} not found")
+    scope_revised.send(scope_id)
     return revision
 
 

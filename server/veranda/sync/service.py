@@ -1,3 +1,4 @@
+from blinker import Signal
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -13,6 +14,8 @@ from veranda.sync.models import ReadState
 from veranda.sync.schemas import ReadStateEvent, ScopeState, SyncState
 from veranda.sync.scope_states import list_scope_states
 from veranda.users.service import get_user
+
+scope_read = Signal("Sent with a scope id, `user_id` and the `cursor` that they read up to.")
 
 
 def get_sync_state(user_id: str) -> SyncState:
@@ -58,6 +61,7 @@ def mark_read(user_id: str, scope_id: str, sequence_number: int) -> ScopeState:
             },
         )
     )
+    scope_read.send(scope_id, user_id=user_id, cursor=cursor)
     (state,) = list_scope_states(user_id, [scope_id])
     publish_event(ReadStateEvent(state=state), [user_id])
     return state

@@ -1,0 +1,1 @@
+"""Notifications, their delivery to devices as pushes, and mutes."""
