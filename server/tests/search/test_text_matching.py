@@ -11,6 +11,7 @@ from veranda.messages.schemas import MAX_BODY_LENGTH
         pytest.param("Found the campsite", "camp", ["campsite"], id="prefix"),
         pytest.param("Ridge loop, north side", "north ridge", ["Ridge", "north"], id="word order"),
         pytest.param("art starts here", "art", ["art"], id="word start"),
+        pytest.param("And a tent", "a t", ["a", "tent"], id="single letters"),
         pytest.param("ПРИВЕТ, мир", "привет", ["ПРИВЕТ"], id="case"),
         pytest.param("Le Café", "cafe", ["Café"], id="accent in body"),
         pytest.param("Le cafe", "CAFÉ", ["cafe"], id="accent in text"),

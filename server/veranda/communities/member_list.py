@@ -20,6 +20,7 @@ from veranda.core.pagination import split_page
 from veranda.presence.service import build_online_condition
 from veranda.privacy.policy import build_admission_condition
 from veranda.roles.models import Role
+from veranda.search.names import build_name_condition
 from veranda.users.models import User
 from veranda.users.schemas import UserSummary
 
@@ -104,7 +105,7 @@ def build_filters(access: CommunityAccess, query: MemberListQuery) -> list[Colum
     filters = []
     if search := query.search.removeprefix("@"):
         names = (Membership.nickname, User.display_name, User.username)
-        filters.append(or_(*(name.icontains(search, autoescape=True) for name in names)))
+        filters.append(or_(*(build_name_condition(name, search) for name in names)))
     if query.role_id and not access.get_role(query.role_id).is_everyone:
         filters.append(Membership.role_ids.any_() == query.role_id)
     if query.channel_id:

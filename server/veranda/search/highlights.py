@@ -2,12 +2,18 @@ import re
 from collections.abc import Iterator
 
 from veranda.search.schemas import TextRange
-from veranda.search.terms import TOKEN, UNSPACED_RUN, fold_characters, split_tokens
+from veranda.search.terms import (
+    TOKEN,
+    UNSPACED_RUN,
+    SearchToken,
+    fold_characters,
+    parse_search_text,
+)
 
 
 def find_highlights(body: str, search_text: str) -> list[TextRange]:
     """Return the ranges of `body` that `search_text` matches, in ascending order."""
-    search_tokens = split_tokens(search_text)
+    search_tokens = parse_search_text(search_text)
     if not search_tokens:
         return []
     folded_characters = fold_characters(body)
@@ -21,10 +27,12 @@ def find_highlights(body: str, search_text: str) -> list[TextRange]:
     ]
 
 
-def find_match_spans(folded_text: str, search_tokens: list[str]) -> Iterator[tuple[int, int]]:
-    """Yield each word that starts with a search token, and each occurrence in an unspaced run."""
-    longest_first = sorted(search_tokens, key=len, reverse=True)
-    pattern = re.compile("|".join(re.escape(token) for token in longest_first))
+def find_match_spans(
+    folded_text: str, search_tokens: list[SearchToken]
+) -> Iterator[tuple[int, int]]:
+    """Yield each word that matches a search token, and each occurrence in an unspaced run."""
+    patterns = [re.escape(item.text) + ("" if item.is_prefix else "$") for item in search_tokens]
+    pattern = re.compile("|".join(sorted(patterns, key=len, reverse=True)))
     for token in TOKEN.finditer(folded_text):
         if UNSPACED_RUN.match(token[0]):
             yield from (match.span() for match in pattern.finditer(folded_text, *token.span()))

@@ -6,6 +6,7 @@ segment scripts that have no spaces. Those scripts are indexed as overlapping ch
 
 import re
 import unicodedata
+from dataclasses import dataclass
 from functools import lru_cache
 
 from veranda.core.ids import ID_PATTERN
@@ -28,6 +29,12 @@ UNSPACED_RUN = re.compile(f"[{UNSPACED_RANGES}]+")
 TOKEN = re.compile(f"{UNSPACED_RUN.pattern}|[^ {UNSPACED_RANGES}]+")
 
 
+@dataclass(frozen=True)
+class SearchToken:
+    text: str
+    is_prefix: bool
+
+
 def build_search_vector(body: str) -> str:
     terms = [term for token in split_tokens(body) for term in split_terms(token)]
     # Folded text has no quote or backslash, so a term needs no escaping.
@@ -37,11 +44,25 @@ def build_search_vector(body: str) -> str:
 def build_search_query(text: str) -> str:
     """Return a query that requires every token of `text`. It is empty if `text` has no token."""
     phrases = []
-    for token in split_tokens(text):
-        terms = split_terms(token)
+    for token in parse_search_text(text):
+        terms = split_terms(token.text)
+        modifier = ":*" if token.is_prefix else ""
         # The last term of an unspaced run repeats a character of the pair before it.
-        phrases.append(" <-> ".join(f"'{term}':*" for term in terms[:-1] or terms))
+        phrases.append(" <-> ".join(f"'{term}'{modifier}" for term in terms[:-1] or terms))
     return " & ".join(phrases)
+
+
+def parse_search_text(text: str) -> list[SearchToken]:
+    """A single letter starts too many words, so it is a prefix only at the end of `text`."""
+    tokens = split_tokens(text)
+    return [
+        SearchToken(token, is_prefix=number == len(tokens) or not is_single_letter(token))
+        for number, token in enumerate(tokens, start=1)
+    ]
+
+
+def is_single_letter(token: str) -> bool:
+    return len(token) == 1 and not UNSPACED_RUN.match(token)
 
 
 def split_tokens(text: str) -> list[str]:
