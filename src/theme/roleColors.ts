@@ -15,7 +15,7 @@ const darkRoleColors = {
 type RoleColors = typeof darkRoleColors;
 
 /** The avatar hues, each in a shade that is legible as text on the scheme's surfaces. */
-const roleColorsByScheme: Record<ColorScheme, RoleColors> = {
+export const roleColorsByScheme: Record<ColorScheme, RoleColors> = {
   dark: darkRoleColors,
   light: {
     blue: '#0960cc',

@@ -82,7 +82,8 @@ RIDGE_TRAIL_CLUB = SeedCommunity(
                 SeedMessage("noor", "Since Tuesday. The far bank is still very muddy"),
                 SeedMessage(
                     "maya",
-                    "Sunrise from the north ridge. Worth the 4 am alarm.",
+                    "Worth the 4 am alarm.",
+                    attachment_names=["north-ridge.jpg"],
                     reactions={
                         "😍": ["sam", "theo", "jonas", "noor", "priya", "elena", "amara"],
                         "🔥": ["kenji", "jonas", "lucía"],
@@ -91,7 +92,11 @@ RIDGE_TRAIL_CLUB = SeedCommunity(
                 SeedMessage("theo", "Which trailhead did you start from?", reply_to_index=2),
                 SeedMessage("theo", "Thinking of going **this Saturday**"),
                 SeedMessage("sam", "Count me in, if someone has the route"),
-                SeedMessage("priya", "{sam} the route for the group is in {trip-planning}"),
+                SeedMessage(
+                    "priya",
+                    "{sam} here's the route for the group",
+                    attachment_names=["north-ridge-loop.pdf"],
+                ),
             ],
         ),
         SeedChannel(
@@ -112,7 +117,13 @@ RIDGE_TRAIL_CLUB = SeedCommunity(
             slow_mode_seconds=30,
             last_message_age=timedelta(hours=3),
             is_read_by_sam=False,
-            messages=[SeedMessage("amara", "Who took the one of us all at the waterfall?")],
+            messages=[
+                SeedMessage(
+                    "amara",
+                    "From Sunday. I could not pick one",
+                    attachment_names=["pass.jpg", "summit.jpg"],
+                )
+            ],
         ),
         SeedChannel(
             "moderators",

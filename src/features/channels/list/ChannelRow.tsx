@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Channel } from '@/api/generated';
 import { LongPressMenu, type MenuAction } from '@/components/LongPressMenu';
@@ -44,36 +44,38 @@ export function ChannelRow({
   };
   return (
     <LongPressMenu actions={channel.permissions.includes('manage_channels') ? [editAction] : []}>
-      <Touchable
-        aria-label={compact([label, statusLabel]).join(', ')}
-        feedback="highlight"
-        onPress={onPress}
-        // Without a handler, the end of a long press would count as a press.
-        onLongPress={noop}
-        style={styles.row}
-      >
-        <ChannelIcon channel={channel} color={color} />
-        <Text
-          font={isEmphasized ? 'semibold' : 'regular'}
-          color={color}
-          numberOfLines={1}
-          style={styles.name}
+      <View style={styles.margin}>
+        <Touchable
+          aria-label={compact([label, statusLabel]).join(', ')}
+          feedback="highlight"
+          onPress={onPress}
+          // Without a handler, the end of a long press would count as a press.
+          onLongPress={noop}
+          style={styles.row}
         >
-          {channel.name}
-        </Text>
-        {trailing}
-      </Touchable>
+          <ChannelIcon channel={channel} color={color} />
+          <Text
+            font={isEmphasized ? 'semibold' : 'regular'}
+            color={color}
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {channel.name}
+          </Text>
+          {trailing}
+        </Touchable>
+      </View>
     </LongPressMenu>
   );
 }
 
 const styles = StyleSheet.create({
+  margin: { paddingHorizontal: spacing.sm },
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    marginHorizontal: spacing.sm,
     paddingHorizontal: 10,
     borderRadius: radius.md,
     borderCurve: 'continuous',
