@@ -13,7 +13,11 @@ from veranda.conversations.models import Conversation
 from veranda.core.database import db, is_any_of
 from veranda.core.ids import ID_PATTERN
 from veranda.messages.models import Message
-from veranda.notifications.recipients import build_notifying_condition, select_subscribers
+from veranda.notifications.recipients import (
+    build_mention_condition,
+    build_unread_condition,
+    select_subscribers,
+)
 from veranda.notifications.schemas import MessagesNotificationContent, NotifiedMessage
 from veranda.roles.models import Role
 from veranda.scopes.access import get_scope_access
@@ -55,10 +59,13 @@ def list_notifying_messages(
     user_id: str, scope_id: str, community_id: str | None
 ) -> Sequence[Message]:
     subscribers = select_subscribers(scope_id, community_id)
+    condition = build_unread_condition(scope_id, subscribers)
+    if not db.session.scalar(select(subscribers.c.receives_all).filter_by(user_id=user_id)):
+        condition &= build_mention_condition(subscribers)
     newest = aliased(
         Message,
         select(Message)
-        .where(build_notifying_condition(scope_id, subscribers))
+        .where(condition)
         .order_by(Message.sequence_number.desc())
         .limit(MAX_MESSAGE_COUNT)
         .lateral(),

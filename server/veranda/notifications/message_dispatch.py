@@ -6,7 +6,7 @@ nothing for push, and a lost task delays pushes but loses none.
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, exists, func, literal, or_, select, update
+from sqlalchemy import ColumnElement, and_, exists, func, literal, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from veranda.channels.access import build_channel_rules, get_role_permissions, list_viewer_ids
@@ -16,7 +16,11 @@ from veranda.core.database import db, is_any_of
 from veranda.messages.models import Message
 from veranda.notifications.models import Notification, NotificationKind, PushCursor, PushDevice
 from veranda.notifications.push_queue import enqueue_pushes
-from veranda.notifications.recipients import build_notifying_condition, select_subscribers
+from veranda.notifications.recipients import (
+    build_mention_condition,
+    build_unread_condition,
+    select_subscribers,
+)
 from veranda.notifications.service import raise_notification
 from veranda.scopes.models import Scope
 from veranda.scopes.service import get_revision
@@ -95,12 +99,16 @@ def list_notified_user_ids(
         .where(Message.scope_id == scope_id, is_new)
         .distinct()
     ).all()
+    has_message = exists().where(is_new, build_unread_condition(scope_id, subscribers))
+    has_mention = and_(
+        # Excludes most members of a channel without running the subquery for each.
+        subscribers.c.mention_ids.overlap(mentioned_ids),
+        has_message.where(build_mention_condition(subscribers)),
+    )
     return db.session.scalars(
         select(subscribers.c.user_id).where(
             subscribers.c.user_id.in_(select(PushDevice.user_id)),
-            # Excludes most members of a channel without comparing each with every new message.
-            or_(subscribers.c.receives_all, subscribers.c.mention_ids.overlap(mentioned_ids)),
-            exists().where(is_new, build_notifying_condition(scope_id, subscribers)),
+            or_(and_(subscribers.c.receives_all, has_message), has_mention),
         )
     ).all()
 

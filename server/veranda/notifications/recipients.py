@@ -8,7 +8,7 @@ from sqlalchemy.orm import aliased
 
 from veranda.communities.models import Membership
 from veranda.conversations.models import ConversationMember
-from veranda.messages.models import Message
+from veranda.messages.models import HAS_MENTIONS, Message
 from veranda.notifications.models import NotificationLevel, NotificationSetting
 from veranda.notifications.settings import build_mute_condition
 from veranda.privacy.policy import build_block_condition
@@ -67,8 +67,8 @@ def select_channel_members(channel_id: str, community_id: str) -> Select[*tuple[
     return members
 
 
-def build_notifying_condition(scope_id: str, subscribers: Subquery) -> ColumnElement[bool]:
-    """True for each `Message` row that notifies a row of `subscribers`."""
+def build_unread_condition(scope_id: str, subscribers: Subquery) -> ColumnElement[bool]:
+    """True for each `Message` row that notifies a subscriber who `receives_all`."""
     return and_(
         Message.scope_id == scope_id,
         Message.sequence_number > subscribers.c.read_cursor,
@@ -76,6 +76,10 @@ def build_notifying_condition(scope_id: str, subscribers: Subquery) -> ColumnEle
         Message.author_id != subscribers.c.user_id,
         Message.deleted_at.is_(None),
         or_(Message.system_event.is_(None), Message.system_event["outcome"].astext == "missed"),
-        or_(subscribers.c.receives_all, Message.mentioned_ids.overlap(subscribers.c.mention_ids)),
         ~build_block_condition(Message.author_id, subscribers.c.user_id),
     )
+
+
+def build_mention_condition(subscribers: Subquery) -> ColumnElement[bool]:
+    """The additional condition for every other subscriber. It can use the index of mentions."""
+    return and_(HAS_MENTIONS, Message.mentioned_ids.overlap(subscribers.c.mention_ids))
