@@ -14,3 +14,8 @@ textarea,
 textarea {
   field-sizing: content;
 }
+
+/* Galeria's browser viewer crops a photo to the shape of its thumbnail; the native one does not. */
+[galeria-popup] img {
+  object-fit: contain !important;
+}

@@ -31,8 +31,13 @@ type WriteQueueOptions<Payload> = {
   version: number;
   /** Writes with the same key are sent one at a time, in order. */
   getOrderingKey: (payload: Payload) => string;
-  /** Must be safe to repeat, because a response can be lost after the server has committed. */
-  send: (payload: Payload) => Promise<void>;
+  /**
+   * Must be safe to repeat, because a response can be lost after the server has committed.
+   * `signal` aborts when the write is removed or the queue stops.
+   */
+  send: (payload: Payload, signal: AbortSignal) => Promise<void>;
+  /** Called when a write leaves the queue, whether it was sent or discarded. */
+  onRemove?: (payload: Payload) => void;
   /** A failed write stays in the queue until it is retried or removed. */
   onFailure?: (write: QueuedWrite<Payload>, error: unknown, queue: WriteQueue<Payload>) => void;
 };
@@ -45,6 +50,7 @@ export class WriteQueue<Payload> {
   private readonly options: WriteQueueOptions<Payload>;
   private readonly keysInFlight = new Set<string>();
   private readonly retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  private readonly abortControllers = new Map<string, AbortController>();
   private isRunning = false;
 
   constructor(account: Account, options: WriteQueueOptions<Payload>) {
@@ -80,13 +86,18 @@ export class WriteQueue<Payload> {
   }
 
   remove(writeId: string): void {
+    const write = this.store.getState().writes.find(({ id }) => id === writeId);
+    if (!write) return;
+    this.abortControllers.get(writeId)?.abort();
     this.store.setState(({ writes }) => ({ writes: writes.filter(({ id }) => id !== writeId) }));
+    this.options.onRemove?.(write.payload);
   }
 
   private stop(): void {
     this.isRunning = false;
     this.retryTimers.forEach((timer) => clearTimeout(timer));
     this.retryTimers.clear();
+    this.abortControllers.forEach((controller) => controller.abort());
   }
 
   private listPendingWrites(): QueuedWrite<Payload>[] {
@@ -104,16 +115,19 @@ export class WriteQueue<Payload> {
   }
 
   private async sendWrite(write: QueuedWrite<Payload>, orderingKey: string): Promise<void> {
+    const controller = new AbortController();
+    this.abortControllers.set(write.id, controller);
     this.keysInFlight.add(orderingKey);
     try {
-      await this.options.send(write.payload);
+      await this.options.send(write.payload, controller.signal);
       this.remove(write.id);
     } catch (error) {
       // Time without a connection uses none of a write's attempts.
-      if (this.isRunning && this.account.connection.isConnected) {
+      if (!controller.signal.aborted && this.account.connection.isConnected) {
         this.handleError(write, orderingKey, error);
       }
     }
+    this.abortControllers.delete(write.id);
     this.keysInFlight.delete(orderingKey);
     this.flush();
   }

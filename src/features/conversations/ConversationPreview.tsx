@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/account/Account';
 import type { Conversation } from '@/api/generated';
 import { Span } from '@/components/Text';
+import { describeAttachments } from '@/features/attachments/describeAttachments';
 import { describeCallEntry } from '@/features/calls/callText';
 import { GroupEventText } from '@/features/groups/GroupEventText';
 import { useDraft } from '@/features/messages/drafts';
@@ -42,12 +43,23 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
     return <GroupEventText actorId={message.authorId} event={message.systemEvent} />;
   }
   const isOwn = message.authorId === userId;
+  const author = isOwn ? t('common.you') : <UserName userId={message.authorId} />;
+  const attachmentKind = message.body === '' ? message.attachments[0]?.kind : undefined;
+  if (attachmentKind && attachmentKind !== 'voice') {
+    return (
+      <>
+        {author} {describeAttachments(message.attachments)}
+      </>
+    );
+  }
   return (
     <>
-      {(isOwn || conversation.kind === 'group') && (
-        <>{isOwn ? t('common.you') : <UserName userId={message.authorId} />}: </>
+      {(isOwn || conversation.kind === 'group') && <>{author}: </>}
+      {attachmentKind ? (
+        describeAttachments(message.attachments)
+      ) : (
+        <MessageSnippet preview={createReplyPreview(message)} />
       )}
-      <MessageSnippet preview={createReplyPreview(message)} />
     </>
   );
 }

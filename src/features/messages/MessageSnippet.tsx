@@ -11,6 +11,8 @@ import { splitMentions } from './mentions';
 export function MessageSnippet({ preview }: { preview: ReplyPreview }): ReactNode {
   const { t } = useTranslation();
   if (preview.deletedAt) return t('chat.deleted');
+  if (!preview.body && preview.attachmentKind)
+    return t(`attachments.kinds.${preview.attachmentKind}`);
   return splitMentions(stripMarkdown(preview.body)).map((part, index) =>
     typeof part === 'string' ? part : <MentionLabel key={index} {...part} />,
   );

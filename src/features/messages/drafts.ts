@@ -4,13 +4,13 @@ import { useStore } from 'zustand';
 import { type Account, defineAccountResource, useAccount } from '@/account/Account';
 import { UNSENT_KEY_PREFIX } from '@/account/AccountStorage';
 import { createAccountStore } from '@/account/createAccountStore';
-import type { ReplyPreview } from '@/api/generated';
+import type { Attachment, ReplyPreview } from '@/api/generated';
 
 import type { ComposerText } from './mentions';
 
-export type Draft = ComposerText & { replyTo: ReplyPreview | null };
+export type Draft = ComposerText & { replyTo: ReplyPreview | null; attachments: Attachment[] };
 
-export const EMPTY_DRAFT: Draft = { text: '', mentionsByLabel: {}, replyTo: null };
+export const EMPTY_DRAFT: Draft = { text: '', mentionsByLabel: {}, replyTo: null, attachments: [] };
 
 const getDraftStore = defineAccountResource((account) =>
   createAccountStore<{ drafts: Record<string, Draft> }>(
@@ -20,6 +20,10 @@ const getDraftStore = defineAccountResource((account) =>
   ),
 );
 
+export function getDraft(account: Account, scopeId: string): Draft {
+  return getDraftStore(account).getState().drafts[scopeId] ?? EMPTY_DRAFT;
+}
+
 export function useDraft(scopeId: string): Draft {
   return useStore(getDraftStore(useAccount()), ({ drafts }) => drafts[scopeId] ?? EMPTY_DRAFT);
 }
@@ -27,7 +31,7 @@ export function useDraft(scopeId: string): Draft {
 export function updateDraft(account: Account, scopeId: string, changes: Partial<Draft>): void {
   getDraftStore(account).setState(({ drafts }) => {
     const draft = { ...EMPTY_DRAFT, ...drafts[scopeId], ...changes };
-    const isEmpty = draft.text === '' && draft.replyTo === null;
+    const isEmpty = draft.text === '' && draft.replyTo === null && draft.attachments.length === 0;
     return { drafts: isEmpty ? omit(drafts, [scopeId]) : { ...drafts, [scopeId]: draft } };
   });
 }

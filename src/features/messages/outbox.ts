@@ -4,13 +4,19 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { type Account, defineAccountResource, useAccount } from '@/account/Account';
 import { type QueuedWrite, WriteQueue } from '@/account/WriteQueue';
-import type { Message, ReplyPreview } from '@/api/generated';
+import type { Attachment, Message, ReplyPreview } from '@/api/generated';
+import { releaseAttachments, sendWithAttachments } from '@/features/attachments/uploads';
 
 import { receiveMessage } from './messageEvents';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 
-type OutgoingContent = { scopeId: string; body: string; replyTo: ReplyPreview | null };
+type OutgoingContent = {
+  scopeId: string;
+  body: string;
+  replyTo: ReplyPreview | null;
+  attachments?: Attachment[];
+};
 type OutgoingMessage = OutgoingContent & { clientMessageId: string; createdAt: string };
 
 export type OutboxEntry = QueuedWrite<OutgoingMessage>;
@@ -21,10 +27,11 @@ export const getOutbox = defineAccountResource(
       name: 'outbox',
       version: 1,
       getOrderingKey: ({ scopeId }) => scopeId,
-      send: async ({ scopeId, clientMessageId, body, replyTo }) => {
+      send: async ({ scopeId, clientMessageId, body, replyTo, attachments = [] }, signal) => {
         const payload = { scopeId, clientMessageId, body, replyToId: replyTo?.id };
-        receiveMessage(account, await account.connection.request('message.send', payload));
+        receiveMessage(account, await sendWithAttachments(account, payload, attachments, signal));
       },
+      onRemove: ({ attachments = [] }) => releaseAttachments(account, attachments),
     }),
 );
 
@@ -53,7 +60,7 @@ export function createUnsentMessage({ id, payload }: OutboxEntry, authorId: stri
     revision: 0,
     systemEvent: null,
     replyToId: payload.replyTo?.id ?? null,
-    attachments: [],
+    attachments: payload.attachments ?? [],
     mentionedIds: [],
     reactions: [],
     editedAt: null,

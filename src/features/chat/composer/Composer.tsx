@@ -9,6 +9,9 @@ import { IconButton } from '@/components/IconButton';
 import { SheetFrame } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { ThemedTextInput } from '@/components/TextField';
+import { AttachButton } from '@/features/attachments/composer/AttachButton';
+import { DraftAttachmentStrip } from '@/features/attachments/composer/DraftAttachmentStrip';
+import { RecordButton, VoiceRecorder } from '@/features/attachments/composer/VoiceRecorder';
 import { EmojiPicker } from '@/features/emoji/EmojiPicker';
 import { findMentionQuery } from '@/features/messages/mentions';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -25,11 +28,13 @@ import { useComposer } from './useComposer';
 export function Composer(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(themedStyles);
-  const { placeholder } = useChat().scope;
+  const { id: scopeId, placeholder } = useChat().scope;
   const composer = useComposer();
   const { text, mentionsByLabel } = composer.content;
   const inputRef = useRef<TextInput>(null);
   const emojiSheet = useDisclosure();
+  const recorder = useDisclosure();
+  const canAttach = !composer.isEditing;
   // Measured from the end, which is where an input keeps its cursor when its value is replaced.
   const [cursorOffsetFromEnd, setCursorOffsetFromEnd] = useState(0);
   const cursorIndex = Math.max(0, text.length - cursorOffsetFromEnd);
@@ -50,6 +55,14 @@ export function Composer(): ReactNode {
     });
   }
 
+  if (recorder.isOpen) {
+    return (
+      <View style={styles.composer}>
+        <ComposerTargetBar />
+        <VoiceRecorder onSend={composer.sendVoiceMessage} onClose={recorder.close} />
+      </View>
+    );
+  }
   return (
     <View style={styles.composer}>
       {mentionQuery && (
@@ -64,8 +77,10 @@ export function Composer(): ReactNode {
         />
       )}
       <ComposerTargetBar />
+      {!composer.isEditing && <DraftAttachmentStrip scopeId={scopeId} />}
       <LengthNotice characterCount={composer.characterCount} />
       <View style={styles.controls}>
+        {canAttach && <AttachButton scopeId={scopeId} />}
         <View style={styles.field}>
           {/* An input's own placeholder would wrap when the name in it is long. */}
           {text === '' && (
@@ -91,14 +106,18 @@ export function Composer(): ReactNode {
             onPress={emojiSheet.open}
           />
         </View>
-        <IconButton
-          icon={composer.isEditing ? CheckIcon : ArrowUpIcon}
-          label={t(composer.isEditing ? 'chat.saveEdit' : 'chat.send')}
-          variant={composer.canSubmit ? 'primary' : 'subtle'}
-          circleSize={sizes.touchTarget}
-          isDisabled={!composer.canSubmit}
-          onPress={composer.submit}
-        />
+        {canAttach && composer.isEmpty ? (
+          <RecordButton onStart={recorder.open} />
+        ) : (
+          <IconButton
+            icon={composer.isEditing ? CheckIcon : ArrowUpIcon}
+            label={t(composer.isEditing ? 'chat.saveEdit' : 'chat.send')}
+            variant={composer.canSubmit ? 'primary' : 'subtle'}
+            circleSize={sizes.touchTarget}
+            isDisabled={!composer.canSubmit}
+            onPress={composer.submit}
+          />
+        )}
       </View>
       <SheetFrame isOpen={emojiSheet.isOpen} onClose={emojiSheet.close} height="75%">
         <EmojiPicker

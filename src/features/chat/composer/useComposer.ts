@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/Account';
+import type { Attachment } from '@/api/generated';
 import { EMPTY_DRAFT, updateDraft, useDraft } from '@/features/messages/drafts';
 import { type ComposerText, encodeMentions } from '@/features/messages/mentions';
 import { enqueueMessageChange } from '@/features/messages/messageChanges';
@@ -17,9 +18,11 @@ type ComposerState = {
   isEditing: boolean;
   /** The id of the message that is being edited or replied to. */
   targetId: string | undefined;
+  isEmpty: boolean;
   canSubmit: boolean;
   updateContent: (changes: Partial<ComposerText>) => void;
   submit: () => void;
+  sendVoiceMessage: (recording: Attachment) => void;
 };
 
 /** The composer edits the scope's draft or, leaving that draft as it is, a sent message. */
@@ -33,6 +36,7 @@ export function useComposer(): ComposerState {
   const content = edit ?? draft;
   const body = encodeMentions(content).trim();
   const characterCount = countCharacters(body);
+  const isEmpty = body === '' && (edit !== null || draft.attachments.length === 0);
 
   function updateContent(changes: Partial<ComposerText>): void {
     if (edit) {
@@ -43,15 +47,24 @@ export function useComposer(): ComposerState {
     }
   }
 
+  function sendDraft(draftBody: string, attachments: Attachment[]): void {
+    enqueueMessage(account, {
+      scopeId: scope.id,
+      body: draftBody,
+      replyTo: draft.replyTo,
+      attachments,
+    });
+    updateDraft(account, scope.id, EMPTY_DRAFT);
+    store.setState({ scrollRequest: { target: 'latest' } });
+  }
+
   function submit(): void {
     if (edit) {
       const { message } = edit;
       if (body !== message.body) enqueueMessageChange(account, message.id, { type: 'edit', body });
       store.setState({ edit: null });
     } else {
-      enqueueMessage(account, { scopeId: scope.id, body, replyTo: draft.replyTo });
-      updateDraft(account, scope.id, EMPTY_DRAFT);
-      store.setState({ scrollRequest: { target: 'latest' } });
+      sendDraft(body, draft.attachments);
     }
   }
 
@@ -60,8 +73,10 @@ export function useComposer(): ComposerState {
     characterCount,
     isEditing: edit !== null,
     targetId: edit?.message.id ?? draft.replyTo?.id,
-    canSubmit: characterCount > 0 && characterCount <= MAX_MESSAGE_LENGTH,
+    isEmpty,
+    canSubmit: !isEmpty && characterCount <= MAX_MESSAGE_LENGTH,
     updateContent,
     submit,
+    sendVoiceMessage: (recording) => sendDraft('', [...draft.attachments, recording]),
   };
 }

@@ -13,6 +13,7 @@ import { spacing } from '@/theme/metrics';
 import type { ChatRow } from '../list/chatRows';
 import { ReactionBar } from '../reactions/ReactionBar';
 import { MessageText } from '../text/MessageText';
+import { MessageAttachments } from './MessageAttachments';
 import { MessageMenu } from './MessageMenu';
 import { ReplyQuote } from './ReplyQuote';
 import { SendStatus } from './SendStatus';
@@ -34,6 +35,7 @@ function BubbleMessage({ row, showsAuthor }: { row: ChatRow; showsAuthor: boolea
   const { message, sendState, startsGroup, endsGroup } = row;
   const isOwn = message.authorId === useAccount().userId;
   const ownKind = sendState === 'sent' ? 'outgoing' : 'unsent';
+  const hasText = message.body !== '' || message.deletedAt !== null;
   return (
     <View style={[styles.row, isOwn && styles.ownRow, startsGroup && styles.groupStart]}>
       {showsAuthor && (
@@ -47,20 +49,23 @@ function BubbleMessage({ row, showsAuthor }: { row: ChatRow; showsAuthor: boolea
             <UserName userId={message.authorId} />
           </Text>
         )}
-        <View style={styles.content}>
-          <MessageMenu row={row}>
-            <Bubble
-              kind={isOwn ? ownKind : 'incoming'}
-              hasTail={endsGroup}
-              isHollow={message.deletedAt !== null}
-            >
-              {message.replyToId !== null && (
-                <ReplyQuote original={message.replyTo} isOnFill={isOwn} />
-              )}
-              <MessageText message={message} isOnFill={isOwn} />
-            </Bubble>
-          </MessageMenu>
-        </View>
+        <MessageAttachments row={row} isOutgoing={isOwn} />
+        {(hasText || message.replyToId !== null) && (
+          <View style={styles.content}>
+            <MessageMenu row={row}>
+              <Bubble
+                kind={isOwn ? ownKind : 'incoming'}
+                hasTail={endsGroup}
+                isHollow={message.deletedAt !== null}
+              >
+                {message.replyToId !== null && (
+                  <ReplyQuote original={message.replyTo} isOnFill={isOwn} />
+                )}
+                {hasText && <MessageText message={message} isOnFill={isOwn} />}
+              </Bubble>
+            </MessageMenu>
+          </View>
+        )}
         <ReactionBar message={message} />
         <SendStatus row={row} alignment="flex-end" />
         {endsGroup && sendState === 'sent' && (

@@ -1,0 +1,53 @@
+import { getButton, goOffline, longPress, tapButton, tapTab } from '../support/actions';
+import { attachFiles, NOTES, PHOTO, VIDEO } from '../support/attachments';
+import { openConversation, sendFromComposer } from '../support/chat';
+import { captureMovingScreen, captureQueryStates, captureScreen, expect, test } from './support';
+
+test('sending attachments', async ({ signInAs }) => {
+  const page = await signInAs();
+  await openConversation(page, /^(Online )?Maya/);
+  await tapButton(page, 'Add attachment');
+  await captureScreen(page, 'attachments-sheet');
+  await page.reload();
+  await attachFiles(page, 'Files', [PHOTO, NOTES, VIDEO]);
+  await captureScreen(page, 'attachments-draft');
+  await goOffline(page);
+  await sendFromComposer(page, 'For the trip');
+  await captureScreen(page, 'attachments-pending');
+});
+
+test('attachment menu', async ({ signInAs }) => {
+  const page = await signInAs();
+  await openConversation(page, /^(Online )?Maya/);
+  await captureScreen(page, 'attachments-grid');
+  await longPress(page.getByRole('img', { name: 'shore.jpg' }).last(), page.getByRole('dialog'));
+  await captureScreen(page, 'attachments-menu');
+});
+
+test('voice messages', async ({ signInAs }) => {
+  const page = await signInAs();
+  await openConversation(page, /^(Online )?Noor/);
+  await tapButton(page, 'Play voice message');
+  await expect(page.getByText(/^0:0[4-9]$/)).toBeVisible();
+  await captureMovingScreen(page, 'voice-playing');
+  await tapButton(page, 'Record a voice message');
+  await expect(page.getByRole('timer')).toHaveText(/0:0[3-9]/);
+  await captureMovingScreen(page, 'voice-recording');
+});
+
+test('shared media', async ({ signInAs }) => {
+  const page = await signInAs();
+  await openConversation(page, /^(Online )?Maya/);
+  const path = `${page.url().replace('conversations', 'scopes')}/media`;
+  await page.goto(path);
+  await expect(getButton(page, 'Play ridge.mp4')).toBeVisible();
+  await captureScreen(page, 'shared-media');
+  await tapButton(page, 'Play ridge.mp4');
+  await captureScreen(page, 'video-player');
+  await tapButton(page, 'Close');
+  await tapTab(page, 'Files');
+  await captureScreen(page, 'shared-files');
+  await tapTab(page, 'Voice');
+  await captureScreen(page, 'shared-empty');
+  await captureQueryStates(page, 'shared-media', { path, apiUrl: /v1\/scopes\/\w+\/attachments/ });
+});
