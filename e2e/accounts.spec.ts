@@ -16,6 +16,7 @@ import {
   tapDialogButton,
   tapTab,
 } from './support/actions';
+import { createCommunity, getChannelRow } from './support/communities';
 import {
   type ConfiguredServer,
   openProvider,
@@ -24,6 +25,7 @@ import {
 } from './support/configuredServer';
 import { SERVER_URL } from './support/environment';
 import { test as base, expect } from './support/fixtures';
+import { createInvite, openInviteLink } from './support/invites';
 import { buildUserDetails, createDm, createUser, sendMessages } from './support/users';
 
 const test = base.extend<{ server: ConfiguredServer }>({ server: provideConfiguredServer });
@@ -123,6 +125,24 @@ test('deleting an account leaves nothing of it on the phone', async ({ openApp }
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(alice.id);
 });
 
+test('an owner transfers one community and deletes another', async ({ openApp }) => {
+  const { alice, bob, communityId } = await createCommunity();
+  await alice.api.createCommunity({ body: { name: 'Chess' } });
+  const page = await openApp(alice);
+  await openAccountSetting(page, DELETE_ACCOUNT_LABEL);
+
+  await tapButton(page, /^Book Club Choose/);
+  await page.getByRole('radio', { name: 'Bob' }).tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await tapButton(page, /^Chess Choose/);
+  await tapDialogButton(page, 'Delete the community instead');
+  await submitDeletion(page, alice.password);
+
+  await expect
+    .poll(async () => (await bob.api.getCommunity({ path: { communityId } })).data.ownerId)
+    .toBe(bob.id);
+});
+
 test('a DM partner sees the name and messages of a deleted user vanish', async ({ openApp }) => {
   const { alice, bob, dmId } = await createDm();
   await sendMessages(alice, dmId, ['My address is 12 Mill Lane']);
@@ -144,6 +164,23 @@ test('a closed server refuses an unknown code beside its field', async ({ instal
   await tapButton(page, 'Sign up');
 
   await expect(page.getByText('That invite is invalid or expired')).toBeVisible();
+});
+
+test('an invite link admits a newcomer to an invite-only server', async ({
+  installApp,
+  server,
+}) => {
+  const { code } = await createInvite(await createCommunity(), 1);
+  const [sam, page] = [buildUserDetails('Sam'), await installApp()];
+  const settings = { REGISTRATION_MODE: 'invite', AUTH_MODE: 'oidc' };
+  await openInviteLink(page, code, await server.connectApp(page, settings));
+  await tapButton(page, 'Continue');
+
+  await signInAtProvider(page, sam);
+  await tapButton(page, 'Sign up');
+  await tapButton(page, /^Open/);
+
+  await expect(getChannelRow(page, 'general')).toBeVisible();
 });
 
 test('a hosted login asks for a username only the first time', async ({ installApp, server }) => {

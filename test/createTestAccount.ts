@@ -8,7 +8,7 @@ import type { Api } from '@/api/generated';
 import { createTestServices } from './createTestServices';
 import { ALICE_ID } from './factories';
 
-const SERVER = {
+export const SERVER = {
   id: 'server',
   baseUrl: 'https://chat.example',
   name: 'Riverside',

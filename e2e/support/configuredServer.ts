@@ -19,8 +19,8 @@ export class ConfiguredServer {
   private readonly processes: ChildProcess[] = [];
   private output = '';
 
-  /** Starts the server on the test database, and opens its sign-in screen on `page`. */
-  async connectApp(page: Page, settings: Settings = {}): Promise<void> {
+  /** Starts the server on the test database, opens its sign-in screen on `page`, and returns its URL. */
+  async connectApp(page: Page, settings: Settings = {}): Promise<string> {
     const port = await findFreePort();
     const serverUrl = `http://127.0.0.1:${port}`;
     await this.startModule(['dev', 'run-server', `--port=${port}`], `${serverUrl}/.well-known`, {
@@ -32,6 +32,7 @@ export class ConfiguredServer {
     await page.addInitScript((url) => (globalThis.hostedServiceUrlOverride = url), serverUrl);
     await page.goto('/');
     await tapButton(page, 'Connect');
+    return serverUrl;
   }
 
   /** Starts the server with its own database and secret key, and returns its port. */

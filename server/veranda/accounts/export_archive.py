@@ -18,6 +18,7 @@ from veranda.core.database import db
 from veranda.friends.models import Friendship, build_participant_condition
 from veranda.hosted_login.models import HostedIdentity
 from veranda.messages.models import Message, Reaction
+from veranda.notifications.models import NotificationSetting
 from veranda.pictures.service import get_picture_key
 from veranda.privacy.models import Block
 from veranda.users.models import User
@@ -51,6 +52,9 @@ def build_account_statements(user_id: str) -> dict[str, Executable]:
         ),
         "devices": select(
             AuthSession.device_name, AuthSession.created_at, AuthSession.last_used_at
+        ).filter_by(user_id=user_id),
+        "notification_settings": select(
+            NotificationSetting.target_id, NotificationSetting.level, NotificationSetting.is_muted
         ).filter_by(user_id=user_id),
         "hosted_logins": select(HostedIdentity.issuer, HostedIdentity.subject).filter_by(
             user_id=user_id

@@ -1,11 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { noop } from 'es-toolkit/function';
 import { t } from 'i18next';
 import { type Control, useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 
 import { useAccount } from '@/account/Account';
 import { closeAccount } from '@/account/accountLifecycle';
-import type { CommunitySummary, CurrentUser, UserSummary } from '@/api/generated';
+import type {
+  CommunitySummary,
+  CurrentUser,
+  DeleteAccountRequest,
+  UserSummary,
+} from '@/api/generated';
 import { confirmAction } from '@/components/confirmAction';
 import { showToast } from '@/components/toast';
 import { currentPasswordSchema } from '@/features/auth/authSchemas';
@@ -35,6 +42,14 @@ export function useDeleteAccountForm(
     resolver: zodResolver(schema),
     defaultValues: { newOwners: {}, password: user.hasPassword ? '' : null },
   });
+  const deletionMutation = useMutation({
+    mutationFn: async (body: DeleteAccountRequest) => {
+      await account.api.deleteAccount({ body });
+      await closeAccount(account, { keepsUnsent: false });
+      showToast('success', t('accountSettings.deletion.deleted'));
+    },
+    onError: noop,
+  });
 
   function confirmDeletion(newOwners: NewOwners): Promise<boolean> {
     const names = formatList(
@@ -55,11 +70,9 @@ export function useDeleteAccountForm(
       communityId: id,
       newOwnerId: newOwners[id]?.id ?? null,
     }));
-    await account.api.deleteAccount({ body: { password, ownedCommunities } });
-    await closeAccount(account, { keepsUnsent: false });
-    showToast('success', t('accountSettings.deletion.deleted'));
+    await deletionMutation.mutateAsync({ password, ownedCommunities });
   }
 
-  const formSubmit = useFormSubmit(form, deleteAccount, { wrong_password: 'password' });
-  return { ...formSubmit, control: form.control };
+  const { submit, formError } = useFormSubmit(form, deleteAccount, { wrong_password: 'password' });
+  return { control: form.control, submit, formError, isSubmitting: deletionMutation.isPending };
 }

@@ -28,20 +28,22 @@ export function NewcomerFields({
   const { t } = useTranslation();
   const { control, setFocus } = useFormContext<NewcomerValues>();
   const username = useWatch({ control, name: 'username' });
-  const { errors } = useFormState({ control });
+  const { errors, defaultValues } = useFormState({ control });
   const isUsernameValid = usernameSchema.safeParse(username).success && !errors.username;
 
   return (
     <>
       {registrationMode !== 'open' && (
         <>
-          <Card>
-            <SettingsRow
-              icon={TicketIcon}
-              title={t(`auth.registrationModes.${registrationMode}.title`)}
-              description={t(`auth.registrationModes.${registrationMode}.description`)}
-            />
-          </Card>
+          {!defaultValues?.inviteCode && (
+            <Card>
+              <SettingsRow
+                icon={TicketIcon}
+                title={t(`auth.registrationModes.${registrationMode}.title`)}
+                description={t(`auth.registrationModes.${registrationMode}.description`)}
+              />
+            </Card>
+          )}
           <FormTextField
             control={control}
             name="inviteCode"

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +20,12 @@ import { useAuthActions } from './useAuthActions';
 import { useInitialInviteCode } from './useInitialInviteCode';
 
 export function SignUpScreen(): ReactNode {
+  const { info } = useSelectedServer();
+  // Without passwords, an account is created by its first hosted login.
+  return info.authMode === 'oidc' ? <Redirect href="/sign-in" /> : <PasswordSignUpScreen />;
+}
+
+function PasswordSignUpScreen(): ReactNode {
   const { t } = useTranslation();
   const { signUp } = useAuthActions();
   const { registrationMode } = useSelectedServer().info;

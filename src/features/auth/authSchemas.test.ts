@@ -10,3 +10,10 @@ test.each([
 ])('a display name of %i emoji is valid: %s', (emojiCount, isValid) => {
   expect(signUpSchema.shape.displayName.safeParse('🏕'.repeat(emojiCount)).success).toBe(isValid);
 });
+
+test.each([
+  ['Join us: https://chat.example.org/invite/aB3dEf7h', 'aB3dEf7h'],
+  [' K7QM-2XPD-9RTA ', 'K7QM-2XPD-9RTA'],
+])('the invite field reads "%s" as %s', (text, expectedCode) => {
+  expect(signUpSchema.shape.inviteCode.parse(text)).toBe(expectedCode);
+});

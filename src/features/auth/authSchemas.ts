@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import * as z from 'zod/mini';
 
+import { parseInviteInput } from '@/features/invites/inviteLink';
 import { hasLengthBetween } from '@/lib/text';
 
 export const usernameSchema = z.string().check(
@@ -34,16 +35,14 @@ export const mailedCodeSchema = z
 
 export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
+const inviteCodeSchema = z.string().check(
+  z.overwrite((text: string) => parseInviteInput(text)?.code ?? text.trim()),
+  z.refine(hasLengthBetween(1, 64), { error: () => t('auth.inviteCodeInvalid') }),
+);
+
 /** What every new account needs. `inviteCode` is null on a server that anyone may join. */
 export const newcomerSchema = z.object({
-  inviteCode: z.nullable(
-    z
-      .string()
-      .check(
-        z.trim(),
-        z.refine(hasLengthBetween(1, 64), { error: () => t('auth.inviteCodeInvalid') }),
-      ),
-  ),
+  inviteCode: z.nullable(inviteCodeSchema),
   displayName: displayNameSchema,
   username: usernameSchema,
 });

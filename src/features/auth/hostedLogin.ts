@@ -3,6 +3,7 @@ import { createURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { resolveServerUrl, type Server } from '@/account/Server';
+import { formatBaseUrl } from '@/features/servers/serverAddress';
 
 export type HostedLoginGrant = { code: string; codeVerifier: string };
 
@@ -25,7 +26,7 @@ export async function requestHostedLoginGrant(server: Server): Promise<HostedLog
   if (!code) throw new Error(`hosted login failed: ${searchParams.get('error')}`);
   // A dishonest server could send the browser through another server's login to obtain its code.
   const issuerUrl = searchParams.get('iss');
-  if (!issuerUrl || new URL(issuerUrl).href.replace(/\/+$/, '') !== server.baseUrl) {
+  if (!issuerUrl || formatBaseUrl(new URL(issuerUrl)) !== server.baseUrl) {
     throw new Error(`iss must be ${server.baseUrl}, got ${issuerUrl}`);
   }
   return { code, codeVerifier };

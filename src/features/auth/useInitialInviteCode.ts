@@ -1,6 +1,9 @@
 import type { RegistrationMode } from '@/api/generated';
+import { usePendingInviteCode } from '@/features/invites/pendingInvite';
+import { useSelectedServer } from '@/features/servers/serverSelection';
 
-/** Returns null when `registrationMode` needs no code. */
+/** The code of the invite link that led here, if any. Null when `registrationMode` needs none. */
 export function useInitialInviteCode(registrationMode: RegistrationMode): string | null {
-  return registrationMode === 'open' ? null : '';
+  const pendingCode = usePendingInviteCode(useSelectedServer().server);
+  return registrationMode === 'open' ? null : (pendingCode ?? '');
 }

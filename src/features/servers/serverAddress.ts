@@ -11,6 +11,10 @@ export function parseServerAddress(address: string): string {
     throw new ServerCheckError('invalidAddress');
   }
   if (url.protocol !== 'https:') throw new ServerCheckError('httpsRequired');
+  return formatBaseUrl(url);
+}
+
+export function formatBaseUrl(url: URL): string {
   return url.origin.toLowerCase() + url.pathname.replace(/\/+$/, '');
 }
 

@@ -54,7 +54,8 @@ export const accountSettings = {
     title: 'Delete account',
     action: 'Delete my account and data',
     heading: "This can't be undone",
-    description: '@{{username}} is deleted from {{serverName}} and signed out on every device.',
+    description:
+      '@{{username}} will be deleted from {{serverName}} and signed out on every device.',
     removedTitle: 'Removed for good',
     removedDescription: 'Your profile, friends, direct and group messages, files and reactions.',
     keptTitle: 'Kept without your name',
