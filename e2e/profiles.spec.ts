@@ -1,5 +1,5 @@
 import { fillField, getButton, tapButton, tapDialogButton, tapTab } from './support/actions';
-import { getComposer, openConversation } from './support/chat';
+import { getComposer, getMessageRow, openConversation } from './support/chat';
 import { COMMUNITY_NAME, createCommunity, getChannelRow, openChannel } from './support/communities';
 import { expect, test } from './support/fixtures';
 import { getProfileSheet, openFriendProfile } from './support/profiles';
@@ -94,4 +94,27 @@ test('a received friend request names the mutual community', async ({ openApp })
   await tapTab(page, 'Pending');
 
   await expect(page.getByText(`@${bob.username} · ${COMMUNITY_NAME}`)).toBeVisible();
+});
+
+test('an owner kicks a member from their profile', async ({ openApp }) => {
+  const { alice, bob, generalId } = await createCommunity();
+  await sendMessages(bob, generalId, ['Spam']);
+  const page = await openApp(alice);
+  await openChannel(page);
+  await getMessageRow(page, 'Spam').getByText('Bob', { exact: true }).tap();
+
+  await tapButton(getProfileSheet(page), /^Kick/);
+  await tapButton(page.getByRole('dialog', { name: /^Kick Bob/ }), /^Kick/);
+
+  await expect.poll(async () => (await bob.api.listCommunities()).data.items).toEqual([]);
+});
+
+test('Report opens the report form for that person', async ({ openApp }) => {
+  const { alice } = await createDm();
+  const page = await openApp(alice);
+  await openFriendProfile(page, 'Bob');
+
+  await tapButton(getProfileSheet(page), 'Report');
+
+  await expect(page.getByRole('dialog', { name: /^Report/ })).toContainText('Bob');
 });

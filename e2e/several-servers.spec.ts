@@ -12,9 +12,11 @@ import {
   tapTab,
 } from './support/actions';
 import { getMessageRow, openConversation, sendFromComposer } from './support/chat';
+import { createCommunity, getChannelRow } from './support/communities';
 import { ConfiguredServer } from './support/configuredServer';
 import { SERVER_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { createInvite, openInviteLink } from './support/invites';
 import { startTlsProxy, TRUST_TEST_CERTIFICATE } from './support/tlsProxy';
 import {
   buildUserDetails,
@@ -150,6 +152,20 @@ test.describe('several servers', { tag: '@servers' }, () => {
 
     await expect(page.getByText('Add a friend or create a community')).toBeVisible();
     expect(getTraffic(secondAddress)).not.toContain(dmId);
+  });
+
+  test('an invite link switches to its signed-in server', async ({ openApp }) => {
+    const { code } = await createInvite(await createCommunity());
+    const page = await openApp(await createUser('Dave'), TRUST_TEST_CERTIFICATE);
+    await addSecondServer(page);
+    const getTraffic = recordTraffic(page);
+
+    await openInviteLink(page, code);
+    await tapButton(page, 'Continue');
+    await tapButton(page, 'Join community');
+
+    await expect(getChannelRow(page, 'general')).toBeVisible();
+    expect(getTraffic(secondAddress)).not.toContain(code);
   });
 
   test('cancelling "Add a server" returns to the account', async ({ openApp }) => {

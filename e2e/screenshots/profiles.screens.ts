@@ -28,9 +28,19 @@ test('profiles from Friends', async ({ signInAs }) => {
   await tapTab(page, 'Pending');
   await captureScreen(page, 'friends-requests');
   await openFriendProfile(page, 'Oscar');
-  await captureScreen(page, 'profile-private');
+  await captureScreen(page, 'profile-request');
   await tapButton(getProfileSheet(page), 'Block');
   await captureScreen(page, 'profile-block-dialog');
+});
+
+test('private profile', async ({ signInAs }) => {
+  const [alice, bob] = await Promise.all([createUser('Alice'), createUser('Bob')]);
+  await alice.api.sendFriendRequest({ body: { username: bob.username } });
+  const page = await signInAs(alice);
+  await tapTab(page, 'Friends');
+  await tapTab(page, 'Pending');
+  await openFriendProfile(page, 'Bob');
+  await captureScreen(page, 'profile-private');
 });
 
 test('profile without a connection', async ({ signInAs }) => {

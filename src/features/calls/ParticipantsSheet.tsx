@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Call } from '@/api/generated';
 import { Sheet, type SheetControlProps } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { ProfileLink } from '@/features/users/ProfileLink';
 import { UserAvatar } from '@/features/users/UserAvatar';
 import { sizes, spacing } from '@/theme/metrics';
 
@@ -21,7 +22,9 @@ export function ParticipantsSheet({
       <View role="list">
         {call.participants.map((participant) => (
           <View key={participant.id} role="listitem" style={styles.row}>
-            <UserAvatar user={participant.user} size={sizes.messageAvatar} />
+            <ProfileLink userId={participant.user.id}>
+              <UserAvatar user={participant.user} size={sizes.messageAvatar} />
+            </ProfileLink>
             <View style={styles.name}>
               <Text font="semibold" numberOfLines={1}>
                 {participant.user.displayName}

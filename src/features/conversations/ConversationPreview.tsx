@@ -12,6 +12,7 @@ import { MessageSnippet } from '@/features/messages/MessageSnippet';
 import { createReplyPreview } from '@/features/messages/messageWindow';
 import { createUnsentMessage, useOutboxEntries } from '@/features/messages/outbox';
 import { useTypingUserIds } from '@/features/messages/typing';
+import { useBlockedUserIds } from '@/features/privacy/blocks';
 import { UserName } from '@/features/users/UserName';
 
 /** The second line of a conversation's row, for use inside `Text`. */
@@ -21,6 +22,7 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
   const isTyping = useTypingUserIds(conversation.id).length > 0;
   const draftText = useDraft(conversation.id).text.trim();
   const outboxEntries = useOutboxEntries(conversation.id);
+  const blockedIds = useBlockedUserIds();
 
   if (isTyping) return <Span color="primaryText">{t('conversations.typing')}</Span>;
   if (outboxEntries.some((entry) => entry.failureCode)) {
@@ -38,6 +40,7 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
   const unsentEntry = outboxEntries.at(-1);
   const message = unsentEntry ? createUnsentMessage(unsentEntry, userId) : conversation.lastMessage;
   if (!message) return t('conversations.noMessages');
+  if (blockedIds.has(message.authorId)) return t('privacy.hiddenMessage');
   if (message.systemEvent?.type === 'call') return describeCallEntry(message.systemEvent);
   if (message.systemEvent) {
     return <GroupEventText actorId={message.authorId} event={message.systemEvent} />;

@@ -12,9 +12,11 @@ import { CallButtons } from '@/features/calls/CallButtons';
 import { ChatFallbackScreen } from '@/features/chat/ChatFallbackScreen';
 import { ChatView } from '@/features/chat/ChatView';
 import { useLeaveWhenNotFound } from '@/features/connection/useLeaveWhenNotFound';
+import { useBlockedUserIds } from '@/features/privacy/blocks';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { createConversationChatScope } from './conversationChatScope';
+import { getDmPartner } from './conversationDetails';
 import { ConversationDrawer } from './ConversationDrawer';
 import { ConversationHeading } from './ConversationHeading';
 import { useConversationQuery } from './conversationQueries';
@@ -30,9 +32,18 @@ export function ConversationScreen({
   const query = useConversationQuery(conversationId);
   const conversation = query.data;
   const drawer = useDisclosure();
+  const blockedIds = useBlockedUserIds();
+  const partner = conversation && getDmPartner(conversation, account.userId);
+  const composerDisabledReason =
+    partner && blockedIds.has(partner.id) ? t('privacy.composerBlocked') : null;
   const scope = useMemo(
-    () => conversation && createConversationChatScope(account, conversation),
-    [account, conversation],
+    () =>
+      conversation && {
+        ...createConversationChatScope(account, conversation),
+        composerDisabledReason,
+        canParticipate: composerDisabledReason === null,
+      },
+    [account, conversation, composerDisabledReason],
   );
   useLeaveWhenNotFound(query.error, t('conversations.noLongerMember'));
 

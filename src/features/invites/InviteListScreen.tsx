@@ -19,6 +19,7 @@ import { StateView } from '@/components/StateView';
 import { Text } from '@/components/Text';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { PagedCardList } from '@/features/connection/PagedCardList';
+import { ProfileLink } from '@/features/users/ProfileLink';
 import { UserAvatar } from '@/features/users/UserAvatar';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatDate, formatTime } from '@/i18n/formatters';
@@ -77,7 +78,9 @@ function InviteItem({ invite }: { invite: Invite }): ReactNode {
   return (
     <>
       <View style={styles.row}>
-        <UserAvatar user={creator} size={sizes.messageAvatar} />
+        <ProfileLink userId={creator.id}>
+          <UserAvatar user={creator} size={sizes.messageAvatar} />
+        </ProfileLink>
         <View style={styles.text}>
           <Text variant="headline" selectable>
             {code}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { UserSummary } from '@/api/generated';
 import { Span, Text } from '@/components/Text';
+import { ProfileLink } from '@/features/users/ProfileLink';
 import { UserAvatar } from '@/features/users/UserAvatar';
 import { sizes, spacing } from '@/theme/metrics';
 
@@ -19,9 +20,10 @@ type LogEntryProps = {
 /** An entry of the bans list or the audit log. */
 export function LogEntry({ user, summary, reason, footnote, trailing }: LogEntryProps): ReactNode {
   const { t } = useTranslation();
+  const avatar = <UserAvatar user={user} size={sizes.messageAvatar} />;
   return (
     <View style={styles.row}>
-      <UserAvatar user={user} size={sizes.messageAvatar} />
+      {user ? <ProfileLink userId={user.id}>{avatar}</ProfileLink> : avatar}
       <View style={styles.text}>
         <Text>
           <Span font="semibold">{user?.displayName ?? t('common.unknownUser')}</Span> {summary}

@@ -6,6 +6,7 @@ import { useAccount } from '@/account/Account';
 import type { Role } from '@/api/generated';
 import { Span, Text } from '@/components/Text';
 import { QueryContent } from '@/features/connection/QueryContent';
+import { ModerationActions } from '@/features/moderation/ModerationActions';
 import { useBlockedUserIds } from '@/features/privacy/blocks';
 import { useProfileQuery } from '@/features/users/profileQueries';
 import { useUser } from '@/features/users/userQueries';
@@ -65,7 +66,8 @@ export function ProfileContent({ userId, community }: ProfileContentProps): Reac
           query={query}
           isBlocked={isBlocked}
         />
-        {!isOwn && <SafetyButtons user={user} isBlocked={isBlocked} />}
+        {community && <ModerationActions communityId={community.id} userId={userId} />}
+        {!isOwn && <SafetyButtons user={user} communityId={community?.id} isBlocked={isBlocked} />}
       </View>
     </View>
   );

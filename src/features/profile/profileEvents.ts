@@ -3,15 +3,19 @@ import type { PresenceEvent, UserSummary } from '@/api/generated';
 import type { ConversationDetails } from '@/features/conversations/conversationDetails';
 import { getConversationListQuery } from '@/features/conversations/conversationQueries';
 import { getFriendshipsQuery } from '@/features/friends/friendQueries';
-import { getProfileQuery } from '@/features/users/profileQueries';
+import { getProfileQuery, PROFILES_KEY } from '@/features/users/profileQueries';
 import { getCurrentUserQuery, getUserQuery } from '@/features/users/userQueries';
 import { refreshQueries, updateQuery } from '@/lib/queryUpdates';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
 
 export function subscribeToProfileEvents(account: Account): Unsubscribe {
+  // A friendship decides whether a profile is visible.
+  const refreshProfiles = (): void => void refreshQueries(account.queryClient, PROFILES_KEY);
   return combineSubscriptions(
     account.connection.subscribe('user.update', ({ user }) => applyUserUpdate(account, user)),
     account.connection.subscribe('presence', (event) => applyPresence(account, event)),
+    account.connection.subscribe('friendship.update', refreshProfiles),
+    account.connection.subscribe('friendship.delete', refreshProfiles),
   );
 }
 

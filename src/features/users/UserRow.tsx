@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type PressableProps, StyleSheet, View } from 'react-native';
 
+import { useAccount } from '@/account/Account';
 import type { UserSummary } from '@/api/generated';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -9,6 +10,7 @@ import { sizes, spacing } from '@/theme/metrics';
 
 import { useOpenProfile } from './profileTarget';
 import { UserAvatar } from './UserAvatar';
+import { cacheUsers } from './userQueries';
 
 type UserRowProps = Pick<PressableProps, 'onPress' | 'role' | 'aria-checked' | 'disabled'> & {
   user: UserSummary;
@@ -24,14 +26,17 @@ type UserRowProps = Pick<PressableProps, 'onPress' | 'role' | 'aria-checked' | '
 export function UserRow({ user, detail, trailing, actions, ...props }: UserRowProps): ReactNode {
   const isOnline = useIsOnline(user.id);
   const openProfile = useOpenProfile();
+  const account = useAccount();
+
+  function showProfile(): void {
+    // The sheet needs the cached summary to open offline.
+    cacheUsers(account, [user]);
+    openProfile(user.id);
+  }
+
   return (
     <View style={styles.row}>
-      <Touchable
-        feedback="highlight"
-        onPress={() => openProfile(user.id)}
-        style={styles.content}
-        {...props}
-      >
+      <Touchable feedback="highlight" onPress={showProfile} style={styles.content} {...props}>
         <UserAvatar user={user} size={sizes.listAvatar} isOnline={isOnline} />
         <View style={styles.text}>
           <Text font="semibold" numberOfLines={1}>

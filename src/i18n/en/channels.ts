@@ -6,7 +6,6 @@ export const channels = {
   noLongerAvailable: 'That channel is no longer available to you.',
   welcome: 'Welcome to #{{name}}',
   introduction: 'This is the start of the channel.',
-  authorProfile: 'Profile of {{name}}',
   cannotSend: "You can't send messages in this channel.",
   timedOutUntilTime: "You're timed out until {{time}}.",
   timedOutUntilDate: "You're timed out until {{date}} at {{time}}.",

@@ -27,5 +27,6 @@ export const privacy = {
   unblockTitle: 'Unblock {{name}}?',
   unblockMessage:
     "You'll see each other's messages again, and your privacy settings decide whether they can reach you.",
+  hiddenMessage: 'Message hidden',
   composerBlocked: 'You blocked this person.',
 };

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Message } from '@/api/generated';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import type { ChatRow } from '@/features/chat/list/chatRows';
 import { MessageMenu } from '@/features/chat/message/MessageMenu';
 import { SendStatus } from '@/features/chat/message/SendStatus';
@@ -16,6 +14,7 @@ import { MentionName } from '@/features/messages/MentionNameContext';
 import { RoleColoredSpan } from '@/features/roles/RoleColoredSpan';
 import { useSyncSelector } from '@/features/sync/syncQueries';
 import { mentionsUser } from '@/features/sync/syncSnapshot';
+import { ProfileLink } from '@/features/users/ProfileLink';
 import { useOpenProfile } from '@/features/users/profileTarget';
 import { UserAvatar } from '@/features/users/UserAvatar';
 import { useUser } from '@/features/users/userQueries';
@@ -54,27 +53,27 @@ export function ChannelMessage({ row }: { row: ChatRow }): ReactNode {
 }
 
 function AuthorAvatar({ userId }: { userId: string }): ReactNode {
-  const { t } = useTranslation();
   const user = useUser(userId);
-  const openProfile = useOpenProfile();
   return (
-    <Touchable
-      aria-label={t('channels.authorProfile', { name: user?.displayName })}
-      hitSlop={spacing.xxs}
-      onPress={() => openProfile(userId)}
-    >
+    <ProfileLink userId={userId}>
       <UserAvatar user={user} size={sizes.messageAvatar} />
-    </Touchable>
+    </ProfileLink>
   );
 }
 
 function MessageHeading({ message }: { message: Message }): ReactNode {
   const styles = useStyles(themedStyles);
   const community = useChatCommunity();
+  const openProfile = useOpenProfile();
   const { data: member } = useMemberQuery(community.id, message.authorId);
   return (
     <View style={styles.heading}>
-      <Text font="semibold" numberOfLines={1} style={styles.author}>
+      <Text
+        font="semibold"
+        numberOfLines={1}
+        onPress={() => openProfile(message.authorId)}
+        style={styles.author}
+      >
         <RoleColoredSpan role={member && findHighestRole(community.roles, member)}>
           <MentionName kind="user" id={message.authorId} />
         </RoleColoredSpan>
