@@ -23,11 +23,11 @@ export function getSingleTileSize({ width, height }: Dimensions, maxWidth: numbe
   return { width: Math.round(tileHeight * aspectRatio), height: Math.round(tileHeight) };
 }
 
-/** Splits `items` into rows of three, after a shorter first row. Four items make a square. */
+/** Splits `items` into rows of two, or of three above four items. The first row may be shorter. */
 export function splitIntoRows<Item>(items: Item[]): Item[][] {
-  if (items.length === 4) return chunk(items, 2);
-  const firstRowLength = items.length % 3 || 3;
-  return [items.slice(0, firstRowLength), ...chunk(items.slice(firstRowLength), 3)];
+  const columnCount = items.length > 4 ? 3 : 2;
+  const firstRowLength = items.length % columnCount || columnCount;
+  return [items.slice(0, firstRowLength), ...chunk(items.slice(firstRowLength), columnCount)];
 }
 
 /** Tiles that share a row are square; a tile alone in its row is 16:9. */
