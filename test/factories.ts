@@ -23,6 +23,7 @@ export function buildMessage(sequenceNumber: number, overrides?: Partial<Message
     reactions: [],
     createdAt: '2027-01-09T12:00:00Z',
     editedAt: null,
+    pinnedAt: null,
     deletedAt: null,
     ...overrides,
   };

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
 import { io } from 'socket.io-client';
@@ -71,6 +72,16 @@ export async function sendMessages(
     socket.disconnect();
   }
   return messages;
+}
+
+export async function sendMessage(
+  author: TestUser,
+  scopeId: string,
+  content: MessageContent,
+): Promise<Message> {
+  const [message] = await sendMessages(author, scopeId, [content]);
+  assert(message);
+  return message;
 }
 
 export async function listMessageBodies(viewer: TestUser, scopeId: string): Promise<string[]> {

@@ -16,6 +16,7 @@ type SearchFieldProps = {
   value: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
+  maxLength?: number;
 };
 
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {

@@ -1,6 +1,7 @@
 import type { Account } from '@/account/Account';
 import { startQueryPersistence } from '@/account/queryPersistence';
 import { startConnection, subscribeToNetworkChanges } from '@/account/startConnection';
+import { subscribeToActivityEvents } from '@/features/activity/activityQueries';
 import { startCalls } from '@/features/calls/activeCall';
 import { subscribeToCommunityEvents } from '@/features/communities/communityEvents';
 import { subscribeToConversationEvents } from '@/features/conversations/conversationEvents';
@@ -10,6 +11,7 @@ import { subscribeToMessageEvents } from '@/features/messages/messageEvents';
 import { getOutbox } from '@/features/messages/outbox';
 import { subscribeToTypingEvents } from '@/features/messages/typing';
 import { subscribeToModerationEvents } from '@/features/moderation/moderationQueries';
+import { subscribeToPinEvents } from '@/features/pins/pinQueries';
 import { getBlockQueue } from '@/features/privacy/blocks';
 import {
   getPrivacyChangeQueue,
@@ -18,6 +20,7 @@ import {
 import { subscribeToProfileEvents } from '@/features/profile/profileEvents';
 import { getReportOutbox } from '@/features/reports/reportOutbox';
 import { subscribeToReportEvents } from '@/features/reports/reportQueries';
+import { subscribeToSearchEvents } from '@/features/search/searchQueries';
 import { getReadMarkQueue } from '@/features/sync/readState';
 import { startSync } from '@/features/sync/startSync';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
@@ -29,13 +32,16 @@ export function startAccount(account: Account): Unsubscribe {
     startCalls(account),
     startPrivacySettingsUpdates(account),
 
+    subscribeToActivityEvents(account),
     subscribeToCommunityEvents(account),
     subscribeToConversationEvents(account),
     subscribeToFriendEvents(account),
     subscribeToMessageEvents(account),
+    subscribeToPinEvents(account),
     subscribeToProfileEvents(account),
     subscribeToModerationEvents(account),
     subscribeToReportEvents(account),
+    subscribeToSearchEvents(account),
     subscribeToTypingEvents(account),
 
     startAccountWrites(account),

@@ -101,6 +101,7 @@ class MessageSchema(Schema):
     reactions: list[ReactionSchema]
     created_at: datetime
     edited_at: datetime | None
+    pinned_at: datetime | None
     deleted_at: datetime | None
 
 

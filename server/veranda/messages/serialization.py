@@ -45,6 +45,7 @@ def serialize_messages(messages: Sequence[Message]) -> list[MessageSchema]:
             reactions=reactions.get(message.id, []),
             created_at=message.created_at,
             edited_at=message.edited_at,
+            pinned_at=message.pinned_at,
             deleted_at=message.deleted_at,
         )
         for message in messages

@@ -23,6 +23,7 @@ export type ChatScope = {
   /** Whether the user may react, and edit their own messages. */
   canParticipate: boolean;
   canManageMessages: boolean;
+  canPinMessages: boolean;
   /** Shown above the first message. */
   introduction: ReactElement;
   MessageLayout: ComponentType<{ row: ChatRow }>;

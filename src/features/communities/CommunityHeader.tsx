@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { InviteButton } from '@/features/invites/InviteButton';
 import { OpenReportsNotice } from '@/features/reports/OpenReportsNotice';
+import { SearchButton } from '@/features/search/SearchButton';
 import { getAvatarGradient } from '@/theme/gradients';
 import { radius, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/ThemeContext';
@@ -30,29 +31,30 @@ export function CommunityHeader({ summary, community }: CommunityHeaderProps): R
   return (
     <View style={styles.header}>
       <LinearGradient colors={[accentColor, surfaceBase]} style={styles.gradient} />
-      <View style={styles.line}>
-        <Touchable
-          aria-label={`${t('communities.settings.title')}, ${summary.name}`}
-          onPress={() => router.push(`/communities/${summary.id}/settings`)}
-          style={styles.heading}
-        >
+      <Touchable
+        aria-label={`${t('communities.settings.title')}, ${summary.name}`}
+        onPress={() => router.push(`/communities/${summary.id}/settings`)}
+        style={styles.heading}
+      >
+        <View style={styles.line}>
+          <Text variant="headline" numberOfLines={1} style={styles.text}>
+            {summary.name}
+          </Text>
+          <Icon icon={CaretRightIcon} color="textMuted" size={14} weight="bold" />
+        </View>
+        {community && (
           <View style={styles.line}>
-            <Text variant="headline" numberOfLines={1} style={styles.text}>
-              {summary.name}
+            <View style={styles.onlineDot} />
+            <Text variant="footnote" color="textMuted" style={styles.text}>
+              {t('communities.onlineCount', { count: community.onlineCount })}
+              {' · '}
+              {t('communities.memberCount', { count: community.memberCount })}
             </Text>
-            <Icon icon={CaretRightIcon} color="textMuted" size={14} weight="bold" />
           </View>
-          {community && (
-            <View style={styles.line}>
-              <View style={styles.onlineDot} />
-              <Text variant="footnote" color="textMuted" style={styles.text}>
-                {t('communities.onlineCount', { count: community.onlineCount })}
-                {' · '}
-                {t('communities.memberCount', { count: community.memberCount })}
-              </Text>
-            </View>
-          )}
-        </Touchable>
+        )}
+      </Touchable>
+      <View style={styles.actions}>
+        <SearchButton href={`/communities/${summary.id}/search`} style={styles.search} />
         {community && <InviteButton community={community} />}
       </View>
       {community && <OpenReportsNotice community={community} />}
@@ -69,7 +71,9 @@ const themedStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
   },
   gradient: { position: 'absolute', inset: 0, opacity: 0.2 },
-  heading: { flex: 1, minHeight: sizes.touchTarget },
+  heading: { minHeight: sizes.touchTarget },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  search: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },
   onlineDot: {

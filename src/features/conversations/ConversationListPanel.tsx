@@ -9,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { QueryContent } from '@/features/connection/QueryContent';
+import { SearchButton } from '@/features/search/SearchButton';
 import { sizes, spacing } from '@/theme/metrics';
 
 import { useConversationListQuery } from './conversationQueries';
@@ -31,6 +32,9 @@ export function ConversationListPanel(): ReactNode {
           onPress={() => router.push('/conversations/new')}
         />
       </View>
+      {query.data?.length !== 0 && (
+        <SearchButton href="/conversations/search" style={styles.search} />
+      )}
       <ConnectionBanner />
       <QueryContent query={query}>
         {(conversations) =>
@@ -59,4 +63,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   title: { flex: 1 },
+  search: { marginHorizontal: 14, marginBottom: spacing.sm },
 });

@@ -26,6 +26,7 @@ export function createConversationChatScope(
     composerDisabledReason: null,
     canParticipate: true,
     canManageMessages: false,
+    canPinMessages: true,
     introduction: (
       <ChatIntroduction
         picture={<ConversationAvatar conversation={conversation} size={72} />}

@@ -1,4 +1,5 @@
 import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
 import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
@@ -11,6 +12,7 @@ import { Badge } from '@/components/Badge';
 import { Icon, type IconComponent } from '@/components/Icon';
 import { ActiveCallBar } from '@/features/calls/CallBar';
 import { useReceivedRequestCount } from '@/features/friends/friendQueries';
+import { useUnreadActivityCount } from '@/features/sync/readState';
 import { sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/ThemeContext';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
@@ -22,6 +24,7 @@ export function MainTabs(): ReactNode {
   const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
   const requestCount = useReceivedRequestCount();
+  const activityCount = useUnreadActivityCount();
   return (
     <Tabs
       tabBar={(props) => (
@@ -53,6 +56,15 @@ export function MainTabs(): ReactNode {
           title: t('common.tabs.friends'),
           tabBarIcon: ({ focused }) => (
             <TabIcon icon={UsersIcon} isFocused={focused} badgeCount={requestCount} />
+          ),
+        }}
+      />
+      <Tabs.Screen
+        name="activity"
+        options={{
+          title: t('activity.title'),
+          tabBarIcon: ({ focused }) => (
+            <TabIcon icon={BellIcon} isFocused={focused} badgeCount={activityCount} />
           ),
         }}
       />

@@ -8,13 +8,17 @@ import { showErrorToast } from '@/components/toast';
 import { receiveMessage } from './messageEvents';
 
 type ReactionChange = { type: 'reaction'; emoji: string; isActive: boolean };
-type ChangeContent = { type: 'edit'; body: string } | { type: 'delete' } | ReactionChange;
+type ChangeContent =
+  | { type: 'edit'; body: string }
+  | { type: 'delete' }
+  | { type: 'pin'; isPinned: boolean }
+  | ReactionChange;
 
 export type MessageChange = ChangeContent & { messageId: string; createdAt: string };
 
 /**
- * Edits, deletions and reactions that the server has not confirmed. The chat draws them over the
- * cached messages, so removing a change from the queue rolls it back.
+ * Edits, deletions, pins and reactions that the server has not confirmed. The chat draws them over
+ * the cached messages, so removing a change from the queue rolls it back.
  */
 export const getMessageChangeQueue = defineAccountResource(
   (account) =>
@@ -55,7 +59,16 @@ export function applyMessageChange(
     case 'edit':
       return { ...message, body: change.body, editedAt: change.createdAt };
     case 'delete':
-      return { ...message, body: '', reactions: [], replyToId: null, deletedAt: change.createdAt };
+      return {
+        ...message,
+        body: '',
+        reactions: [],
+        replyToId: null,
+        pinnedAt: null,
+        deletedAt: change.createdAt,
+      };
+    case 'pin':
+      return { ...message, pinnedAt: change.isPinned ? change.createdAt : null };
     case 'reaction':
       return { ...message, reactions: applyReaction(message.reactions, change, userId) };
   }
@@ -78,6 +91,8 @@ function sendChange({ api }: Account, change: MessageChange): Promise<{ data: Me
       return api.editMessage({ path, body: { body: change.body } });
     case 'delete':
       return api.deleteMessage({ path });
+    case 'pin':
+      return api.setPin({ path, body: { isPinned: change.isPinned } });
     case 'reaction':
       return api.setReaction({ path, body: { emoji: change.emoji, isActive: change.isActive } });
   }

@@ -64,6 +64,7 @@ export function createUnsentMessage({ id, payload }: OutboxEntry, authorId: stri
     mentionedIds: [],
     reactions: [],
     editedAt: null,
+    pinnedAt: null,
     deletedAt: null,
   };
 }

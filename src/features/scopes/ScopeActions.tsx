@@ -16,7 +16,7 @@ export function ScopeActions({ scopeId }: { scopeId: string }): ReactNode {
       <ActionTile
         icon={MagnifyingGlassIcon}
         label={t('search.title')}
-        onPress={() => router.push({ pathname: '/search', params: { scopeId } })}
+        onPress={() => router.push(`/scopes/${scopeId}/search`)}
       />
       <ActionTile
         icon={PushPinIcon}

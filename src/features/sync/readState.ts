@@ -63,6 +63,15 @@ export function useUnreadTotals(communityId: string | null): UnreadTotals {
   return totals ?? { unreadCount: 0, mentionCount: 0 };
 }
 
+/** Counts the unread mentions, replies and missed calls in all scopes. */
+export function useUnreadActivityCount(): number {
+  const { writes } = useStore(getReadMarkQueue(useAccount()).store);
+  const count = useSyncSelector((snapshot) =>
+    sumBy(Object.values(snapshot.scopes), (state) => applyReadMarks(state, writes).mentionCount),
+  );
+  return count ?? 0;
+}
+
 function applyReadMarks(state: ScopeState, writes: QueuedWrite<ReadMark>[]): ScopeState {
   const mark = writes.find(({ payload }) => payload.scopeId === state.scopeId)?.payload;
   if (!mark) return state;

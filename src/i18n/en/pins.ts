@@ -1,5 +1,15 @@
 export const pins = {
   tile: 'Pins',
+  title: 'Pinned messages',
+  pin: 'Pin',
+  unpin: 'Unpin',
+  pinned: 'Pinned',
+  unpinTitle: 'Unpin this message?',
+  unpinMessage: 'It leaves the pins for everyone, and stays in the chat.',
+  emptyTitle: 'No pins yet',
+  emptyDescription: 'Press and hold a message, then choose Pin to keep it here for everyone.',
+  emptyReadOnlyDescription: 'Messages that moderators pin will show up here.',
+  backToChat: 'Back to chat',
 };
 
 export const pinErrors = {

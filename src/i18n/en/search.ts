@@ -1,3 +1,27 @@
 export const search = {
   title: 'Search',
+  placeholder: 'Search {{name}}',
+  directMessages: 'direct messages',
+  introduction: {
+    title: 'Find anything',
+    conversations: 'Search your direct messages, people and groups.',
+    community: "Search this community's messages, people and channels.",
+    scope: 'Search this chat for a word, or pick a filter to browse it.',
+  },
+  sections: { people: 'People', groups: 'Groups', channels: 'Channels', messages: 'Messages' },
+  filters: {
+    author: 'From',
+    authorName: 'From {{name}}',
+    image: 'Photos',
+    video: 'Videos',
+    file: 'Files',
+    voice: 'Voice messages',
+  },
+  authorSheetTitle: 'Messages from',
+  searchPeople: 'Search people',
+  emptyTitle: 'No messages found',
+  emptyDescription: 'Check the spelling, or try fewer words.',
+  emptyFilteredDescription: 'Nothing matches these filters.',
+  clearFilters: 'Clear filters',
+  location: { incomingDm: 'Direct message', outgoingDm: 'To {{name}}' },
 };

@@ -5,6 +5,7 @@ import type { Message } from '@/api/generated';
 import { Text } from '@/components/Text';
 import type { ChatRow } from '@/features/chat/list/chatRows';
 import { MessageMenu } from '@/features/chat/message/MessageMenu';
+import { PinnedMark } from '@/features/chat/message/PinnedMark';
 import { SendStatus } from '@/features/chat/message/SendStatus';
 import { ReactionBar } from '@/features/chat/reactions/ReactionBar';
 import { MessageText } from '@/features/chat/text/MessageText';
@@ -44,6 +45,7 @@ export function ChannelMessage({ row }: { row: ChatRow }): ReactNode {
               <MessageText message={message} isOnFill={false} />
             </View>
           </MessageMenu>
+          {message.pinnedAt !== null && <PinnedMark />}
           <ReactionBar message={message} />
           <SendStatus row={row} alignment="flex-start" />
         </View>

@@ -30,6 +30,7 @@ export function useChannelChatScope(community: Community, channel: Channel): Cha
       composerNotice: hasSlowMode && <SlowModeNotice channel={channel} />,
       canParticipate: timeoutUntil === null,
       canManageMessages: channel.permissions.includes('manage_messages'),
+      canPinMessages: channel.permissions.includes('manage_messages'),
       introduction: (
         <ChatIntroduction
           picture={<IconTile icon={getChannelGlyph(channel)} size={64} />}

@@ -15,6 +15,7 @@ import { ReactionBar } from '../reactions/ReactionBar';
 import { MessageText } from '../text/MessageText';
 import { MessageAttachments } from './MessageAttachments';
 import { MessageMenu } from './MessageMenu';
+import { PinnedMark } from './PinnedMark';
 import { ReplyQuote } from './ReplyQuote';
 import { SendStatus } from './SendStatus';
 
@@ -66,6 +67,7 @@ function BubbleMessage({ row, showsAuthor }: { row: ChatRow; showsAuthor: boolea
             </MessageMenu>
           </View>
         )}
+        {message.pinnedAt !== null && <PinnedMark />}
         <ReactionBar message={message} />
         <SendStatus row={row} alignment="flex-end" />
         {endsGroup && sendState === 'sent' && (

@@ -4,6 +4,8 @@ import { ArrowBendUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowBendUp
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { PushPinIcon } from 'phosphor-react-native/src/icons/PushPin';
+import { PushPinSlashIcon } from 'phosphor-react-native/src/icons/PushPinSlash';
 import { SmileyIcon } from 'phosphor-react-native/src/icons/Smiley';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
@@ -34,8 +36,10 @@ export function useMessageActions(row: ChatRow): MenuAction[] {
   const isStored = row.sendState === 'sent';
   const isOwn = message.authorId === account.userId;
   const hasText = message.body !== '';
+  const isPinned = message.pinnedAt !== null;
   const canReact = isStored && scope.canParticipate;
   const canEdit = canReact && isOwn && hasText && scope.composerDisabledReason === null;
+  const canPin = canReact && scope.canPinMessages;
   const canDelete = isStored && (isOwn || scope.canManageMessages);
 
   function startEdit(): void {
@@ -77,6 +81,13 @@ export function useMessageActions(row: ChatRow): MenuAction[] {
       icon: PencilSimpleIcon,
       iosSymbol: 'pencil',
       onSelect: startEdit,
+    },
+    canPin && {
+      label: t(isPinned ? 'pins.unpin' : 'pins.pin'),
+      icon: isPinned ? PushPinSlashIcon : PushPinIcon,
+      iosSymbol: isPinned ? 'pin.slash' : 'pin',
+      onSelect: () =>
+        enqueueMessageChange(account, message.id, { type: 'pin', isPinned: !isPinned }),
     },
     hasText && {
       label: t('chat.actions.copy'),

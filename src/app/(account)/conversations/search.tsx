@@ -1,0 +1,1 @@
+export { ConversationSearchScreen as default } from '@/features/search/ConversationSearchScreen';

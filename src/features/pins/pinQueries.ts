@@ -1,0 +1,69 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { orderBy } from 'es-toolkit/array';
+import { useStore } from 'zustand';
+
+import { type Account, useAccount } from '@/account/Account';
+import type { Message } from '@/api/generated';
+import type { MessageResult } from '@/features/message-results/messageResults';
+import { applyMessageChange, getMessageChangeQueue } from '@/features/messages/messageChanges';
+import { subscribeToMessages } from '@/features/messages/messageEvents';
+import { defineQuery, type QueryDefinition } from '@/lib/defineQuery';
+import { refreshQueries, updateQuery } from '@/lib/queryUpdates';
+import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
+
+export function getPinsQuery({ api }: Account, scopeId: string): QueryDefinition<Message[]> {
+  return defineQuery({
+    queryKey: ['scopes', scopeId, 'pins'],
+    queryFn: async () => (await api.listPins({ path: { scopeId } })).data.items,
+  });
+}
+
+/** Lists a scope's pins, with the user's unconfirmed edits, deletions and unpins applied. */
+export function usePinsQuery(scopeId: string): UseQueryResult<MessageResult[]> {
+  const account = useAccount();
+  const { writes } = useStore(getMessageChangeQueue(account).store);
+
+  function applyQueuedChanges(message: Message): Message {
+    return writes
+      .filter(({ payload, failureCode }) => payload.messageId === message.id && !failureCode)
+      .reduce(
+        (result, { payload }) => applyMessageChange(result, payload, account.userId),
+        message,
+      );
+  }
+
+  return useQuery({
+    ...getPinsQuery(account, scopeId),
+    select: (pins) => sortPinned(pins.map(applyQueuedChanges)).map((message) => ({ message })),
+  });
+}
+
+export function subscribeToPinEvents(account: Account): Unsubscribe {
+  return combineSubscriptions(
+    subscribeToMessages(account, (message) => updatePins(account, message)),
+    // A bulk deletion sends no event for each message.
+    account.connection.subscribe('sync.required', () => refreshAllPins(account)),
+  );
+}
+
+function updatePins(account: Account, message: Message): void {
+  const { queryKey } = getPinsQuery(account, message.scopeId);
+  const cached = account.queryClient.getQueryData(queryKey)?.find(({ id }) => id === message.id);
+  const changesPins = cached ? message.revision > cached.revision : message.pinnedAt !== null;
+  if (!changesPins) return;
+  updateQuery(account.queryClient, queryKey, (pins) =>
+    sortPinned([message, ...pins.filter(({ id }) => id !== message.id)]),
+  );
+}
+
+function refreshAllPins({ queryClient }: Account): void {
+  for (const { queryKey } of queryClient.getQueryCache().findAll({ queryKey: ['scopes'] })) {
+    if (queryKey[2] === 'pins') void refreshQueries(queryClient, queryKey);
+  }
+}
+
+/** Returns those of `messages` that are pinned, most recently pinned first. */
+function sortPinned(messages: Message[]): Message[] {
+  const pins = messages.filter(({ pinnedAt }) => pinnedAt !== null);
+  return orderBy(pins, ['pinnedAt'], ['desc']);
+}
