@@ -65,10 +65,14 @@ def trim_queues(device_ids: set[str]) -> None:
         .where(is_any_of(QueuedPush.device_id, device_ids))
         .subquery()
     )
-    overflow = select(ranked.c.device_id, ranked.c.subject_id).where(
-        ranked.c.position > MAX_QUEUE_LENGTH
+    overflow = (
+        select(ranked.c.device_id, ranked.c.subject_id)
+        .where(ranked.c.position > MAX_QUEUE_LENGTH)
+        .cte()
+        # Statistics usually show an empty table, so the planner would rank once per row.
+        .prefix_with("MATERIALIZED")
     )
-    db.session.execute(delete(QueuedPush).where(tuple_(*key).in_(overflow)))
+    db.session.execute(delete(QueuedPush).where(tuple_(*key).in_(select(overflow))))
 
 
 def list_pushes(device_id: str) -> PushQueue:
