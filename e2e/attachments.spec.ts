@@ -20,7 +20,8 @@ import {
   UPLOAD_URL_PATTERN,
   VIDEO,
 } from './support/attachments';
-import { getMessageRows, openConversation, sendFromComposer } from './support/chat';
+import { getComposer, getMessageRows, openConversation, sendFromComposer } from './support/chat';
+import { createCommunity, openChannel } from './support/communities';
 import { test as base, expect } from './support/fixtures';
 import { createDm, listMessageBodies, sendMessages } from './support/users';
 
@@ -164,6 +165,22 @@ test('a refused upload shows the reason and can be retried', async ({ chat }) =>
   await expect.poll(() => listReceivedNames(chat)).toEqual([PHOTO.name]);
 });
 
+test('a member without attach_files sees files but cannot add any', async ({ openApp }) => {
+  const { alice, bob, communityId, generalId } = await createCommunity();
+  await alice.api.setChannelOverride({
+    path: { communityId, channelId: generalId, roleId: communityId },
+    body: { allow: [], deny: ['attach_files'] },
+  });
+  await sendFile(alice, generalId, NOTES);
+  const page = await openApp(bob);
+
+  await openChannel(page);
+
+  await expect(getButton(page, `Save ${NOTES.name}`)).toBeVisible();
+  await expect(getComposer(page)).toBeVisible();
+  await expect(getButton(page, /Add attachment|Record a voice message/)).toHaveCount(0);
+});
+
 test('signing out erases unsent files', async ({ chat: { page } }) => {
   await attachFiles(page, 'Files', [NOTES]);
   await expect.poll(() => countStoredFiles(page)).toBe(1);
@@ -196,11 +213,13 @@ test('the conversation list describes a photo', async ({ chat: { page, bob, dmId
 test('shared media separates photos from files', async ({ chat: { page, bob, dmId } }) => {
   await sendFile(bob, dmId, PHOTO);
   await sendFile(bob, dmId, NOTES);
-  await page.goto(`/scopes/${dmId}/media`);
+  await tapButton(page, 'Details');
+  await tapButton(page, 'Media');
+  await expect(page.getByRole('heading', { name: 'Shared media' })).toBeVisible();
   await expect(page.getByRole('img', { name: PHOTO.name }).last()).toBeVisible();
 
   await tapTab(page, 'Files');
 
-  await expect(page.getByText(NOTES.name)).toBeVisible();
+  await expect(getButton(page, `Save ${NOTES.name}`)).toBeVisible();
   await expect(page.getByRole('img', { name: PHOTO.name })).toHaveCount(0);
 });

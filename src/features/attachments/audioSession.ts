@@ -6,6 +6,10 @@ import { useActiveCall } from '@/features/calls/activeCall';
 /** The id of the one voice message view that has a player, if any. */
 export const useActiveVoiceMessage = create<{ viewId: string | null }>(() => ({ viewId: null }));
 
+export function stopVoiceMessage(): void {
+  useActiveVoiceMessage.setState({ viewId: null });
+}
+
 export function isInCall(): boolean {
   return useActiveCall.getState().scopeId !== null;
 }

@@ -22,6 +22,7 @@ export type ChatScope = {
   composerNotice?: ReactNode;
   /** Whether the user may react, and edit their own messages. */
   canParticipate: boolean;
+  canAttachFiles: boolean;
   canManageMessages: boolean;
   canPinMessages: boolean;
   /** Shown above the first message. */

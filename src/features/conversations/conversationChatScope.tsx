@@ -25,6 +25,7 @@ export function createConversationChatScope(
     placeholder: t('chat.placeholder', { name }),
     composerDisabledReason: null,
     canParticipate: true,
+    canAttachFiles: true,
     canManageMessages: false,
     canPinMessages: true,
     introduction: (

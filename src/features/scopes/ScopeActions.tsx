@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { PushPinIcon } from 'phosphor-react-native/src/icons/PushPin';
 import type { ReactNode } from 'react';
@@ -22,6 +23,11 @@ export function ScopeActions({ scopeId }: { scopeId: string }): ReactNode {
         icon={PushPinIcon}
         label={t('pins.tile')}
         onPress={() => router.push(`/scopes/${scopeId}/pins`)}
+      />
+      <ActionTile
+        icon={ImagesIcon}
+        label={t('attachments.shared.media.tab')}
+        onPress={() => router.push(`/scopes/${scopeId}/media`)}
       />
     </View>
   );

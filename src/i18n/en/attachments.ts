@@ -34,7 +34,7 @@ export const attachments = {
   downloadFailed: "{{name}} couldn't be downloaded. Check your connection and try again.",
   playVideo: 'Play {{name}}',
   playbackFailedTitle: "This can't be played",
-  playbackFailed: 'Check your connection, or save it and open it in another app.',
+  playbackFailed: 'Check your connection, or press and hold the video in the chat to save it.',
   voice: {
     record: 'Record a voice message',
     recording: 'Recording',

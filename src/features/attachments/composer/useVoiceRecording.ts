@@ -12,7 +12,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { showToast } from '@/components/toast';
 
-import { configureAudioSession, isInCall, useActiveVoiceMessage } from '../audioSession';
+import { configureAudioSession, isInCall, stopVoiceMessage } from '../audioSession';
 import type { PickedFile } from '../localAttachments';
 import { convertDecibelsToLevel, encodeWaveform } from '../waveform';
 import { offerPermissionSettings } from './offerPermissionSettings';
@@ -52,7 +52,7 @@ export function useVoiceRecording(
   const shouldRecord = isPrepared && isFocused && progress.durationMs < MAX_DURATION_MS;
 
   useEffect(() => {
-    useActiveVoiceMessage.setState({ viewId: null });
+    stopVoiceMessage();
     const preparation = configureAudioSession('recording')
       .then(() => recorder.prepareToRecordAsync())
       .then(() => setIsPrepared(true))

@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useEvent } from 'expo';
 import { StatusBar } from 'expo-status-bar';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { VideoCameraSlashIcon } from 'phosphor-react-native/src/icons/VideoCameraSlash';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { type ReactNode, useEffect } from 'react';
@@ -24,8 +23,6 @@ import { sizes, spacing } from '@/theme/metrics';
 import { ThemeContext } from '@/theme/ThemeContext';
 
 import { fetchAttachmentUri } from '../attachmentUris';
-import { isLocalAttachment } from '../localAttachments';
-import { exportAttachment } from './exportAttachment';
 
 type VideoPlayerModalProps = { scopeId: string; attachment: Attachment; onClose: () => void };
 
@@ -46,12 +43,6 @@ export function VideoPlayerModal({
     gcTime: 0,
   });
 
-  function saveVideo(): void {
-    // Toasts appear behind a modal.
-    onClose();
-    void exportAttachment(account, scopeId, attachment, 'save');
-  }
-
   return (
     <Modal aria-label={attachment.name} animationType="fade" onRequestClose={onClose}>
       <ThemeContext value="dark">
@@ -62,12 +53,6 @@ export function VideoPlayerModal({
             <Text font="semibold" numberOfLines={1} isCentered style={styles.title}>
               {attachment.name}
             </Text>
-            <IconButton
-              icon={DownloadSimpleIcon}
-              label={t('common.save')}
-              isDisabled={isLocalAttachment(attachment)}
-              onPress={saveVideo}
-            />
           </View>
           <View style={styles.content}>
             <QueryContent query={uriQuery} skeleton={<Spinner />}>
@@ -110,7 +95,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginRight: sizes.touchTarget },
   content: { flex: 1, justifyContent: 'center' },
   video: { width: '100%', height: '100%' },
 });

@@ -1,12 +1,18 @@
 import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { t } from 'i18next';
-import { type ReactNode, useEffect, useEffectEvent, useId } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useId, useState } from 'react';
 
 import { useAccount } from '@/account/Account';
 import { showToast } from '@/components/toast';
+import { useActiveCall } from '@/features/calls/activeCall';
 
 import { fetchAttachmentUri } from '../attachmentUris';
-import { configureAudioSession, isInCall, useActiveVoiceMessage } from '../audioSession';
+import {
+  configureAudioSession,
+  isInCall,
+  stopVoiceMessage,
+  useActiveVoiceMessage,
+} from '../audioSession';
 import { VoiceControls, type VoiceMessageProps } from './VoiceControls';
 
 /** Only the voice message that was started last holds a native player. */
@@ -30,8 +36,17 @@ export function VoiceMessage(props: VoiceMessageProps): ReactNode {
 function ActiveVoiceMessage(props: VoiceMessageProps): ReactNode {
   const account = useAccount();
   // By default a player deactivates the audio session when it pauses, which would mute a call.
-  const player = useAudioPlayer(null, { updateInterval: 100, keepAudioSessionActive: isInCall() });
+  const [keepAudioSessionActive] = useState(isInCall);
+  const player = useAudioPlayer(null, { updateInterval: 100, keepAudioSessionActive });
   const status = useAudioPlayerStatus(player);
+
+  useEffect(
+    () =>
+      useActiveCall.subscribe((call, previousCall) => {
+        if (call.scopeId !== previousCall.scopeId) stopVoiceMessage();
+      }),
+    [],
+  );
 
   const loadSource = useEffectEvent(async () => {
     await configureAudioSession('playback');
@@ -50,7 +65,7 @@ function ActiveVoiceMessage(props: VoiceMessageProps): ReactNode {
     );
     const subscription = player.addListener('playbackStatusUpdate', ({ error, didJustFinish }) => {
       if (error) reportPlaybackFailure();
-      if (didJustFinish) useActiveVoiceMessage.setState({ viewId: null });
+      if (didJustFinish) stopVoiceMessage();
     });
     return () => {
       isReleased = true;
@@ -72,5 +87,5 @@ function ActiveVoiceMessage(props: VoiceMessageProps): ReactNode {
 
 function reportPlaybackFailure(): void {
   showToast('error', t('attachments.voice.playbackFailed'));
-  useActiveVoiceMessage.setState({ viewId: null });
+  stopVoiceMessage();
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Message } from '@/api/generated';
 import { Text } from '@/components/Text';
 import type { ChatRow } from '@/features/chat/list/chatRows';
+import { MessageAttachments } from '@/features/chat/message/MessageAttachments';
 import { MessageMenu } from '@/features/chat/message/MessageMenu';
 import { PinnedMark } from '@/features/chat/message/PinnedMark';
 import { SendStatus } from '@/features/chat/message/SendStatus';
@@ -45,6 +46,7 @@ export function ChannelMessage({ row }: { row: ChatRow }): ReactNode {
               <MessageText message={message} isOnFill={false} />
             </View>
           </MessageMenu>
+          <MessageAttachments row={row} />
           {message.pinnedAt !== null && <PinnedMark />}
           <ReactionBar message={message} />
           <SendStatus row={row} alignment="flex-start" />

@@ -29,6 +29,7 @@ export function useChannelChatScope(community: Community, channel: Channel): Cha
       composerDisabledReason,
       composerNotice: hasSlowMode && <SlowModeNotice channel={channel} />,
       canParticipate: timeoutUntil === null,
+      canAttachFiles: channel.permissions.includes('attach_files'),
       canManageMessages: channel.permissions.includes('manage_messages'),
       canPinMessages: channel.permissions.includes('manage_messages'),
       introduction: (

@@ -28,13 +28,13 @@ import { useComposer } from './useComposer';
 export function Composer(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(themedStyles);
-  const { id: scopeId, placeholder } = useChat().scope;
+  const { id: scopeId, placeholder, canAttachFiles } = useChat().scope;
   const composer = useComposer();
   const { text, mentionsByLabel } = composer.content;
   const inputRef = useRef<TextInput>(null);
   const emojiSheet = useDisclosure();
   const recorder = useDisclosure();
-  const canAttach = !composer.isEditing;
+  const canAttach = canAttachFiles && !composer.isEditing;
   // Measured from the end, which is where an input keeps its cursor when its value is replaced.
   const [cursorOffsetFromEnd, setCursorOffsetFromEnd] = useState(0);
   const cursorIndex = Math.max(0, text.length - cursorOffsetFromEnd);
