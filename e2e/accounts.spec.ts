@@ -16,6 +16,7 @@ import {
   tapDialogButton,
   tapTab,
 } from './support/actions';
+import { openConversation } from './support/chat';
 import { createCommunity, getChannelRow } from './support/communities';
 import {
   type ConfiguredServer,
@@ -108,7 +109,7 @@ test('a user downloads their data', async ({ openApp }) => {
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    tapButton(page, 'Download ZIP'),
+    tapButton(page, /^Download ZIP/),
   ]);
 
   expect(await readFile(await download.path(), 'latin1')).toContain('messages.json');
@@ -153,6 +154,17 @@ test('a DM partner sees the name and messages of a deleted user vanish', async (
 
   await expect(page.getByText('Deleted user')).toBeVisible();
   await expect(page.getByText('12 Mill Lane')).toBeHidden();
+});
+
+test('a DM with a deleted user has no composer', async ({ openApp }) => {
+  const { alice, bob, dmId } = await createDm();
+  await sendMessages(bob, dmId, ['Hello']);
+  const page = await openApp(bob);
+  await openConversation(page, 'Alice');
+
+  await alice.api.deleteAccount({ body: { password: alice.password } });
+
+  await expect(page.getByText('This account was deleted.')).toBeVisible();
 });
 
 test('a closed server refuses an unknown code beside its field', async ({ installApp, server }) => {

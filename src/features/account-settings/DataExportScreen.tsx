@@ -13,6 +13,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Spinner } from '@/components/Spinner';
 import { StateView } from '@/components/StateView';
+import { formatFileSize } from '@/features/attachments/formatFileSize';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { QueryContent } from '@/features/connection/QueryContent';
 import { formatDate } from '@/i18n/formatters';
@@ -73,7 +74,7 @@ function DataExportState({ dataExport }: DataExportStatus): ReactNode {
       })}
     >
       <Button
-        label={t('download')}
+        label={t('download', { size: formatFileSize(dataExport.byteCount ?? 0) })}
         icon={DownloadSimpleIcon}
         isLoading={downloadMutation.isPending}
         onPress={downloadMutation.mutate}

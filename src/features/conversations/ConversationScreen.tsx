@@ -34,8 +34,9 @@ export function ConversationScreen({
   const drawer = useDisclosure();
   const blockedIds = useBlockedUserIds();
   const partner = conversation && getDmPartner(conversation, account.userId);
-  const composerDisabledReason =
-    partner && blockedIds.has(partner.id) ? t('privacy.composerBlocked') : null;
+  const blockedReason = partner && blockedIds.has(partner.id) ? t('privacy.composerBlocked') : null;
+  const deletedReason = partner?.isDeleted ? t('conversations.partnerDeleted') : null;
+  const composerDisabledReason = deletedReason ?? blockedReason;
   const scope = useMemo(
     () =>
       conversation && {
@@ -55,7 +56,7 @@ export function ConversationScreen({
           title={<ConversationHeading conversation={conversation} onPress={drawer.open} />}
           actions={
             <>
-              <CallButtons conversationId={conversation.id} />
+              {!partner?.isDeleted && <CallButtons conversationId={conversation.id} />}
               <IconButton
                 icon={conversation.kind === 'group' ? UsersIcon : InfoIcon}
                 label={t('conversations.details')}

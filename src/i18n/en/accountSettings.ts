@@ -46,7 +46,7 @@ export const accountSettings = {
     pendingDescription: 'This can take a few minutes. You can leave this screen and come back.',
     readyTitle: 'Your data is ready',
     readyDescription: 'Prepared on {{requestDate}}. You can download it until {{expiryDate}}.',
-    download: 'Download ZIP',
+    download: 'Download ZIP ({{size}})',
     saved: 'Your data was saved',
     requestAgain: 'Prepare a new copy',
   },

@@ -11,6 +11,7 @@ export const conversations = {
   noMessages: 'No messages',
   emptyGroupTitle: 'Just you',
   details: 'Details',
+  partnerDeleted: 'This account was deleted.',
   noLongerMember: "You're no longer in that conversation.",
   typing: 'typing…',
   unreadCount: '{{count}} unread',
