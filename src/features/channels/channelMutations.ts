@@ -16,8 +16,6 @@ import {
 import { refreshCommunity } from '@/features/communities/communityQueries';
 import { navigateBack } from '@/lib/navigation';
 
-import { replaceOverride } from './channelOverrides';
-
 export function useCreateChannelMutation(
   communityId: string,
 ): CommunityMutation<CreateChannelRequest> {
@@ -71,15 +69,10 @@ export function useSetOverrideMutation({
   id: channelId,
 }: Channel): CommunityMutation<ChannelOverride> {
   const { api } = useAccount();
-  return useOptimisticCommunityMutation(
-    communityId,
-    ({ roleId, ...body }) =>
+  return useCommunityMutation(communityId, {
+    mutationFn: ({ roleId, ...body }) =>
       api.setChannelOverride({ path: { communityId, channelId, roleId }, body }),
-    (community, override) => ({
-      ...community,
-      channels: community.channels.map((channel) =>
-        channel.id === channelId ? replaceOverride(channel, override) : channel,
-      ),
-    }),
-  );
+    // Each request replaces the whole override, so they must be sent in order.
+    scope: { id: channelId },
+  });
 }

@@ -19,11 +19,6 @@ export function getOverride(channel: Channel, roleId: string): ChannelOverride {
   );
 }
 
-export function replaceOverride(channel: Channel, override: ChannelOverride): Channel {
-  const otherOverrides = channel.overrides.filter(({ roleId }) => roleId !== override.roleId);
-  return { ...channel, overrides: [...otherOverrides, override] };
-}
-
 export function getOverrideState(override: ChannelOverride, permission: Permission): OverrideState {
   if (override.allow.includes(permission)) return 'allow';
   return override.deny.includes(permission) ? 'deny' : 'inherit';

@@ -1,4 +1,5 @@
 import {
+  type InfiniteData,
   keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
@@ -12,7 +13,7 @@ import { memoize } from 'es-toolkit/function';
 
 import { type Account, defineAccountResource, useAccount } from '@/account/Account';
 import { TRANSIENT_QUERY_OPTIONS } from '@/account/queryPersistence';
-import type { Member, MemberGroup } from '@/api/generated';
+import type { Member, MemberGroup, MemberPage } from '@/api/generated';
 import { defineQuery, type QueryDefinition } from '@/lib/defineQuery';
 import { refreshQueries } from '@/lib/queryUpdates';
 
@@ -75,7 +76,7 @@ export function useMemberListQuery(
     }),
     placeholderData: keepPreviousData,
     refetchInterval: PRESENCE_REFRESH_INTERVAL_MS,
-    ...(filters.search ? TRANSIENT_QUERY_OPTIONS : {}),
+    ...(filters.search ? TRANSIENT_QUERY_OPTIONS : { meta: { selectStoredData: selectFirstPage } }),
   });
 }
 
@@ -88,6 +89,13 @@ export async function refreshMember(
     refreshQueries(account.queryClient, getMemberQuery(account, communityId, userId).queryKey),
     refreshQueries(account.queryClient, getMemberListKey(communityId)),
   ]);
+}
+
+function selectFirstPage({
+  pages,
+  pageParams,
+}: InfiniteData<MemberPage>): InfiniteData<MemberPage> {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }
 
 function getMemberListKey(communityId: string): QueryKey {

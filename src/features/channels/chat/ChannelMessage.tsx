@@ -101,7 +101,7 @@ const themedStyles = createThemedStyles((colors) => ({
   mentioned: {
     paddingBottom: 6,
     borderColor: colors.warningText,
-    backgroundColor: colors.warningTint,
+    backgroundColor: colors.surfaceMention,
   },
   columns: { flexDirection: 'row', gap: spacing.md },
   avatar: { width: sizes.messageAvatar, paddingTop: spacing.xxs },

@@ -22,8 +22,10 @@ type OverrideEditorScreenProps = { channel: Channel; role: Role };
 /** Each choice is saved as soon as it is made. */
 export function OverrideEditorScreen({ channel, role }: OverrideEditorScreenProps): ReactNode {
   const { t } = useTranslation();
-  const override = getOverride(channel, role.id);
   const overrideMutation = useSetOverrideMutation(channel);
+  const override = overrideMutation.isPending
+    ? overrideMutation.variables
+    : getOverride(channel, role.id);
 
   function renderPermission(permission: Permission): ReactNode {
     const title = t(`roles.permissions.${permission}.title`);

@@ -51,6 +51,8 @@ export function SortableList<Item>({
         scrollableRef={scrollViewRef}
         customHandle
         dragActivationDelay={0}
+        // By default, moving 5 points before the first frame cancels the drag.
+        dragActivationFailOffset={sizes.touchTarget}
         enableActiveItemSnap={false}
         overDrag="vertical"
         activeItemScale={1.02}
