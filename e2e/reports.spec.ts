@@ -1,18 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { goOffline, goOnline, tapButton, tapDialogButton, tapTab } from './support/actions';
+import { PHOTO, sendFile } from './support/attachments';
 import { selectMessageAction } from './support/chat';
 import { createCommunity, openChannel, type TestCommunity } from './support/communities';
 import { expect, test } from './support/fixtures';
+import { reportLastMessage } from './support/reports';
 import { listMessageBodies, sendMessages } from './support/users';
-
-/** alice reports a new message of bob's. */
-async function createReport({ alice, bob, generalId }: TestCommunity) {
-  const [message] = await sendMessages(bob, generalId, ['Gear sale']);
-  await alice.api.createReport({
-    body: { clientReportId: '1', targetUserId: bob.id, messageId: message?.id, reason: 'spam' },
-  });
-}
 
 async function openQueue(page: Page, { communityId }: TestCommunity) {
   await page.goto(`/communities/${communityId}/settings/reports`);
@@ -39,7 +33,8 @@ test('a report made offline reaches the open queue after reconnecting', async ({
 
 test('a moderator bans the author and deletes the message in place', async ({ openApp }) => {
   const community = await createCommunity();
-  await createReport(community);
+  await sendMessages(community.bob, community.generalId, ['Gear sale']);
+  await reportLastMessage(community);
   const page = await openApp(community.alice);
   await openQueue(page, community);
 
@@ -55,7 +50,8 @@ test('a moderator bans the author and deletes the message in place', async ({ op
 
 test('a dismissed report moves to Dismissed', async ({ openApp }) => {
   const community = await createCommunity();
-  await createReport(community);
+  await sendMessages(community.bob, community.generalId, ['Gear sale']);
+  await reportLastMessage(community);
   const page = await openApp(community.alice);
   await openQueue(page, community);
 
@@ -79,4 +75,16 @@ test('whoever reports the owner chooses the recipient', async ({ openApp }) => {
   await tapButton(page, 'Send report');
 
   expect((await request).postDataJSON()).toMatchObject({ isForServerAdmin: false });
+});
+
+test('a reported picture is shown on request', async ({ openApp }) => {
+  const community = await createCommunity();
+  await sendFile(community.bob, community.generalId, PHOTO);
+  await reportLastMessage(community);
+  const page = await openApp(community.alice);
+  await openQueue(page, community);
+
+  await tapButton(page, 'Show picture');
+
+  await expect(page.getByRole('img', { name: 'Reported picture' })).toBeVisible();
 });

@@ -1,6 +1,5 @@
 from sqlalchemy import select
 
-from veranda.attachments.models import Attachment
 from veranda.channels.access import ChannelAccess
 from veranda.communities.access import get_community_access
 from veranda.core.database import db
@@ -9,7 +8,8 @@ from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.messages.models import Message
 from veranda.reports.delivery import mail_server_admins, publish_report_update
 from veranda.reports.models import Report, ReportSource
-from veranda.reports.schemas import CreateReportRequest, ReportSnapshot
+from veranda.reports.schemas import CreateReportRequest
+from veranda.reports.snapshots import create_snapshot
 from veranda.scopes.access import get_scope_access
 from veranda.users.service import get_user, lock_users
 
@@ -62,12 +62,3 @@ def attach_message(report: Report, message_id: str) -> None:
     else:
         report.source = ReportSource(access.kind)
         report.community_id = None
-
-
-def create_snapshot(message: Message) -> ReportSnapshot:
-    attachment_names = db.session.scalars(
-        select(Attachment.name).filter_by(message_id=message.id).order_by(Attachment.position)
-    )
-    return ReportSnapshot(
-        body=message.body, attachment_names=list(attachment_names), created_at=message.created_at
-    )

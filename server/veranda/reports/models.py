@@ -79,3 +79,13 @@ class Report(Model):
     @property
     def undeleted_message(self) -> Message | None:
         return self.message if self.message and not self.message.deleted_at else None
+
+
+class ReportThumbnail(Model):
+    """A copy of a reported attachment's thumbnail. Every snapshot of the message shares it."""
+
+    __tablename__ = "report_thumbnails"
+
+    # Not a foreign key: the copy outlives the attachment.
+    attachment_id: Mapped[str] = mapped_column(IdType, primary_key=True)
+    content: Mapped[bytes]

@@ -17,7 +17,7 @@ from veranda.moderation.sanctions import ban_user, kick_member, time_out_member
 from veranda.reports.delivery import publish_report_update, report_closed
 from veranda.reports.errors import ReportActionUnavailableError, ReportClosedError
 from veranda.reports.models import Report, ReportAction, ReportStatus
-from veranda.reports.reviewers import CommunityReviewer, Reviewer, get_reviewer
+from veranda.reports.reviewers import CommunityReviewer, Reviewer, get_visible_report
 from veranda.reports.schemas import ReportActionRequest
 from veranda.users.service import lock_users
 
@@ -59,13 +59,7 @@ def lock_visible_report(user_id: str, report_id: str) -> tuple[Report, Reviewer]
         lock_community(keys.community_id)
     else:
         lock_users([keys.target_user_id])
-    reviewer = get_reviewer(user_id, keys.community_id)
-    report = db.session.scalar(
-        select(Report).where(Report.id == report_id, reviewer.build_visibility_condition())
-    )
-    if report is None:
-        raise NotFoundError(f"report {report_id} not found")
-    return report, reviewer
+    return get_visible_report(user_id, report_id)
 
 
 def apply_moderator_actions(

@@ -10,7 +10,7 @@ from veranda.channels.models import Channel
 from veranda.communities.access import CommunityAccess, get_community_access
 from veranda.communities.models import Membership
 from veranda.core.database import db, is_any_of
-from veranda.core.errors import ForbiddenError
+from veranda.core.errors import ForbiddenError, NotFoundError
 from veranda.moderation.access import require_moderator
 from veranda.moderation.models import Ban
 from veranda.reports.models import Report, ReportAction, ReportSource
@@ -106,3 +106,14 @@ def get_reviewer(user_id: str, community_id: str | None) -> Reviewer:
     return CommunityReviewer(
         access, {channel.scope_id: channel.permissions for channel in channels}
     )
+
+
+def get_visible_report(user_id: str, report_id: str) -> tuple[Report, Reviewer]:
+    community_id = db.session.scalar(select(Report.community_id).filter_by(id=report_id))
+    reviewer = get_reviewer(user_id, community_id)
+    report = db.session.scalar(
+        select(Report).where(Report.id == report_id, reviewer.build_visibility_condition())
+    )
+    if report is None:
+        raise NotFoundError(f"report {report_id} not found")
+    return report, reviewer

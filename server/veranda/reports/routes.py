@@ -1,12 +1,13 @@
 from apiflask import APIBlueprint, EmptySchema
 
 from veranda.auth.guard import get_current_user_id
-from veranda.reports import creation, queue, resolution
+from veranda.reports import creation, queue, resolution, snapshots
 from veranda.reports.schemas import (
     CreateReportRequest,
     ReportActionRequest,
     ReportListQuery,
     ReportPage,
+    ReportThumbnailList,
 )
 
 blueprint = APIBlueprint("reports", __name__)
@@ -40,3 +41,11 @@ def apply_report_actions(report_id: str, body: ReportActionRequest) -> str:
 def dismiss_report(report_id: str) -> str:
     resolution.dismiss_report(get_current_user_id(), report_id)
     return ""
+
+
+@blueprint.get("/reports/<id:report_id>/thumbnails")
+@blueprint.output(ReportThumbnailList)
+def list_report_thumbnails(report_id: str) -> ReportThumbnailList:
+    return ReportThumbnailList(
+        items=snapshots.list_thumbnail_uris(get_current_user_id(), report_id)
+    )

@@ -41,6 +41,8 @@ class ReportSnapshot(Schema):
 
     body: str
     attachment_names: list[str]
+    # The images and videos among the attachments.
+    thumbnail_ids: list[str]
     created_at: datetime
 
 
@@ -70,6 +72,11 @@ class ReportPage(Schema):
     items: list[ReportSchema]
     total_count: int
     next_cursor: str | None
+
+
+class ReportThumbnailList(Schema):
+    # Data URIs, which no cache keeps after the snapshot expires.
+    items: list[str]
 
 
 class ReportUpdateEvent(ServerEvent):

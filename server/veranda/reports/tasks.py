@@ -6,6 +6,7 @@ from sqlalchemy import or_, update
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db
 from veranda.reports.models import Report
+from veranda.reports.snapshots import delete_unreferenced_thumbnails
 
 SNAPSHOT_RETENTION = timedelta(days=30)
 
@@ -21,6 +22,7 @@ def erase_expired_snapshots() -> None:
         )
         .values(snapshot=None, note="")
     )
+    delete_unreferenced_thumbnails()
 
 
 SCHEDULE = [(erase_expired_snapshots, timedelta(hours=1))]

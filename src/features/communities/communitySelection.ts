@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { type Account, defineAccountResource, useAccount } from '@/account/Account';
@@ -22,6 +23,13 @@ const getSelectionStore = defineAccountResource((account) =>
 /** Chooses what Home shows beside the rail. */
 export function selectCommunity(account: Account, communityId: string | null): void {
   getSelectionStore(account).setState({ communityId });
+}
+
+/** Returns to Home from any screen or tab, with the community selected. */
+export function openCommunity(account: Account, communityId: string): void {
+  selectCommunity(account, communityId);
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/');
 }
 
 /** Undefined when direct messages are selected, or the user has left the selected community. */

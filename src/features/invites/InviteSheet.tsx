@@ -43,6 +43,8 @@ function InviteEditor({ community }: InviteEditorProps): ReactNode {
   const { invite } = saved;
 
   function saveInvite(changes: Partial<InviteLimits> = {}): void {
+    // A change during the first request would create a second invite.
+    if (isPending && !invite) return;
     const newLimits = { ...limits, ...changes };
     mutate(
       { inviteId: invite?.id, limits: newLimits },

@@ -6,13 +6,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { noop } from 'es-toolkit/function';
-import { router } from 'expo-router';
 
 import { useAccount } from '@/account/Account';
 import { TRANSIENT_QUERY_OPTIONS } from '@/account/queryPersistence';
 import type { Community, Invite, InviteLimits, InvitePreview } from '@/api/generated';
 import { getCommunityKey, refreshCommunity } from '@/features/communities/communityQueries';
-import { selectCommunity } from '@/features/communities/communitySelection';
+import { openCommunity } from '@/features/communities/communitySelection';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
 import { refreshQueries } from '@/lib/queryUpdates';
 
@@ -79,8 +78,7 @@ export function useRedeemInviteMutation(): UseMutationResult<InvitePreview, Erro
     mutationFn: async (code) => (await account.api.redeemInvite({ path: { code } })).data,
     onSuccess: async ({ communityId }) => {
       await refreshCommunity(account, communityId);
-      selectCommunity(account, communityId);
-      router.navigate('/');
+      openCommunity(account, communityId);
     },
     onError: noop,
   });

@@ -1,5 +1,4 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +7,7 @@ import type { CommunitySummary } from '@/api/generated';
 import { Card } from '@/components/Card';
 import { SettingsRow } from '@/components/SettingsRow';
 import { CommunityAvatar } from '@/features/communities/CommunityAvatar';
-import { selectCommunity } from '@/features/communities/communitySelection';
+import { openCommunity } from '@/features/communities/communitySelection';
 
 export function MutualCommunities({ communities }: { communities: CommunitySummary[] }): ReactNode {
   const { t } = useTranslation();
@@ -16,11 +15,9 @@ export function MutualCommunities({ communities }: { communities: CommunitySumma
   const sheets = useBottomSheetModal();
   if (communities.length === 0) return null;
 
-  function openCommunity(communityId: string): void {
+  function showCommunity(communityId: string): void {
     sheets.dismissAll();
-    selectCommunity(account, communityId);
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate('/');
+    openCommunity(account, communityId);
   }
 
   return (
@@ -30,7 +27,7 @@ export function MutualCommunities({ communities }: { communities: CommunitySumma
           key={community.id}
           leading={<CommunityAvatar community={community} size={32} />}
           title={community.name}
-          onPress={() => openCommunity(community.id)}
+          onPress={() => showCommunity(community.id)}
         />
       ))}
     </Card>

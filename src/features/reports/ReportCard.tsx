@@ -17,6 +17,7 @@ import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 
 import { AttachmentNames, ReportedContent } from './ReportedContent';
+import { ReportedPictures } from './ReportedPictures';
 import { useDismissReportMutation } from './reportQueries';
 
 type ReportCardProps = {
@@ -103,6 +104,7 @@ function ReportEvidence({ report }: { report: Report }): ReactNode {
     <>
       <UnformattedText body={report.snapshot.body} />
       <AttachmentNames names={report.snapshot.attachmentNames} />
+      <ReportedPictures reportId={report.id} count={report.snapshot.thumbnailIds.length} />
       {report.sequenceNumber === null && (
         <IconLabel icon={ProhibitIcon} text={t('reports.originalDeleted')} />
       )}

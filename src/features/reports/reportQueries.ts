@@ -1,4 +1,10 @@
-import { type QueryKey, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  type QueryKey,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { noop } from 'es-toolkit/function';
 
 import { type Account, useAccount } from '@/account/Account';
@@ -35,6 +41,17 @@ export function useReportListQuery(
 
 export function useOpenReportCount(communityId: string | null): number {
   return useReportListQuery(communityId, 'open').data?.totalCount ?? 0;
+}
+
+export function useReportThumbnailsQuery(reportId: string): UseQueryResult<string[]> {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: ['reportThumbnails', reportId],
+    queryFn: async () => (await api.listReportThumbnails({ path: { reportId } })).data.items,
+    // Only `refetch` loads the pictures.
+    enabled: false,
+    ...TRANSIENT_QUERY_OPTIONS,
+  });
 }
 
 export function useDismissReportMutation(report: Report): UseMutationResult<unknown, Error, void> {

@@ -17,7 +17,7 @@ export const reports = {
   recipients: { moderators: 'Other moderators', serverAdmin: 'Server admin' },
   recipientHints: {
     moderators: "Goes to this community's moderators. {{name}} won't see it.",
-    serverAdmin: "Goes to the server admin, who sees only what you report. {{name}} won't see it.",
+    serverAdmin: 'Goes to the server admin, who sees only what you report.',
   },
   send: 'Send report',
   sent: 'Report sent. Thank you.',
@@ -34,6 +34,9 @@ export const reports = {
   reportedByWithNote: 'Reported by {{name}}: “{{note}}”',
   snapshotUnavailable: 'The text of this message is no longer kept.',
   originalDeleted: 'The original was deleted',
+  showPictures_one: 'Show picture',
+  showPictures_other: 'Show {{count}} pictures',
+  picture: 'Reported picture',
   viewInChannel: 'View in #{{name}}',
   dismiss: 'Dismiss',
   takeAction: 'Take action',

@@ -15,5 +15,6 @@ OPERATIONS = [
     Route("GET /reports?status=open", expect_when_signed_in("forbidden")),
     Route("GET /reports?status=open&communityId={community_id}", PERMISSION),
     Route("POST /reports/{report_id}/actions", PERMISSION, {"actions": ["kick"]}),
+    Route("GET /reports/{report_id}/thumbnails", PERMISSION),
     Route("POST /reports/{report_id}/dismiss", PERMISSION),
 ]
