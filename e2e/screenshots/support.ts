@@ -65,6 +65,8 @@ export async function captureMovingScreen(page: Page, name: string): Promise<voi
   await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    // The browser's version of the long-press menu hides the app behind it with this attribute.
+    .exclude('[data-aria-hidden]')
     // These rules are about a browser's tab title and keyboard scrolling, which phones lack.
     .disableRules(['document-title', 'scrollable-region-focusable'])
     .analyze();

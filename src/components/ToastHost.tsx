@@ -2,6 +2,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
 import { radius, sizes, spacing } from '@/theme/metrics';
@@ -15,12 +16,13 @@ import { Icon } from './Icon';
 export function ToastHost(): ReactNode {
   const scheme = useThemeScheme();
   const styles = useStyles(themedStyles);
+  const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <Toaster
       theme={scheme}
       position={isKeyboardVisible ? 'top-center' : 'bottom-center'}
-      offset={sizes.tabBar + spacing.md}
+      offset={insets.bottom + sizes.tabBar + spacing.md}
       toastOptions={{
         style: styles.toast,
         titleStyle: styles.title,

@@ -1,11 +1,11 @@
 from datetime import timedelta
 
-from dev.seed.pictures import draw_landscape
+from dev.seed.portraits import PORTRAITS_BY_USERNAME, draw_portrait
 from dev.seed.timeline import UserIds, rewind_clock
 from veranda.auth.passwords import hash_password
 from veranda.auth.service import create_user
 from veranda.friends.service import accept_friend_request, send_friend_request
-from veranda.pictures.service import PICTURE_SIZE_PIXELS, save_picture
+from veranda.pictures.service import save_picture
 from veranda.users.service import get_user
 
 PASSWORD = "veranda-demo"
@@ -25,8 +25,6 @@ PEOPLE = [
     ("Lucía", "lucia", "Choir on Tuesdays, climbing on Sundays."),
     ("Wen", "wen", "Tea, birds and long train rides."),
 ]
-# The others keep their initials, as on a real server.
-USERNAMES_WITH_AVATARS = {"maya", "jonas.k", "priya", "oscar", "amara", "lucia", "wen", "elena_r"}
 FRIENDS = {
     "sam": ["maya", "theo", "jonas", "noor", "priya", "kenji", "elena", "wen"],
     "maya": ["theo", "noor", "priya", "amara"],
@@ -42,9 +40,8 @@ def seed_people() -> UserIds:
         for display_name, username, about in PEOPLE:
             user = create_user(username, display_name, f"{username}@example.org", password_hash)
             user.about = about
-            if username in USERNAMES_WITH_AVATARS:
-                avatar = draw_landscape(username, PICTURE_SIZE_PIXELS, PICTURE_SIZE_PIXELS)
-                user.avatar_token = save_picture(avatar)
+            if portrait := PORTRAITS_BY_USERNAME.get(username):
+                user.avatar_token = save_picture(draw_portrait(portrait))
             user_ids[display_name.lower()] = user.id
     return user_ids
 

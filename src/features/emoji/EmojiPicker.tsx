@@ -94,7 +94,7 @@ export function EmojiPicker({ quickEmoji, onSelect }: EmojiPickerProps): ReactNo
 
 function EmojiGlyph({ emoji, size }: { emoji: string; size: number }): ReactNode {
   return (
-    <Span color="textPrimary" allowFontScaling={false} style={{ fontSize: size }}>
+    <Span font="regular" color="textPrimary" allowFontScaling={false} style={{ fontSize: size }}>
       {emoji}
     </Span>
   );
