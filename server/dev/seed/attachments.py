@@ -12,6 +12,8 @@ from dev.seed.pictures import draw_landscape
 from veranda.attachments.processed_file import encode_image
 from veranda.attachments.schemas import AttachmentUpload
 
+# From blue to sunset red.
+SKY_HUE_RANGE = (0.55, 0.98)
 SAMPLE_RATE_HERTZ = 16_000
 MELODY_HERTZ = (392, 440, 523, 587, 659, 587, 523, 440)
 WAVEFORM = "2479b8536aced9742358bdfc96437acb8524796a8532"
@@ -26,15 +28,17 @@ def create_sample_upload(name: str) -> AttachmentUpload:
         case ".m4a":
             content, waveform = synthesize_melody(duration_seconds=24), WAVEFORM
         case ".pdf":
-            content = encode_image(draw_landscape(name, 1190, 840), "PDF")
+            content = encode_image(draw_landscape(name, 1190, 840, SKY_HUE_RANGE), "PDF")
         case _:
-            content = encode_image(draw_landscape(name, 1200, 800), "JPEG", quality=92)
+            content = encode_image(
+                draw_landscape(name, 1200, 800, SKY_HUE_RANGE), "JPEG", quality=92
+            )
     return AttachmentUpload(file=FileStorage(content), name=name, waveform=waveform)
 
 
 def draw_video(name: str) -> BytesIO:
     """Pan across a landscape for six seconds."""
-    panorama = draw_landscape(name, 1000, 360)
+    panorama = draw_landscape(name, 1000, 360, SKY_HUE_RANGE)
     content = BytesIO()
     with av.open(content, "w", format="mp4") as container:
         stream = container.add_stream("h264", rate=20, width=640, height=360)

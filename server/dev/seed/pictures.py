@@ -9,10 +9,12 @@ RIDGE_COUNT = 3
 SUPERSAMPLING_FACTOR = 2
 
 
-def draw_landscape(random_seed: str, width: int, height: int) -> Image.Image:
+def draw_landscape(
+    random_seed: str, width: int, height: int, hue_range: tuple[float, float] = (0, 1)
+) -> Image.Image:
     """Draw a sun behind mountain ridges. Equal seeds give equal pictures."""
     generator = random.Random(random_seed)
-    hue = generator.random()
+    hue = generator.uniform(*hue_range)
     canvas_width, canvas_height = width * SUPERSAMPLING_FACTOR, height * SUPERSAMPLING_FACTOR
     image = ImageOps.colorize(
         Image.linear_gradient("L").resize((canvas_width, canvas_height)),

@@ -72,7 +72,7 @@ export const attachments = {
     voice: {
       tab: 'Voice',
       emptyTitle: 'No voice messages yet',
-      emptyDescription: 'Tap the microphone in the chat to record one.',
+      emptyDescription: 'Tap the microphone beside the message box to record the first one.',
     },
     backToChat: 'Back to chat',
   },
