@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/account/Account';
 import { Bubble } from '@/components/Bubble';
 import { Text } from '@/components/Text';
+import { ProfileLink } from '@/features/users/ProfileLink';
 import { UserAvatar } from '@/features/users/UserAvatar';
 import { UserName } from '@/features/users/UserName';
 import { useUser } from '@/features/users/userQueries';
@@ -46,9 +47,11 @@ function BubbleMessage({ row, showsAuthor }: { row: ChatRow; showsAuthor: boolea
       )}
       <View style={[styles.column, isOwn && styles.ownColumn]}>
         {showsAuthor && startsGroup && (
-          <Text variant="footnote" font="semibold" color="textMuted" style={styles.caption}>
-            <UserName userId={message.authorId} />
-          </Text>
+          <ProfileLink userId={message.authorId}>
+            <Text variant="footnote" font="semibold" color="textMuted" style={styles.caption}>
+              <UserName userId={message.authorId} />
+            </Text>
+          </ProfileLink>
         )}
         <MessageAttachments row={row} isOutgoing={isOwn} />
         {(hasText || message.replyToId !== null) && (
@@ -82,7 +85,11 @@ function BubbleMessage({ row, showsAuthor }: { row: ChatRow; showsAuthor: boolea
 
 function AuthorAvatar({ userId }: { userId: string }): ReactNode {
   const user = useUser(userId);
-  return <UserAvatar user={user} size={AVATAR_SIZE} />;
+  return (
+    <ProfileLink userId={userId}>
+      <UserAvatar user={user} size={AVATAR_SIZE} />
+    </ProfileLink>
+  );
 }
 
 const styles = StyleSheet.create({
