@@ -68,13 +68,18 @@ export default function getConfig(): ExpoConfig {
         'expo-asset',
         {
           assets: [
+            './assets/images/notification_icon.png',
             './assets/sounds/incallmanager_ringtone.mp3',
             './assets/sounds/incallmanager_ringback.mp3',
           ],
         },
       ],
-      ['./plugins/withForegroundService', { types: ['mediaPlayback', 'microphone', 'camera'] }],
+      [
+        './plugins/withForegroundService',
+        { types: ['mediaPlayback', 'microphone', 'camera', 'remoteMessaging'] },
+      ],
       './plugins/withCalls',
+      'expo-background-task',
       ['expo-audio', { enableBackgroundPlayback: false }],
       ['expo-image-picker', { photosPermission: 'Veranda sends only the photos that you pick.' }],
       '@bacons/apple-targets',

@@ -19,3 +19,27 @@ textarea {
 [galeria-popup] img {
   object-fit: contain !important;
 }
+
+/* The stand-in for the system's notifications, from browserNotifier.ts. */
+#notification-tray {
+  position: fixed;
+  inset: 0 8px auto;
+  font: 14px/20px system-ui;
+}
+
+#notification-tray > div {
+  margin-top: 8px;
+  padding: 12px 16px;
+  border-radius: 20px;
+  background: #33373d;
+}
+
+#notification-tray a {
+  display: block;
+  color: #fff;
+  text-decoration: none;
+}
+
+#notification-tray button {
+  margin: 8px 8px 0 0;
+}

@@ -17,6 +17,7 @@ import { ConfiguredServer } from './support/configuredServer';
 import { SERVER_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { createInvite, openInviteLink } from './support/invites';
+import { getSystemNotifications, moveToBackground, tapToOpenApp } from './support/notifications';
 import { startTlsProxy, TRUST_TEST_CERTIFICATE } from './support/tlsProxy';
 import {
   buildUserDetails,
@@ -119,6 +120,20 @@ test.describe('several servers', { tag: '@servers' }, () => {
     await goOnline(page);
 
     await expect.poll(() => listMessageBodies(bob, dmId)).toEqual(['Hello', 'Later']);
+  });
+
+  test('a notification switches to its own server', { tag: '@push' }, async ({ openApp }) => {
+    const { alice, bob, dmId } = await createDm();
+    const page = await openApp(alice, TRUST_TEST_CERTIFICATE);
+    await addSecondServer(page);
+    const getTraffic = recordTraffic(page);
+    await moveToBackground(page);
+    await sendMessages(bob, dmId, ['Over here']);
+
+    await tapToOpenApp(getSystemNotifications(page).filter({ hasText: 'Riverside' }));
+
+    await expect(getMessageRow(page, 'Over here')).toBeVisible();
+    expect(getTraffic(secondAddress)).not.toContain(dmId);
   });
 
   test('signing out of one server leaves the other signed in', async ({ openApp }) => {

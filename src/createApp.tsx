@@ -4,6 +4,7 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ComponentType } from 'react';
 
+import { startNotifications } from '@/features/notifications/startNotifications';
 import { startDeviceStateTracking } from '@/lib/deviceState';
 import { type Services, ServicesContext } from '@/services/Services';
 
@@ -12,6 +13,7 @@ const routes = require.context('./app');
 export function createApp(services: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   startDeviceStateTracking();
+  startNotifications(services);
 
   return function App() {
     return (

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand';
 
 import { ApiError, type ApiErrorCode, getErrorCode } from '@/api/ApiError';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
+import { waitUntil } from '@/lib/waitUntil';
 import { getBackoffDelayMs } from '@/realtime/backoff';
 import { retainWhile } from '@/realtime/retainWhile';
 
@@ -51,7 +52,7 @@ export class WriteQueue<Payload> {
   private readonly keysInFlight = new Set<string>();
   private readonly retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   private readonly abortControllers = new Map<string, AbortController>();
-  private isRunning = false;
+  private startCount = 0;
 
   constructor(account: Account, options: WriteQueueOptions<Payload>) {
     this.account = account;
@@ -63,9 +64,10 @@ export class WriteQueue<Payload> {
     );
   }
 
+  /** The queue runs until every caller has called the function that it got. */
   start(): Unsubscribe {
     const { connection } = this.account;
-    this.isRunning = true;
+    this.startCount += 1;
     this.flush();
     return combineSubscriptions(
       this.store.subscribe(() => this.flush()),
@@ -81,6 +83,20 @@ export class WriteQueue<Payload> {
     this.store.setState(({ writes }) => ({ writes: [...writes, write] }));
   }
 
+  /** Runs the queue until its newest write has left it. False after a failure or `timeoutMs`. */
+  async sendLastWrite(timeoutMs: number): Promise<boolean> {
+    const writeId = this.store.getState().writes.at(-1)?.id;
+    const isLastWrite = ({ id }: QueuedWrite<Payload>): boolean => id === writeId;
+    const stopQueue = this.start();
+    await waitUntil(
+      this.store.subscribe,
+      () => !this.listPendingWrites().some(isLastWrite),
+      timeoutMs,
+    );
+    stopQueue();
+    return !this.store.getState().writes.some(isLastWrite);
+  }
+
   retry(writeId: string): void {
     this.updateWrite(writeId, { attemptCount: 0, failureCode: null });
   }
@@ -94,7 +110,8 @@ export class WriteQueue<Payload> {
   }
 
   private stop(): void {
-    this.isRunning = false;
+    this.startCount -= 1;
+    if (this.startCount > 0) return;
     this.retryTimers.forEach((timer) => clearTimeout(timer));
     this.retryTimers.clear();
     this.abortControllers.forEach((controller) => controller.abort());
@@ -105,7 +122,7 @@ export class WriteQueue<Payload> {
   }
 
   private flush(): void {
-    if (!this.isRunning || !this.account.connection.isConnected) return;
+    if (this.startCount === 0 || !this.account.connection.isConnected) return;
     for (const write of this.listPendingWrites()) {
       const orderingKey = this.options.getOrderingKey(write.payload);
       if (!this.keysInFlight.has(orderingKey) && !this.retryTimers.has(orderingKey)) {

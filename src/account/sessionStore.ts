@@ -24,7 +24,15 @@ export const sessionStore = createStore(
 );
 
 export function useActiveSession(): Session | undefined {
-  return useStore(sessionStore, (state) => (state.isAddingServer ? undefined : state.sessions[0]));
+  return useStore(sessionStore, selectActiveSession);
+}
+
+export function isActiveAccount(accountId: string): boolean {
+  return selectActiveSession(sessionStore.getState())?.accountId === accountId;
+}
+
+export function findSession(accountId: string): Session | undefined {
+  return sessionStore.getState().sessions.find((session) => session.accountId === accountId);
 }
 
 export function useSessions(): Session[] {
@@ -48,6 +56,10 @@ export function activateSession(session: Session): void {
 
 export function removeSession(accountId: string): void {
   sessionStore.setState({ sessions: listOtherSessions(accountId) });
+}
+
+function selectActiveSession({ sessions, isAddingServer }: SessionState): Session | undefined {
+  return isAddingServer ? undefined : sessions[0];
 }
 
 function listOtherSessions(accountId: string): Session[] {

@@ -1,4 +1,4 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 
 import { refreshQueries } from '@/lib/queryUpdates';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
@@ -11,15 +11,5 @@ export function startConnection({ connection, queryClient }: Account): Unsubscri
   return combineSubscriptions(
     connection.subscribeToConnect(() => void refreshQueries(queryClient)),
     retainWhile(connection, focusManager.subscribe, () => focusManager.isFocused()),
-  );
-}
-
-/** Skips the reconnection backoff when the network or the app returns. */
-export function subscribeToNetworkChanges({ connection }: Account): Unsubscribe {
-  return combineSubscriptions(
-    onlineManager.subscribe((isOnline) => connection.handleNetworkChange(isOnline)),
-    focusManager.subscribe((isFocused) => {
-      if (isFocused) connection.handleNetworkChange(true);
-    }),
   );
 }

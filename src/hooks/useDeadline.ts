@@ -21,11 +21,11 @@ export function useSecondsUntil(deadlineMs: number): number {
 }
 
 // One long timeout would overflow after 24 days, and would not count time in the background.
-function subscribeToClock(onTick: () => void): Unsubscribe {
+export function subscribeToClock(onTick: () => void): Unsubscribe {
   const timer = setInterval(onTick, TICK_INTERVAL_MS);
   return () => clearInterval(timer);
 }
 
-function skipSubscription(): Unsubscribe {
+export function skipSubscription(): Unsubscribe {
   return noop;
 }

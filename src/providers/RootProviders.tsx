@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { sessionStore } from '@/account/sessionStore';
 import { ConfirmationDialog } from '@/components/ConfirmationDialog';
 import { ToastHost } from '@/components/ToastHost';
+import { NotificationBannerHost } from '@/features/notifications/NotificationBannerHost';
 import { preferenceStore } from '@/features/settings/preferenceStore';
 import { useIsHydrated } from '@/hooks/useIsHydrated';
 import { fontAssets } from '@/theme/typography';
@@ -31,6 +32,7 @@ export function RootProviders({ children }: { children: ReactNode }): ReactNode 
         <ThemeProvider>
           {children}
           <InactiveAccounts />
+          <NotificationBannerHost />
           <ConfirmationDialog />
           <ToastHost />
         </ThemeProvider>

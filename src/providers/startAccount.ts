@@ -1,6 +1,6 @@
 import type { Account } from '@/account/Account';
 import { startQueryPersistence } from '@/account/queryPersistence';
-import { startConnection, subscribeToNetworkChanges } from '@/account/startConnection';
+import { startConnection } from '@/account/startConnection';
 import { subscribeToActivityEvents } from '@/features/activity/activityQueries';
 import { startCalls } from '@/features/calls/activeCall';
 import { subscribeToCommunityEvents } from '@/features/communities/communityEvents';
@@ -11,6 +11,10 @@ import { subscribeToMessageEvents } from '@/features/messages/messageEvents';
 import { getOutbox } from '@/features/messages/outbox';
 import { subscribeToTypingEvents } from '@/features/messages/typing';
 import { subscribeToModerationEvents } from '@/features/moderation/moderationQueries';
+import {
+  getNotificationSettingQueue,
+  startNotificationSettingUpdates,
+} from '@/features/notifications/mutes/notificationSettings';
 import { subscribeToPinEvents } from '@/features/pins/pinQueries';
 import { getBlockQueue } from '@/features/privacy/blocks';
 import {
@@ -24,6 +28,7 @@ import { subscribeToSearchEvents } from '@/features/search/searchQueries';
 import { getReadMarkQueue } from '@/features/sync/readState';
 import { startSync } from '@/features/sync/startSync';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
+import { subscribeToNetworkChanges } from '@/realtime/subscribeToNetworkChanges';
 
 /** Starts everything that runs for the active account outside React. */
 export function startAccount(account: Account): Unsubscribe {
@@ -31,6 +36,7 @@ export function startAccount(account: Account): Unsubscribe {
     startSync(account),
     startCalls(account),
     startPrivacySettingsUpdates(account),
+    startNotificationSettingUpdates(account),
 
     subscribeToActivityEvents(account),
     subscribeToCommunityEvents(account),
@@ -53,7 +59,7 @@ export function startAccount(account: Account): Unsubscribe {
 export function startAccountWrites(account: Account): Unsubscribe {
   return combineSubscriptions(
     startQueryPersistence(account),
-    subscribeToNetworkChanges(account),
+    subscribeToNetworkChanges(account.connection),
 
     getOutbox(account).start(),
     getMessageChangeQueue(account).start(),
@@ -61,5 +67,6 @@ export function startAccountWrites(account: Account): Unsubscribe {
     getReportOutbox(account).start(),
     getBlockQueue(account).start(),
     getPrivacyChangeQueue(account).start(),
+    getNotificationSettingQueue(account).start(),
   );
 }

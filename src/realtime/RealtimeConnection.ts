@@ -11,6 +11,7 @@ import type {
 } from '@/api/generated';
 import { REQUEST_TIMEOUT_MS, type TokenSource } from '@/api/httpClient';
 import type { Unsubscribe } from '@/lib/subscriptions';
+import { waitUntil } from '@/lib/waitUntil';
 
 import { getBackoffDelayMs } from './backoff';
 
@@ -32,10 +33,10 @@ export class RealtimeConnection {
   private isAttemptInFlight = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(baseUrl: string, tokens: TokenSource) {
+  constructor(baseUrl: string, tokens: TokenSource, namespace = '/') {
     const { origin, pathname } = new URL(`${baseUrl}/socket.io`);
     this.tokens = tokens;
-    this.socket = io(origin, {
+    this.socket = io(origin + namespace, {
       path: pathname,
       auth: (callback) => callback({ token: this.socketToken }),
       transports: ['websocket'],
@@ -92,6 +93,11 @@ export class RealtimeConnection {
     return this.status.subscribe((status) => {
       if (status === 'connected') listener();
     });
+  }
+
+  /** Resolves once connected, or after the request timeout. */
+  async waitForConnection(): Promise<void> {
+    await waitUntil(this.status.subscribe, () => this.isConnected, REQUEST_TIMEOUT_MS);
   }
 
   /** Emits an event and resolves with the result in its ack. Rejects with an `ApiError`. */

@@ -1,5 +1,5 @@
 /** Each type must also be listed for plugins/withForegroundService in app.config.ts. */
-export type ForegroundServiceType = 'mediaPlayback' | 'microphone' | 'camera';
+export type ForegroundServiceType = 'mediaPlayback' | 'microphone' | 'camera' | 'remoteMessaging';
 
 export type ForegroundServiceHolder = {
   /** Android refuses `microphone` and `camera` unless their permissions are granted. */

@@ -1,8 +1,11 @@
 import { createRequiredContext } from '@/lib/createRequiredContext';
 
+import type { BackgroundExecution } from './BackgroundExecution';
 import type { CallAudio } from './CallAudio';
 import type { DeviceFiles } from './DeviceFiles';
 import type { ForegroundService } from './ForegroundService';
+import type { Notifier } from './Notifier';
+import type { PushGateway, PushSource } from './PushGateway';
 import type { SecureStorage } from './SecureStorage';
 import type { WebRtc } from './WebRtc';
 
@@ -14,6 +17,9 @@ export type Services = {
   webRtc: WebRtc;
   callAudio: CallAudio;
   foregroundService: ForegroundService;
+  backgroundExecution: BackgroundExecution;
+  createPushGateway: (source: PushSource) => PushGateway;
+  notifier: Notifier;
   /** Themes what the system draws for the app, such as menus and pickers. */
   setNativeColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;
 };

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useActiveSession } from '@/account/sessionStore';
 import { IncomingCallHost } from '@/features/calls/screen/IncomingCallHost';
 import { PendingInviteSheet } from '@/features/invites/PendingInviteSheet';
+import { NotificationNavigator } from '@/features/notifications/actions/NotificationNavigator';
 import { ProfileSheet } from '@/features/profile/ProfileSheet';
 import { ReportSheet } from '@/features/reports/ReportSheet';
 import { AccountProvider } from '@/providers/AccountProvider';
@@ -28,6 +29,7 @@ export default function AccountLayout(): ReactNode {
       <ReportSheet />
       <PendingInviteSheet />
       <IncomingCallHost />
+      <NotificationNavigator />
     </AccountProvider>
   );
 }

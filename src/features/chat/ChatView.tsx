@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActiveCallBar, JoinCallBar } from '@/features/calls/CallBar';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
+import { useSuppressScopeNotifications } from '@/features/notifications/delivery/openScope';
+import { PermissionPrompt } from '@/features/notifications/PermissionPrompt';
 
 import { ChatContext, createChatStore } from './ChatContext';
 import type { ChatScope } from './ChatScope';
@@ -26,6 +28,7 @@ export function ChatView({ scope, targetSequenceNumber }: ChatViewProps): ReactN
   const insets = useSafeAreaInsets();
   const [store] = useState(createChatStore);
   const context = useMemo(() => ({ scope, store }), [scope, store]);
+  useSuppressScopeNotifications(scope.id);
 
   useEffect(() => {
     if (targetSequenceNumber === null) return;
@@ -37,6 +40,7 @@ export function ChatView({ scope, targetSequenceNumber }: ChatViewProps): ReactN
       <ConnectionBanner />
       <ActiveCallBar />
       <JoinCallBar scopeId={scope.id} />
+      <PermissionPrompt />
       {/* The keyboard covers the home indicator, so the offset takes that inset back. */}
       <KeyboardAvoidingView
         behavior="padding"

@@ -10,6 +10,8 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { InviteButton } from '@/features/invites/InviteButton';
+import { MutedIcon } from '@/features/notifications/mutes/MutedIcon';
+import { useMutedIds } from '@/features/notifications/mutes/notificationSettings';
 import { OpenReportsNotice } from '@/features/reports/OpenReportsNotice';
 import { SearchButton } from '@/features/search/SearchButton';
 import { getAvatarGradient } from '@/theme/gradients';
@@ -27,6 +29,7 @@ export function CommunityHeader({ summary, community }: CommunityHeaderProps): R
   const { t } = useTranslation();
   const styles = useStyles(themedStyles);
   const { surfaceBase } = useColors();
+  const isMuted = useMutedIds().includes(summary.id);
   const [accentColor] = getAvatarGradient(summary.id);
   return (
     <View style={styles.header}>
@@ -40,6 +43,7 @@ export function CommunityHeader({ summary, community }: CommunityHeaderProps): R
           <Text variant="headline" numberOfLines={1} style={styles.text}>
             {summary.name}
           </Text>
+          {isMuted && <MutedIcon />}
           <Icon icon={CaretRightIcon} color="textMuted" size={14} weight="bold" />
         </View>
         {community && (

@@ -9,6 +9,8 @@ import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { getMessageWindowQuery } from '@/features/messages/messageQueries';
+import { MutedIcon } from '@/features/notifications/mutes/MutedIcon';
+import { useMutedIds } from '@/features/notifications/mutes/notificationSettings';
 import { useScopeState } from '@/features/sync/readState';
 import { formatListTimestamp } from '@/i18n/formatters';
 import { sizes, spacing } from '@/theme/metrics';
@@ -22,7 +24,8 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const { t } = useTranslation();
   const account = useAccount();
   const unreadCount = useScopeState(conversation.id)?.unreadCount ?? 0;
-  const isUnread = unreadCount > 0;
+  const isMuted = useMutedIds().includes(conversation.id);
+  const isUnread = unreadCount > 0 && !isMuted;
 
   function prefetchMessages(): void {
     const query = getMessageWindowQuery(account, conversation.id, 'latest');
@@ -39,9 +42,12 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
       <ConversationAvatar conversation={conversation} size={sizes.listAvatar} />
       <View style={styles.fill}>
         <View style={styles.line}>
-          <Text font="semibold" numberOfLines={1} style={styles.fill}>
-            {getConversationTitle(conversation, account.userId)}
-          </Text>
+          <View style={styles.heading}>
+            <Text font="semibold" numberOfLines={1} style={styles.title}>
+              {getConversationTitle(conversation, account.userId)}
+            </Text>
+            {isMuted && <MutedIcon />}
+          </View>
           <Text variant="caption" color={isUnread ? 'primaryText' : 'textMuted'}>
             {formatListTimestamp(conversation.lastMessageAt)}
           </Text>
@@ -56,7 +62,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
             <ConversationPreview conversation={conversation} />
           </Text>
           <Badge
-            count={unreadCount}
+            count={isUnread ? unreadCount : 0}
             tone="primary"
             accessibilityLabel={t('conversations.unreadCount', { count: unreadCount })}
           />
@@ -76,5 +82,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1 },
   fill: { flex: 1 },
 });

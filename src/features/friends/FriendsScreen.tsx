@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen';
@@ -16,7 +17,7 @@ import { PendingRequestList } from './PendingRequestList';
 export function FriendsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useFriendshipsQuery();
-  const [tab, setTab] = useState<'all' | 'pending' | 'blocked'>('all');
+  const { tab = 'all' } = useLocalSearchParams<{ tab?: 'all' | 'pending' | 'blocked' }>();
   return (
     <Screen>
       <TabHeader title={t('friends.title')} action={<AddFriendButton isCompact />} />
@@ -27,7 +28,7 @@ export function FriendsScreen(): ReactNode {
           { key: 'blocked', label: t('privacy.blocked') },
         ]}
         selectedKey={tab}
-        onSelect={setTab}
+        onSelect={(key) => router.setParams({ tab: key })}
       />
       <PendingChangesBanner />
       {tab === 'blocked' ? (

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionTile } from '@/components/ActionTile';
+import { MuteTile } from '@/features/notifications/mutes/MuteTile';
 import { spacing } from '@/theme/metrics';
 
 /** The row of tiles in the drawer of a channel or conversation. */
@@ -29,6 +30,7 @@ export function ScopeActions({ scopeId }: { scopeId: string }): ReactNode {
         label={t('attachments.shared.media.tab')}
         onPress={() => router.push(`/scopes/${scopeId}/media`)}
       />
+      <MuteTile scopeId={scopeId} />
     </View>
   );
 }

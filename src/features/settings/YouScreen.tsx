@@ -11,6 +11,7 @@ import { Screen, ScreenScrollView } from '@/components/Screen';
 import { SettingsRow } from '@/components/SettingsRow';
 import { DevicesRow } from '@/features/account-settings/DevicesRow';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
+import { NotificationsRow } from '@/features/notifications/NotificationsRow';
 import { ServerAdminCard } from '@/features/reports/ServerAdminCard';
 import { ServerSwitcher } from '@/features/servers/ServerSwitcher';
 
@@ -38,6 +39,7 @@ export function YouScreen(): ReactNode {
             title={t('privacy.title')}
             onPress={() => router.push('/settings/privacy')}
           />
+          <NotificationsRow />
           <DevicesRow />
         </Card>
         <Card>

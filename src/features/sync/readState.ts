@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { type Account, defineAccountResource, useAccount } from '@/account/Account';
 import { type QueuedWrite, WriteQueue } from '@/account/WriteQueue';
 import type { ScopeState } from '@/api/generated';
+import { useMutedIds } from '@/features/notifications/mutes/notificationSettings';
 
 import { receiveScopeState } from './scopeStateUpdates';
 import { getSyncSnapshot, useSyncSelector } from './syncQueries';
@@ -48,15 +49,21 @@ export function useScopeState(scopeId: string): ScopeState | undefined {
 
 type UnreadTotals = Pick<ScopeState, 'unreadCount' | 'mentionCount'>;
 
-/** Sums the counts of a community's channels or, when `communityId` is null, of conversations. */
+/**
+ * Sums the counts of a community's channels or, when `communityId` is null, of conversations.
+ * Where a mute is in force, only mentions count.
+ */
 export function useUnreadTotals(communityId: string | null): UnreadTotals {
   const { writes } = useStore(getReadMarkQueue(useAccount()).store);
+  const mutedIds = useMutedIds();
+  const isMuted = ({ scopeId }: ScopeState): boolean =>
+    mutedIds.some((id) => id === scopeId || id === communityId);
   const totals = useSyncSelector((snapshot) => {
     const states = Object.values(snapshot.scopes)
       .filter((state) => state.communityId === communityId)
       .map((state) => applyReadMarks(state, writes));
     return {
-      unreadCount: sumBy(states, (state) => state.unreadCount),
+      unreadCount: sumBy(states, (state) => (isMuted(state) ? 0 : state.unreadCount)),
       mentionCount: sumBy(states, (state) => state.mentionCount),
     };
   });

@@ -12,6 +12,7 @@ import { friendErrors, friends } from './friends';
 import { groupErrors, groups } from './groups';
 import { inviteErrors, invites } from './invites';
 import { moderation } from './moderation';
+import { notifications } from './notifications';
 import { pinErrors, pins } from './pins';
 import { privacy } from './privacy';
 import { profile } from './profile';
@@ -36,6 +37,7 @@ export const en = {
   groups,
   invites,
   moderation,
+  notifications,
   pins,
   privacy,
   profile,

@@ -10,6 +10,7 @@ import type {
   ForegroundServiceHolder,
   ForegroundServiceType,
 } from '../ForegroundService';
+import { ANDROID_ICON } from './notifeeNotification';
 
 // notifee runs one service, and updates it only through a notification with the same id.
 const NOTIFICATION_ID = 'foreground-service';
@@ -18,6 +19,7 @@ const SERVICE_TYPES: Record<ForegroundServiceType, AndroidForegroundServiceType>
   mediaPlayback: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK,
   microphone: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE,
   camera: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_CAMERA,
+  remoteMessaging: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_REMOTE_MESSAGING,
 };
 
 export function createNativeForegroundService(): ForegroundService {
@@ -74,6 +76,7 @@ async function displayServiceNotification(
     title: escape(title),
     body: escape(body),
     android: {
+      ...ANDROID_ICON,
       channelId,
       asForegroundService: true,
       foregroundServiceTypes: types.map((type) => SERVICE_TYPES[type]),

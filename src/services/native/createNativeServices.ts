@@ -1,10 +1,14 @@
 import Constants from 'expo-constants';
 import { Appearance } from 'react-native';
 
+import { ServerPushGateway } from '@/realtime/ServerPushGateway';
+
 import type { Services } from '../Services';
 import { createNativeForegroundService } from './createNativeForegroundService';
+import { nativeBackgroundExecution } from './nativeBackgroundExecution';
 import { nativeCallAudio } from './nativeCallAudio';
 import { nativeDeviceFiles } from './nativeDeviceFiles';
+import { nativeNotifier } from './nativeNotifier';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { nativeWebRtc } from './nativeWebRtc';
 
@@ -16,6 +20,9 @@ export function createNativeServices(): Services {
     webRtc: nativeWebRtc,
     callAudio: nativeCallAudio,
     foregroundService: createNativeForegroundService(),
+    backgroundExecution: nativeBackgroundExecution,
+    createPushGateway: (source) => new ServerPushGateway(source),
+    notifier: nativeNotifier,
     setNativeColorScheme: Appearance.setColorScheme,
   };
 }

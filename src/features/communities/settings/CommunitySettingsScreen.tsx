@@ -10,6 +10,7 @@ import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsRow } from '@/components/SettingsRow';
 import { ModerationCard } from '@/features/moderation/ModerationCard';
+import { CommunityNotificationsRow } from '@/features/notifications/mutes/CommunityNotificationsRow';
 
 import { CommunityOverview } from './CommunityOverview';
 import { DeleteCommunityRow } from './DeleteCommunityRow';
@@ -29,6 +30,7 @@ export function CommunitySettingsScreen({ community }: { community: Community })
         <ModerationCard community={community} />
         <Card title={t('communities.settings.membership')}>
           <NicknameRow community={community} />
+          <CommunityNotificationsRow community={community} />
           {!isOwner && <LeaveCommunityRow community={community} />}
           {isOwner && (
             <SettingsRow
