@@ -13,7 +13,7 @@ export function getCommunityKey(communityId: string): QueryKey {
   return ['communities', communityId];
 }
 
-export function getCommunityListQuery({ api }: Account): QueryDefinition<CommunitySummary[]> {
+function getCommunityListQuery({ api }: Account): QueryDefinition<CommunitySummary[]> {
   return defineQuery({
     queryKey: ['communityList'],
     queryFn: async () => (await api.listCommunities()).data.items,

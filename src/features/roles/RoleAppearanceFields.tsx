@@ -10,7 +10,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { radius, sizes, spacing } from '@/theme/metrics';
-import { useRoleColors } from '@/theme/roleColors';
+import { roleColorsByScheme } from '@/theme/roleColors';
 
 import type { RoleValues } from './roleForm';
 
@@ -25,10 +25,11 @@ const ROLE_COLORS: RoleColor[] = [
   'yellow',
 ];
 const SWATCH_SIZE = 32;
+// The light scheme's text shades are too dark to tell orange from yellow.
+const SWATCH_COLORS = roleColorsByScheme.dark;
 
 export function RoleAppearanceFields({ control }: { control: Control<RoleValues> }): ReactNode {
   const { t } = useTranslation();
-  const roleColors = useRoleColors();
   const { field } = useController({ control, name: 'color' });
   return (
     <>
@@ -51,9 +52,9 @@ export function RoleAppearanceFields({ control }: { control: Control<RoleValues>
               aria-label={t(`roles.colors.${color}`)}
               aria-checked={color === field.value}
               onPress={() => field.onChange(color)}
-              style={[styles.ring, color === field.value && { borderColor: roleColors[color] }]}
+              style={[styles.ring, color === field.value && { borderColor: SWATCH_COLORS[color] }]}
             >
-              <View style={[styles.swatch, { backgroundColor: roleColors[color] }]}>
+              <View style={[styles.swatch, { backgroundColor: SWATCH_COLORS[color] }]}>
                 {color === field.value && (
                   <Icon icon={CheckIcon} color="textOnFill" size={16} weight="bold" />
                 )}

@@ -20,6 +20,7 @@ export const communities = {
   settings: {
     title: 'Community settings',
     setUp: 'Set up',
+    people: 'People',
     membership: 'Your membership',
     rename: 'Rename',
     renameTitle: 'Rename community',

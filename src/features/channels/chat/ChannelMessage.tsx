@@ -82,7 +82,7 @@ function MessageHeading({ message }: { message: Message }): ReactNode {
           <MentionName kind="user" id={message.authorId} />
         </RoleColoredSpan>
       </Text>
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" style={styles.time}>
         {formatTime(message.createdAt)}
       </Text>
     </View>
@@ -109,4 +109,5 @@ const themedStyles = createThemedStyles((colors) => ({
   unsent: { opacity: opacity.pressed },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   author: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 }));

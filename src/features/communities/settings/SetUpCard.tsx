@@ -15,8 +15,9 @@ import { formatNumber } from '@/i18n/formatters';
 export function SetUpCard({ community }: { community: Community }): ReactNode {
   const { t } = useTranslation();
   const { id, permissions } = community;
+  const canSetUp = permissions.includes('manage_channels') || permissions.includes('manage_roles');
   return (
-    <Card title={t('communities.settings.setUp')}>
+    <Card title={t(canSetUp ? 'communities.settings.setUp' : 'communities.settings.people')}>
       {permissions.includes('manage_channels') && (
         <SettingsRow
           icon={HashIcon}
