@@ -30,11 +30,6 @@ export function ChannelDrawer({ community, channel }: ChannelDrawerProps): React
       <View style={styles.header}>
         <View style={styles.heading}>
           <ChannelTitle channel={channel} />
-          {channel.topic !== '' && (
-            <Text variant="footnote" color="textMuted">
-              {channel.topic}
-            </Text>
-          )}
         </View>
         {channel.permissions.includes('manage_channels') && (
           <IconButton
@@ -45,6 +40,11 @@ export function ChannelDrawer({ community, channel }: ChannelDrawerProps): React
           />
         )}
       </View>
+      {channel.topic !== '' && (
+        <Text variant="footnote" color="textMuted" style={styles.topic}>
+          {channel.topic}
+        </Text>
+      )}
       <ScopeActions scopeId={channel.id} />
       <QueryContent query={query}>
         {(data) => (
@@ -67,13 +67,13 @@ export function ChannelDrawer({ community, channel }: ChannelDrawerProps): React
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: sizes.header,
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
-    paddingVertical: spacing.sm,
   },
-  heading: { flex: 1, gap: spacing.xxs },
+  heading: { flex: 1 },
+  topic: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });
