@@ -13,7 +13,8 @@ import type { ChatRow } from '../list/chatRows';
 import { useStartReply } from './useStartReply';
 
 const REPLY_DISTANCE = 64;
-const ACTIVATION_DISTANCE = 16;
+// Below the distance at which the list claims a drag for scrolling.
+const ACTIVATION_DISTANCE = 12;
 const RETURN_DURATION_MS = 180;
 
 /** A swipe to the left starts a reply. */
