@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from veranda.core.database import db
 from veranda.core.errors import ForbiddenError, NotFoundError
-from veranda.core.pagination import PageQuery, split_page
+from veranda.core.pagination import PageQuery, fetch_newest_page
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.friends import errors
 from veranda.friends.models import (
@@ -34,10 +34,7 @@ friend_request_resolved = Signal("Sent with the id of a friendship that was acce
 
 def list_friendships(user_id: str, query: PageQuery) -> FriendshipPage:
     statement = select(Friendship).where(build_participant_condition(user_id))
-    if query.cursor:
-        statement = statement.where(Friendship.id < query.cursor)
-    rows = db.session.scalars(statement.order_by(Friendship.id.desc()).limit(query.limit + 1)).all()
-    friendships, next_cursor = split_page(rows, query.limit, lambda friendship: friendship.id)
+    friendships, next_cursor = fetch_newest_page(statement, Friendship.id, query)
     return FriendshipPage(
         items=[serialize_friendship(friendship, user_id) for friendship in friendships],
         next_cursor=next_cursor,

@@ -3,7 +3,7 @@ from sqlalchemy import select, update
 from veranda.core.database import db
 from veranda.core.errors import ValidationFailedError
 from veranda.core.ids import generate_id
-from veranda.core.pagination import PageQuery, split_page
+from veranda.core.pagination import PageQuery, fetch_newest_page
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.friends.service import delete_friendship_between
 from veranda.privacy.models import Block
@@ -22,10 +22,7 @@ def list_blocked_users(user_id: str, query: PageQuery) -> BlockedUserPage:
     statement = (
         select(User).join(Block, Block.blocked_id == User.id).where(Block.blocker_id == user_id)
     )
-    if query.cursor:
-        statement = statement.where(Block.blocked_id > query.cursor)
-    rows = db.session.scalars(statement.order_by(Block.blocked_id).limit(query.limit + 1)).all()
-    users, next_cursor = split_page(rows, query.limit, lambda user: user.id)
+    users, next_cursor = fetch_newest_page(statement, User.id, query)
     return BlockedUserPage(
         items=[UserSummary.model_validate(user) for user in users], next_cursor=next_cursor
     )
