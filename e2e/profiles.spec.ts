@@ -1,4 +1,5 @@
 import { fillField, getButton, tapButton, tapDialogButton, tapTab } from './support/actions';
+import { requireRelay } from './support/calls';
 import { getComposer, getMessageRow, openConversation } from './support/chat';
 import { COMMUNITY_NAME, createCommunity, getChannelRow, openChannel } from './support/communities';
 import { expect, test } from './support/fixtures';
@@ -117,4 +118,29 @@ test('Report opens the report form for that person', async ({ openApp }) => {
   await tapButton(getProfileSheet(page), 'Report');
 
   await expect(page.getByRole('dialog', { name: /^Report/ })).toContainText('Bob');
+});
+
+test('a call from the profile closes it and rings that person', async ({ openApp }) => {
+  requireRelay();
+  const { alice, bob } = await createDm();
+  const [alicePage, bobPage] = await Promise.all([openApp(alice), openApp(bob)]);
+  await openFriendProfile(alicePage, 'Bob');
+
+  await tapButton(getProfileSheet(alicePage), 'Start voice call');
+
+  await expect(bobPage.getByText('Incoming voice call')).toBeVisible();
+  await expect(getProfileSheet(alicePage)).toBeHidden();
+});
+
+test("a group message's avatar opens its author's profile", async ({ openApp }) => {
+  const [{ alice, bob }, carol] = await Promise.all([createDm(), createUser('Carol')]);
+  await createFriendship(alice, carol);
+  const { data: group } = await alice.api.createGroup({ body: { userIds: [bob.id, carol.id] } });
+  await sendMessages(bob, group.id, ['Hello']);
+  const page = await openApp(alice);
+  await openConversation(page, 'Carol');
+
+  await getButton(page, 'Profile of Bob').first().tap();
+
+  await expect(getProfileSheet(page)).toContainText(`@${bob.username}`);
 });
