@@ -15,6 +15,7 @@ export function buildParticipant(overrides?: Partial<CallParticipant>): CallPart
       avatarUrl: null,
       isDeleted: false,
     },
+    name: 'Alice',
     isConnected: true,
     feedId: 'feed',
     activeSources: [],

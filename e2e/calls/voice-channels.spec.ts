@@ -51,7 +51,7 @@ test("a text channel's call button offers a choice of voice channels", async ({ 
   const page = await openApp(alice);
   await openChannel(page);
 
-  await tapButton(page, 'Join voice call');
+  await tapButton(page, 'Join voice channel');
   await tapDialogButton(page, 'Porch');
 
   await expect(page.getByRole('heading', { name: 'Porch' })).toBeVisible();

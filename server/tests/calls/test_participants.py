@@ -9,6 +9,7 @@ from tests.support.calls import (
     list_removal_reasons,
     start_call,
 )
+from tests.support.clients import get_json
 from veranda.calls import lifecycle
 
 
@@ -107,6 +108,14 @@ def test_channel_call_ends_when_the_last_participant_leaves(alice, channel_call)
         client.leave()
 
     assert list_calls(alice) == []
+
+
+def test_channel_participant_is_named_by_their_nickname(alice, bob, community, channel_call):
+    owner, _ = channel_call
+
+    get_json(bob.put(f"{community.path}/members/me/nickname", {"nickname": "Bobby"}))
+
+    assert [item["name"] for item in owner.get_call()["participants"]] == ["Alice", "Bobby"]
 
 
 def test_text_channel_has_no_call(alice, community):

@@ -88,7 +88,8 @@ def enforce_blocks(call: Call) -> None:
     user_id_by_feed_id = {item.feed_id: item.user_id for item in call.participants}
     hidden_ids_by_viewer = get_hidden_user_ids_by_viewer(user_id_by_feed_id.values())
     for receiver in call.participants:
-        sender_ids = {user_id_by_feed_id.get(item.feed_id) for item in get_subscriptions(receiver)}
+        streams = get_subscriptions(receiver).values()
+        sender_ids = {user_id_by_feed_id.get(stream.feed_id) for stream in streams}
         if sender_ids & hidden_ids_by_viewer.get(receiver.user_id, set()):
             close_subscriber(receiver)
             event = CallSubscriptionClosedEvent(participant_id=receiver.id)

@@ -1,10 +1,11 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import BigInteger, Text
+from sqlalchemy import BigInteger, Text, select
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
+from veranda.communities.models import Membership
 from veranda.core.clock import get_utc_now
 from veranda.core.database import IdType, Model, create_enum_type, foreign_key_column, id_column
 from veranda.users.models import User
@@ -32,33 +33,6 @@ class CallMediaSource(StrEnum):
 SourceArray = ARRAY(create_enum_type(CallMediaSource))
 
 
-class CallParticipant(Model):
-    """One device in a call. Joining again creates a row with a new id."""
-
-    __tablename__ = "call_participants"
-
-    id: Mapped[str] = id_column()
-    call_id: Mapped[str] = foreign_key_column("calls.id", index=True)
-    user_id: Mapped[str] = foreign_key_column("users.id", unique=True)
-    # Not a foreign key: after a sign-out, the row is needed to close the relay session.
-    auth_session_id: Mapped[str] = mapped_column(IdType)
-    expires_at: Mapped[datetime]
-    allowed_sources: Mapped[list[CallMediaSource]] = mapped_column(SourceArray)
-    active_sources: Mapped[list[CallMediaSource]] = mapped_column(SourceArray, default=list)
-    # True once the device reports that its publisher has reached the relay.
-    is_connected: Mapped[bool] = mapped_column(default=False)
-
-    relay_session_id: Mapped[int] = mapped_column(BigInteger)
-    publisher_handle_id: Mapped[int | None] = mapped_column(BigInteger)
-    subscriber_handle_id: Mapped[int | None] = mapped_column(BigInteger)
-    # Names the current publisher peer connection in the relay's room.
-    feed_id: Mapped[str | None] = mapped_column(IdType)
-    # Pairs of feed id and mid.
-    subscriptions: Mapped[list[list[str]]] = mapped_column(ARRAY(Text, dimensions=2), default=list)
-
-    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
-
-
 class Call(Model):
     """A call in progress. Ending it deletes the row; a system message is its only record."""
 
@@ -81,13 +55,47 @@ class Call(Model):
     started_at: Mapped[datetime] = mapped_column(default=get_utc_now)
     answered_at: Mapped[datetime | None]
 
-    participants: Mapped[list[CallParticipant]] = relationship(
-        lazy="selectin", cascade="all, delete-orphan", order_by=CallParticipant.id
+    participants: Mapped[list["CallParticipant"]] = relationship(
+        lazy="selectin", cascade="all, delete-orphan", order_by="CallParticipant.id"
     )
 
     @property
     def is_over(self) -> bool:
         return self.state not in (CallState.RINGING, CallState.ACTIVE)
 
-    def find_participant(self, user_id: str) -> CallParticipant | None:
+    def find_participant(self, user_id: str) -> "CallParticipant | None":
         return next((item for item in self.participants if item.user_id == user_id), None)
+
+
+class CallParticipant(Model):
+    """One device in a call. Joining again creates a row with a new id."""
+
+    __tablename__ = "call_participants"
+
+    id: Mapped[str] = id_column()
+    call_id: Mapped[str] = foreign_key_column("calls.id", index=True)
+    user_id: Mapped[str] = foreign_key_column("users.id", unique=True)
+    # Not a foreign key: after a sign-out, the row is needed to close the relay session.
+    auth_session_id: Mapped[str] = mapped_column(IdType)
+    expires_at: Mapped[datetime]
+    allowed_sources: Mapped[list[CallMediaSource]] = mapped_column(SourceArray)
+    active_sources: Mapped[list[CallMediaSource]] = mapped_column(SourceArray, default=list)
+    # True once the device reports that its publisher has reached the relay.
+    is_connected: Mapped[bool] = mapped_column(default=False)
+
+    relay_session_id: Mapped[int] = mapped_column(BigInteger)
+    publisher_handle_id: Mapped[int | None] = mapped_column(BigInteger)
+    subscriber_handle_id: Mapped[int | None] = mapped_column(BigInteger)
+    # Names the current publisher peer connection in the relay's room.
+    feed_id: Mapped[str | None] = mapped_column(IdType)
+    # Each item is a mid of the subscriber, then the feed id and mid that it carries.
+    subscriptions: Mapped[list[list[str]]] = mapped_column(ARRAY(Text, dimensions=2), default=list)
+
+    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+    nickname: Mapped[str | None] = column_property(
+        select(Membership.nickname)
+        .join(Call, Call.community_id == Membership.community_id)
+        .where(Call.id == call_id, Membership.user_id == user_id)
+        .correlate_except(Call, Membership)
+        .scalar_subquery()
+    )

@@ -74,6 +74,8 @@ class MuteCallParticipantRequest(RequestSchema):
 class CallParticipantSchema(Schema):
     id: str
     user: UserSummary
+    # The user's nickname in the channel's community, or else their display name.
+    name: str
     is_connected: bool
     # Null until the participant is connected, and when a block withholds their media.
     feed_id: str | None

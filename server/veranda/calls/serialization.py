@@ -54,6 +54,7 @@ def serialize_participant(
     return CallParticipantSchema(
         id=participant.id,
         user=UserSummary.model_validate(participant.user),
+        name=participant.nickname or participant.user.display_name,
         is_connected=participant.is_connected,
         feed_id=participant.feed_id if participant.is_connected and not is_hidden else None,
         active_sources=[] if is_hidden else participant.active_sources,

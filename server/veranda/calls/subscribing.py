@@ -42,13 +42,17 @@ def subscribe_media(identity: Identity, request: SubscribeMediaRequest) -> Subsc
     participant = lock_participant(identity, request.participant_id)
     if request.reason == "new_connection":
         close_subscriber(participant)
+    subscriptions = get_subscriptions(participant)
     if request.reason == "ice_restart":
-        offer = videoroom.restart_subscriber_ice(get_subscriber_handle(participant))
-    elif new_streams := list_receivable_streams(participant) - get_subscriptions(participant):
+        sdp = videoroom.restart_subscriber_ice(get_subscriber_handle(participant))
+        offer = SubscriberOffer(sdp, subscriptions)
+    elif new_streams := list_receivable_streams(participant) - set(subscriptions.values()):
         offer = request_offer(participant, new_streams)
     else:
         return SubscriptionResult(offer=None)
-    participant.subscriptions = [[item.feed_id, item.mid] for item in offer.streams_by_mid.values()]
+    participant.subscriptions = [
+        [mid, stream.feed_id, stream.mid] for mid, stream in offer.streams_by_mid.items()
+    ]
     streams = [
         SubscribedStream(mid=mid, feed_id=stream.feed_id, source=SOURCE_BY_MID[stream.mid])
         for mid, stream in offer.streams_by_mid.items()
@@ -77,8 +81,11 @@ def close_subscriber(participant: CallParticipant) -> None:
     participant.subscriptions = []
 
 
-def get_subscriptions(participant: CallParticipant) -> set[PublishedStream]:
-    return {PublishedStream(feed_id, mid) for feed_id, mid in participant.subscriptions}
+def get_subscriptions(participant: CallParticipant) -> dict[str, PublishedStream]:
+    return {
+        mid: PublishedStream(feed_id, feed_mid)
+        for mid, feed_id, feed_mid in participant.subscriptions
+    }
 
 
 def list_receivable_streams(receiver: CallParticipant) -> set[PublishedStream]:

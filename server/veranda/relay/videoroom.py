@@ -52,10 +52,7 @@ def join_as_publisher(handle: Handle, room_id: str, feed_id: str) -> None:
 def answer_publisher_offer(handle: Handle, sdp: str) -> str:
     # `rid_order` says that the offer lists its simulcast layers from low to high.
     jsep = {"type": "offer", "sdp": sdp, "rid_order": "lmh"}
-    reply = send_plugin_request(handle, {"request": "configure"}, jsep=jsep)
-    if reply.sdp is None:
-        raise RelayRefusedError("configure returned no answer")
-    return reply.sdp
+    return get_sdp(send_plugin_request(handle, {"request": "configure"}, jsep=jsep))
 
 
 def set_stream_muted(
@@ -97,9 +94,9 @@ def add_subscriptions(handle: Handle, streams: Collection[PublishedStream]) -> S
     return parse_subscriber_offer(send_plugin_request(handle, body))
 
 
-def restart_subscriber_ice(handle: Handle) -> SubscriberOffer:
-    body = {"request": "configure", "restart": True}
-    return parse_subscriber_offer(send_plugin_request(handle, body))
+def restart_subscriber_ice(handle: Handle) -> str:
+    """Return a new offer with the same streams."""
+    return get_sdp(send_plugin_request(handle, {"request": "configure", "restart": True}))
 
 
 def accept_subscriber_answer(handle: Handle, sdp: str) -> None:
@@ -119,12 +116,16 @@ def serialize_streams(streams: Collection[PublishedStream]) -> list[JsonObject]:
     return [{"feed": stream.feed_id, "mid": stream.mid} for stream in sorted(streams)]
 
 
-def parse_subscriber_offer(reply: PluginReply) -> SubscriberOffer:
+def get_sdp(reply: PluginReply) -> str:
     if reply.sdp is None:
-        raise RelayRefusedError("relay sent no offer; the previous one may be unanswered")
+        raise RelayRefusedError("relay sent no SDP; a previous offer may be unanswered")
+    return reply.sdp
+
+
+def parse_subscriber_offer(reply: PluginReply) -> SubscriberOffer:
     streams_by_mid = {
         item["mid"]: PublishedStream(item["feed_id"], item["feed_mid"])
         for item in reply.data["streams"]
         if "feed_id" in item
     }
-    return SubscriberOffer(reply.sdp, streams_by_mid)
+    return SubscriberOffer(get_sdp(reply), streams_by_mid)

@@ -43,7 +43,7 @@ export function JoinCallBar({ scopeId }: { scopeId: string }): ReactNode {
       <CallSummary
         tone="success"
         title={t('calls.inProgress')}
-        subtitle={formatList(call.participants.map(({ user }) => user.displayName))}
+        subtitle={formatList(call.participants.map(({ name }) => name))}
       />
       <Button
         label={t('calls.join')}

@@ -22,7 +22,7 @@ type ParticipantModerationButtonsProps = {
 export function ParticipantModerationButtons({
   communityId,
   channelId,
-  participant: { user, isMutedByModerator },
+  participant: { user, name, isMutedByModerator },
 }: ParticipantModerationButtonsProps): ReactNode {
   const { t } = useTranslation();
   const channel = useCommunityQuery(communityId).data?.channels.find(({ id }) => id === channelId);
@@ -30,7 +30,6 @@ export function ParticipantModerationButtons({
   const path = { scopeId: channelId, userId: user.id };
   const muteMutation = useMuteParticipantMutation(path);
   const disconnectMutation = useDisconnectParticipantMutation(path);
-  const name = user.displayName;
 
   async function confirmDisconnect(): Promise<void> {
     const isConfirmed = await confirmAction({

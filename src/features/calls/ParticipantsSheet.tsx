@@ -27,7 +27,7 @@ export function ParticipantsSheet({
             </ProfileLink>
             <View style={styles.name}>
               <Text font="semibold" numberOfLines={1}>
-                {participant.user.displayName}
+                {participant.name}
               </Text>
               <Text variant="footnote" color="textMuted" numberOfLines={1}>
                 {participant.isMutedByModerator

@@ -19,7 +19,7 @@ import { ParticipantStateIcons } from './ParticipantStateIcons';
 export function VoiceChannelParticipants({ call }: { call: Call }): ReactNode {
   const styles = useStyles(themedStyles);
   const sheet = useDisclosure();
-  const labels = call.participants.map((item) => describeParticipant(item.user.displayName, item));
+  const labels = call.participants.map((item) => describeParticipant(item.name, item));
   return (
     <>
       <Touchable
@@ -53,7 +53,7 @@ function ParticipantLine({ participant }: { participant: CallParticipant }): Rea
         numberOfLines={1}
         style={styles.name}
       >
-        {participant.user.displayName}
+        {participant.name}
       </Text>
       <ParticipantStateIcons participant={participant} />
     </View>

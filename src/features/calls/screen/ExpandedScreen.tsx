@@ -29,7 +29,7 @@ export function ExpandedScreen({ session, participant, onClose }: ExpandedScreen
     <>
       <View style={styles.header}>
         <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
-          {t('calls.screenOf', { name: participant.user.displayName })}
+          {t('calls.screenOf', { name: participant.name })}
         </Text>
         <SourceButton session={session} source="microphone" size={38} />
         <IconButton

@@ -41,7 +41,7 @@ export function PersonTile({
   const { id, user, activeSources, isConnected } = participant;
   const isSpeaking = useStore(session.store, (state) => state.speakingParticipantIds.includes(id));
   const isMuted = isConnected && !activeSources.includes('microphone');
-  const name = isOwn ? t('common.you') : user.displayName;
+  const name = isOwn ? t('common.you') : participant.name;
   const [, hue] = getAvatarGradient(user.id);
   return (
     <View

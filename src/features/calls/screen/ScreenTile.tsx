@@ -38,7 +38,7 @@ export function ScreenTile({
     );
   }
 
-  const label = t('calls.screenOf', { name: participant.user.displayName });
+  const label = t('calls.screenOf', { name: participant.name });
   return (
     <Touchable
       aria-label={label}
