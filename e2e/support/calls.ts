@@ -141,7 +141,7 @@ export async function ignoreServerCallState(page: Page): Promise<void> {
     const { send } = WebSocket.prototype;
     const socket = await new Promise<WebSocket>((resolve) => {
       WebSocket.prototype.send = function (data) {
-        resolve(this);
+        if (String(data).includes('call.heartbeat')) resolve(this);
         send.call(this, data);
       };
     });

@@ -39,8 +39,11 @@ export function PersonTile({
   const { t } = useTranslation();
   const styles = useStyles(themedStyles);
   const { id, user, activeSources, isConnected } = participant;
-  const isSpeaking = useStore(session.store, (state) => state.speakingParticipantIds.includes(id));
   const isMuted = isConnected && !activeSources.includes('microphone');
+  const isSpeaking = useStore(
+    session.store,
+    (state) => !isMuted && state.speakingParticipantIds.includes(id),
+  );
   const name = isOwn ? t('common.you') : participant.name;
   const [, hue] = getAvatarGradient(user.id);
   return (
