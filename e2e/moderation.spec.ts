@@ -42,6 +42,7 @@ test('a ban removes recent messages and is listed with its reason', async ({ ope
   await fillField(page, 'Reason (optional)', 'Advertising');
   await tapDialogButton(page, 'Ban');
   await expect(page.getByRole('searchbox', { name: 'Search members' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.goto(`/communities/${communityId}/settings/bans`);
 
   await expect(page.getByText('“Advertising”')).toBeVisible();

@@ -17,14 +17,24 @@ import { SanctionRow } from '@/features/moderation/SanctionRow';
 
 import { useReportActionMutation } from './reportQueries';
 
-type ReportActionFormProps = { report: Report; onApplied: () => void };
+type ReportActionFormProps = {
+  report: Report;
+  /** The sanction whose options replace the list. */
+  sanction: Sanction | null;
+  onSelectSanction: (sanction: Sanction | null) => void;
+  onApplied: () => void;
+};
 
-/** Lists the report's available actions. A sanction then shows its options in place. */
-export function ReportActionForm({ report, onApplied }: ReportActionFormProps): ReactNode {
+/** Lists the report's available actions. */
+export function ReportActionForm({
+  report,
+  sanction,
+  onSelectSanction,
+  onApplied,
+}: ReportActionFormProps): ReactNode {
   const { t } = useTranslation();
   const { availableActions } = report;
   const canDeleteMessage = availableActions.includes('delete_message');
-  const [sanction, setSanction] = useState<Sanction | null>(null);
   const [deletesMessage, setDeletesMessage] = useState(canDeleteMessage);
   const { mutateAsync, isPending, variables } = useReportActionMutation(report);
   const pendingActions = isPending ? variables.actions : [];
@@ -46,7 +56,7 @@ export function ReportActionForm({ report, onApplied }: ReportActionFormProps): 
       <SanctionForm
         sanction={sanction}
         onSubmit={(options) => applyActions({ ...options, actions })}
-        onCancel={() => setSanction(null)}
+        onCancel={() => onSelectSanction(null)}
       >
         {canDeleteMessage && (
           <Card>
@@ -72,7 +82,12 @@ export function ReportActionForm({ report, onApplied }: ReportActionFormProps): 
         />
       )}
       {SANCTIONS.filter((item) => availableActions.includes(item)).map((item) => (
-        <SanctionRow key={item} sanction={item} hasDescription onPress={() => setSanction(item)} />
+        <SanctionRow
+          key={item}
+          sanction={item}
+          hasDescription
+          onPress={() => onSelectSanction(item)}
+        />
       ))}
       {availableActions.includes('suspend') && (
         <DestructiveRow

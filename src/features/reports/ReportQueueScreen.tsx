@@ -11,6 +11,7 @@ import { StateView } from '@/components/StateView';
 import { TopTabs } from '@/components/TopTabs';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { PagedCardList } from '@/features/connection/PagedCardList';
+import type { Sanction } from '@/features/moderation/moderationQueries';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { ReportActionForm } from './ReportActionForm';
@@ -29,9 +30,11 @@ export function ReportQueueScreen({ community }: { community?: Community }): Rea
   // The sheet is outside the list, because an action removes its report from the list.
   const sheet = useDisclosure();
   const [selectedReport, setSelectedReport] = useState<Report>();
+  const [sanction, setSanction] = useState<Sanction | null>(null);
 
   function openActions(report: Report): void {
     setSelectedReport(report);
+    setSanction(null);
     sheet.open();
   }
 
@@ -70,13 +73,18 @@ export function ReportQueueScreen({ community }: { community?: Community }): Rea
       />
       {selectedReport && (
         <Sheet
-          title={t('reports.actionSheetTitle', { name: selectedReport.targetUser.displayName })}
+          title={t(
+            sanction ? `moderation.sanctions.${sanction}.title` : 'reports.actionSheetTitle',
+            { name: selectedReport.targetUser.displayName },
+          )}
           isOpen={sheet.isOpen}
           onClose={sheet.close}
         >
           <ReportActionForm
             key={selectedReport.id}
             report={selectedReport}
+            sanction={sanction}
+            onSelectSanction={setSanction}
             onApplied={sheet.close}
           />
         </Sheet>
