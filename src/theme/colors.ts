@@ -44,7 +44,7 @@ const lightColors: Colors = {
   primaryText: '#0960cc',
   primaryTint: '#0960cc1a',
   pendingFill: '#4f74b0',
-  dangerText: '#c9202b',
+  dangerText: '#c31d28',
   dangerTint: '#c9202b1a',
   successText: '#17752f',
   successTint: '#17752f1a',
