@@ -30,6 +30,23 @@ test('a pin made offline reaches the other user after reconnecting', async ({ op
   await expect(getResultRows(bobPage, 'The address')).toBeVisible();
 });
 
+test('a pin made offline is listed at once', async ({ openApp }) => {
+  const { alice, bob, dmId } = await createDm();
+  await sendMessage(bob, dmId, 'The address');
+  const page = await openApp(alice);
+  await page.goto(`/scopes/${dmId}/pins`);
+  await expect(page.getByText('No pins yet')).toBeVisible();
+  await tapButton(page, 'Back');
+  await openConversation(page, 'Bob');
+  await goOffline(page);
+
+  await selectMessageAction(page, 'The address', 'Pin');
+  await tapButton(page, 'Details');
+  await tapButton(page, 'Pins');
+
+  await expect(getResultRows(page, 'The address')).toBeVisible();
+});
+
 test('a pin opens its message, far back in the history', async ({ openApp }) => {
   const { alice, bob, generalId } = await createCommunity();
   await sendPinnedMessage(alice, generalId, 'The rules');

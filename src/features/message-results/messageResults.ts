@@ -24,7 +24,7 @@ export function useUnblockedResults<Result extends MessageResult>(
   return results.filter(({ message }) => !blockedUserIds.has(message.authorId));
 }
 
-/** Applies edits, deletions and lost access to the paged results whose keys start with `queryKey`. */
+/** Applies edits, deletions and lost access to the paged results under `queryKey`. */
 export function subscribeToResultChanges(account: Account, queryKey: QueryKey): Unsubscribe {
   const { connection, queryClient } = account;
 
@@ -39,7 +39,8 @@ export function subscribeToResultChanges(account: Account, queryKey: QueryKey): 
   }
 
   function removeResults(predicate: (message: Message) => boolean): void {
-    if (!hasResult(predicate)) return;
+    // A response in flight may still contain a matching message.
+    if (!hasResult(predicate) && !queryClient.isFetching({ queryKey })) return;
     queryClient.setQueriesData<ResultPages>(
       { queryKey },
       (data) => data && omitResults(data, predicate),

@@ -32,12 +32,14 @@ export function PinRow({ message, canUnpin }: { message: Message; canUnpin: bool
         <MessageResultRow message={message} showsScope={false} />
       </View>
       {canUnpin && (
-        <IconButton
-          icon={PushPinSlashIcon}
-          label={t('pins.unpin')}
-          color="textMuted"
-          onPress={confirmUnpin}
-        />
+        <View style={styles.unpin}>
+          <IconButton
+            icon={PushPinSlashIcon}
+            label={t('pins.unpin')}
+            color="textMuted"
+            onPress={confirmUnpin}
+          />
+        </View>
       )}
     </View>
   );
@@ -56,4 +58,5 @@ const themedStyles = createThemedStyles((colors) => ({
     borderCurve: 'continuous',
   },
   message: { flex: 1 },
+  unpin: { marginTop: spacing.xxs, marginLeft: -spacing.md },
 }));

@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { orderBy } from 'es-toolkit/array';
+import { orderBy, unionBy } from 'es-toolkit/array';
 import { useStore } from 'zustand';
 
 import { type Account, useAccount } from '@/account/Account';
@@ -7,6 +7,7 @@ import type { Message } from '@/api/generated';
 import type { MessageResult } from '@/features/message-results/messageResults';
 import { applyMessageChange, getMessageChangeQueue } from '@/features/messages/messageChanges';
 import { subscribeToMessages } from '@/features/messages/messageEvents';
+import { getCachedWindow, WINDOW_NAMES } from '@/features/messages/messageQueries';
 import { defineQuery, type QueryDefinition } from '@/lib/defineQuery';
 import { refreshQueries, updateQuery } from '@/lib/queryUpdates';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
@@ -18,24 +19,28 @@ export function getPinsQuery({ api }: Account, scopeId: string): QueryDefinition
   });
 }
 
-/** Lists a scope's pins, with the user's unconfirmed edits, deletions and unpins applied. */
+/** Lists a scope's pins, with the user's unconfirmed message changes applied. */
 export function usePinsQuery(scopeId: string): UseQueryResult<MessageResult[]> {
   const account = useAccount();
   const { writes } = useStore(getMessageChangeQueue(account).store);
+  const changes = writes.filter(({ failureCode }) => !failureCode).map(({ payload }) => payload);
 
-  function applyQueuedChanges(message: Message): Message {
-    return writes
-      .filter(({ payload, failureCode }) => payload.messageId === message.id && !failureCode)
-      .reduce(
-        (result, { payload }) => applyMessageChange(result, payload, account.userId),
-        message,
-      );
+  function applyChanges(message: Message): Message {
+    return changes
+      .filter(({ messageId }) => messageId === message.id)
+      .reduce((result, change) => applyMessageChange(result, change, account.userId), message);
   }
 
-  return useQuery({
-    ...getPinsQuery(account, scopeId),
-    select: (pins) => sortPinned(pins.map(applyQueuedChanges)).map((message) => ({ message })),
-  });
+  function selectResults(pins: Message[]): MessageResult[] {
+    // A message whose pin is still queued is only in the chat's cache.
+    const changedMessages = listCachedMessages(account, scopeId).filter(({ id }) =>
+      changes.some(({ messageId }) => messageId === id),
+    );
+    const messages = unionBy(pins, changedMessages, ({ id }) => id).map(applyChanges);
+    return sortPinned(messages).map((message) => ({ message }));
+  }
+
+  return useQuery({ ...getPinsQuery(account, scopeId), select: selectResults });
 }
 
 export function subscribeToPinEvents(account: Account): Unsubscribe {
@@ -44,6 +49,10 @@ export function subscribeToPinEvents(account: Account): Unsubscribe {
     // A bulk deletion sends no event for each message.
     account.connection.subscribe('sync.required', () => refreshAllPins(account)),
   );
+}
+
+function listCachedMessages(account: Account, scopeId: string): Message[] {
+  return WINDOW_NAMES.flatMap((name) => getCachedWindow(account, scopeId, name)?.messages ?? []);
 }
 
 function updatePins(account: Account, message: Message): void {
