@@ -9,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { QueryContent } from '@/features/connection/QueryContent';
+import { useFriendshipsQuery } from '@/features/friends/friendQueries';
 import { SearchButton } from '@/features/search/SearchButton';
 import { sizes, spacing } from '@/theme/metrics';
 
@@ -19,6 +20,8 @@ import { NoConversationsState } from './NoConversationsState';
 export function ConversationListPanel(): ReactNode {
   const { t } = useTranslation();
   const query = useConversationListQuery();
+  const hasFriends = Boolean(useFriendshipsQuery().data?.accepted.length);
+  const canSearch = hasFriends || query.data?.length !== 0;
   return (
     <>
       <View style={styles.header}>
@@ -32,9 +35,7 @@ export function ConversationListPanel(): ReactNode {
           onPress={() => router.push('/conversations/new')}
         />
       </View>
-      {query.data?.length !== 0 && (
-        <SearchButton href="/conversations/search" style={styles.search} />
-      )}
+      {canSearch && <SearchButton href="/conversations/search" style={styles.search} />}
       <ConnectionBanner />
       <QueryContent query={query}>
         {(conversations) =>
