@@ -23,6 +23,8 @@ test('search in direct messages', async ({ signInAs }) => {
   await expect(page.getByText('No messages found')).toBeVisible();
   await captureScreen(page, 'search-empty');
   await goOffline(page);
+  // The route that lengthens names still answers requests while the page is offline.
+  await page.route(/v1\/conversations\/search/, (route) => route.abort());
   await page.getByRole('searchbox').fill('lake');
   await expect(page.getByText('Retry')).toBeVisible();
   await captureScreen(page, 'search-offline');
