@@ -23,7 +23,7 @@ test('notification settings', async ({ signInAs }) => {
 test('notification permission', async ({ signInAs }) => {
   const page = await signInAs();
   await resetPermission(page, 'refuse');
-  await openConversation(page, /^Maya/);
+  await openConversation(page, /^Priya/);
   await captureScreen(page, 'notifications-prompt');
   await tapButton(page, 'Back');
   await openNotificationSettings(page);

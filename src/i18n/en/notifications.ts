@@ -62,7 +62,7 @@ export const notifications = {
   batteryRestricted:
     'Android may pause Veranda and delay messages. Tap, find Veranda in the list of all apps, and choose Unrestricted or Don’t optimise.',
   batteryUnrestricted: 'Android lets Veranda run in the background.',
-  iosTitle: "Calls don't ring, and messages arrive late",
+  iosTitle: 'No ringing, and late messages',
   iosDescription:
     "Veranda doesn't use Apple's push service. Your iPhone checks for messages only when iOS allows it, which can take hours, and never after you swipe the app away.",
   iosRefresh: 'Background App Refresh',
@@ -82,9 +82,9 @@ export const notifications = {
       indefinite: 'Until I unmute',
     },
     explanations: {
-      conversation: "Messages won't notify you. Calls still ring.",
-      channel: "Nothing here will notify you. You'll still see a count of your mentions.",
-      community: "No channel will notify you. You'll still see a count of your mentions.",
+      conversation: "While muted, messages won't notify you. Calls still ring.",
+      channel: "While muted, nothing here notifies you. You'll still see a count of your mentions.",
+      community: "While muted, no channel notifies you. You'll still see a count of your mentions.",
     },
     communityMuted: 'The whole community is muted',
     levelLabel: 'Notify me about',

@@ -30,7 +30,7 @@ const MUTE_DURATIONS = [
   { name: 'indefinite', minuteCount: null },
 ] as const;
 
-export type MuteTarget = {
+type MuteTarget = {
   kind: 'conversation' | 'channel' | 'community';
   id: string;
   name: string;
