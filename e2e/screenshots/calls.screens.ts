@@ -29,6 +29,12 @@ async function waitForVideos(page: Page, count: number): Promise<void> {
 
 test('one-to-one calls', async ({ signInAs, openApp }) => {
   const { alice, bob, dmId } = await createDm();
+  if (test.info().project.name === 'small') {
+    // That project lengthens names in HTTP responses, but calls get theirs from the socket.
+    await bob.api.updateProfile({
+      body: { displayName: 'Bob Wolfeschlegelsteinhausen-Ber', about: '' },
+    });
+  }
   await sendMessages(bob, dmId, ['Call me when you can']);
   const [page, bobPage] = await Promise.all([
     signInAs(alice),
