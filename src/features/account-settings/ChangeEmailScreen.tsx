@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { useAccount } from '@/account/Account';
 import type { ChangeEmailRequest, CurrentUser } from '@/api/generated';
@@ -22,8 +22,8 @@ import { navigateBack } from '@/lib/navigation';
 
 import { AccountFormScreen } from './AccountFormScreen';
 
-const emailChangeSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
-const confirmationSchema = z.object({ code: mailedCodeSchema });
+const emailChangeSchema = v.object({ email: emailSchema, password: currentPasswordSchema });
+const confirmationSchema = v.object({ code: mailedCodeSchema });
 
 export function ChangeEmailScreen(): ReactNode {
   const { t } = useTranslation();
@@ -58,7 +58,7 @@ function NewEmailForm({ onSubmit }: NewEmailFormProps): ReactNode {
   const { t } = useTranslation();
   const email = useCurrentUserQuery().data?.email;
   const form = useForm({
-    resolver: zodResolver(emailChangeSchema),
+    resolver: valibotResolver(emailChangeSchema),
     mode: 'onTouched',
     defaultValues: { email: '', password: '' },
   });
@@ -104,7 +104,10 @@ type ConfirmationFormProps = {
 function ConfirmationForm({ request, onConfirmed }: ConfirmationFormProps): ReactNode {
   const { t } = useTranslation();
   const { api } = useAccount();
-  const form = useForm({ resolver: zodResolver(confirmationSchema), defaultValues: { code: '' } });
+  const form = useForm({
+    resolver: valibotResolver(confirmationSchema),
+    defaultValues: { code: '' },
+  });
   const { submit } = useFormSubmit(
     form,
     async (body) => onConfirmed((await api.confirmEmail({ body })).data),

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { useAccount } from '@/account/Account';
 import type { ChangePasswordRequest } from '@/api/generated';
@@ -17,7 +17,7 @@ import { navigateBack } from '@/lib/navigation';
 import { AccountFormScreen } from './AccountFormScreen';
 import { refreshDevices } from './deviceQueries';
 
-const passwordChangeSchema = z.object({
+const passwordChangeSchema = v.object({
   currentPassword: currentPasswordSchema,
   newPassword: newPasswordSchema,
 });
@@ -26,7 +26,7 @@ export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const form = useForm({
-    resolver: zodResolver(passwordChangeSchema),
+    resolver: valibotResolver(passwordChangeSchema),
     mode: 'onTouched',
     defaultValues: { currentPassword: '', newPassword: '' },
   });

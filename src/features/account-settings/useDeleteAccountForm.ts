@@ -1,9 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { isPlainObject } from 'es-toolkit/predicate';
 import { useMutation } from '@tanstack/react-query';
 import { noop } from 'es-toolkit/function';
 import { t } from 'i18next';
 import { type Control, useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { useAccount } from '@/account/Account';
 import { closeAccount } from '@/account/accountLifecycle';
@@ -30,16 +31,18 @@ export function useDeleteAccountForm(
   communities: CommunitySummary[],
 ): DeleteAccountForm {
   const account = useAccount();
-  const schema = z.object({
-    newOwners: z.custom<NewOwners>().check(
-      z.refine((newOwners) => communities.every(({ id }) => id in newOwners), {
-        error: () => t('accountSettings.deletion.choiceRequired'),
-      }),
+  const schema = v.object({
+    newOwners: v.pipe(
+      v.custom<NewOwners>(isPlainObject),
+      v.check(
+        (newOwners) => communities.every(({ id }) => id in newOwners),
+        () => t('accountSettings.deletion.choiceRequired'),
+      ),
     ),
-    password: z.nullable(currentPasswordSchema),
+    password: v.nullable(currentPasswordSchema),
   });
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schema),
     defaultValues: { newOwners: {}, password: user.hasPassword ? '' : null },
   });
   const deletionMutation = useMutation({

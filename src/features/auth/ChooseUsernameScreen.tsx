@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -30,7 +30,7 @@ function ChooseUsernameForm({ grant, newcomer }: HostedSignUp): ReactNode {
   const { signUpWithHostedLogin } = useAuthActions();
   const inviteCode = useInitialInviteCode(newcomer.registrationMode);
   const form = useForm({
-    resolver: zodResolver(newcomerSchema),
+    resolver: valibotResolver(newcomerSchema),
     mode: 'onTouched',
     defaultValues: {
       inviteCode,

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
 import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
@@ -19,7 +19,7 @@ import { AuthScreenLayout } from './AuthScreenLayout';
 import { EMAIL_INPUT_PROPS } from './inputProps';
 import { useAuthActions } from './useAuthActions';
 
-const codeRequestSchema = z.object({ email: emailSchema });
+const codeRequestSchema = v.object({ email: emailSchema });
 
 type ForgotPasswordScreenProps = { initialEmail: string };
 
@@ -45,7 +45,7 @@ function CodeRequestForm({ initialEmail }: ForgotPasswordScreenProps): ReactNode
   const { t } = useTranslation();
   const { requestResetCode } = useAuthActions();
   const form = useForm({
-    resolver: zodResolver(codeRequestSchema),
+    resolver: valibotResolver(codeRequestSchema),
     mode: 'onTouched',
     defaultValues: { email: initialEmail },
   });

@@ -3,6 +3,7 @@ import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
 import type { ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 
 import type { RegistrationMode } from '@/api/generated';
 import { Card } from '@/components/Card';
@@ -29,7 +30,7 @@ export function NewcomerFields({
   const { control, setFocus } = useFormContext<NewcomerValues>();
   const username = useWatch({ control, name: 'username' });
   const { errors, defaultValues } = useFormState({ control });
-  const isUsernameValid = usernameSchema.safeParse(username).success && !errors.username;
+  const isUsernameValid = v.is(usernameSchema, username) && !errors.username;
 
   return (
     <>

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
@@ -16,13 +16,13 @@ import { getNextFieldProps, MAILED_CODE_INPUT_PROPS } from './inputProps';
 import { NewPasswordField } from './NewPasswordField';
 import { useAuthActions } from './useAuthActions';
 
-const resetSchema = z.object({ code: mailedCodeSchema, newPassword: newPasswordSchema });
+const resetSchema = v.object({ code: mailedCodeSchema, newPassword: newPasswordSchema });
 
 export function ResetPasswordScreen({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();
   const { requestResetCode, resetPassword } = useAuthActions();
   const form = useForm({
-    resolver: zodResolver(resetSchema),
+    resolver: valibotResolver(resetSchema),
     mode: 'onTouched',
     defaultValues: { code: '', newPassword: '' },
   });

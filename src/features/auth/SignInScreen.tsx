@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
 import { IdentificationBadgeIcon } from 'phosphor-react-native/src/icons/IdentificationBadge';
 import type { ReactNode } from 'react';
@@ -46,7 +46,7 @@ function PasswordSignInScreen(): ReactNode {
   const { t } = useTranslation();
   const { signIn } = useAuthActions();
   const form = useForm({
-    resolver: zodResolver(signInSchema),
+    resolver: valibotResolver(signInSchema),
     mode: 'onTouched',
     defaultValues: { email: '', password: '' },
   });

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -31,7 +31,7 @@ function PasswordSignUpScreen(): ReactNode {
   const { registrationMode } = useSelectedServer().info;
   const inviteCode = useInitialInviteCode(registrationMode);
   const form = useForm({
-    resolver: zodResolver(signUpSchema),
+    resolver: valibotResolver(signUpSchema),
     mode: 'onTouched',
     defaultValues: { inviteCode, displayName: '', username: '', email: '', password: '' },
   });

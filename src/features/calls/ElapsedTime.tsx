@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { Span } from '@/components/Text';

@@ -1,22 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { InlineError } from '@/components/InlineError';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { hasLengthBetween } from '@/lib/text';
+import { createTextSchema } from '@/lib/createTextSchema';
 
-const nameSchema = z.object({
-  name: z
-    .string()
-    .check(
-      z.trim(),
-      z.refine(hasLengthBetween(2, 100), { error: () => t('communities.nameLength') }),
-    ),
+const nameSchema = v.object({
+  name: createTextSchema(2, 100, () => t('communities.nameLength')),
 });
 
 type CommunityNameFormProps = {
@@ -32,7 +27,10 @@ export function CommunityNameForm({
   submitLabel,
   onSubmit,
 }: CommunityNameFormProps): ReactNode {
-  const form = useForm({ resolver: zodResolver(nameSchema), defaultValues: { name: initialName } });
+  const form = useForm({
+    resolver: valibotResolver(nameSchema),
+    defaultValues: { name: initialName },
+  });
   const { submit, isSubmitting, formError } = useFormSubmit(form, onSubmit);
   return (
     <>

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
@@ -16,7 +16,7 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import { useSendFriendRequestMutation } from './friendMutations';
 
-const friendRequestSchema = z.object({ username: usernameSchema });
+const friendRequestSchema = v.object({ username: usernameSchema });
 
 export function AddFriendSheet({ isOpen, onClose }: SheetControlProps): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ function AddFriendForm({ onSent }: { onSent: () => void }): ReactNode {
   const currentUser = useCurrentUserQuery().data;
   const sendRequestMutation = useSendFriendRequestMutation();
   const form = useForm({
-    resolver: zodResolver(friendRequestSchema),
+    resolver: valibotResolver(friendRequestSchema),
     defaultValues: { username: '' },
   });
 

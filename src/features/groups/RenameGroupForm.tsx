@@ -1,22 +1,20 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { InlineError } from '@/components/InlineError';
 import type { ConversationDetails } from '@/features/conversations/conversationDetails';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { hasLengthBetween } from '@/lib/text';
+import { createTextSchema } from '@/lib/createTextSchema';
 
 import { useRenameGroupMutation } from './groupMutations';
 
-const renameSchema = z.object({
-  name: z
-    .string()
-    .check(z.trim(), z.refine(hasLengthBetween(0, 100), { error: () => t('groups.nameTooLong') })),
+const renameSchema = v.object({
+  name: createTextSchema(0, 100, () => t('groups.nameTooLong')),
 });
 
 type RenameGroupFormProps = { group: ConversationDetails; onSaved: () => void };
@@ -24,7 +22,7 @@ type RenameGroupFormProps = { group: ConversationDetails; onSaved: () => void };
 export function RenameGroupForm({ group, onSaved }: RenameGroupFormProps): ReactNode {
   const renameMutation = useRenameGroupMutation(group.id);
   const form = useForm({
-    resolver: zodResolver(renameSchema),
+    resolver: valibotResolver(renameSchema),
     defaultValues: { name: group.name ?? '' },
   });
   const { submit, isSubmitting, formError } = useFormSubmit(form, (values) =>

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { useAccount } from '@/account/Account';
 import type { InvitePreview } from '@/api/generated';
@@ -15,15 +15,19 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { parseInviteInput } from './inviteLink';
 import { InvitePreviewCard } from './InvitePreviewCard';
 
-const joinSchema = z.object({
-  invite: z.string().check(z.trim(), z.minLength(1, { error: () => t('invites.inputRequired') })),
+const joinSchema = v.object({
+  invite: v.pipe(
+    v.string(),
+    v.trim(),
+    v.minLength(1, () => t('invites.inputRequired')),
+  ),
 });
 
 /** Takes a code or a link, and then shows the community's preview in its place. */
 export function JoinCommunityForm({ onFinished }: { onFinished: () => void }): ReactNode {
   const { api, server } = useAccount();
   const [result, setResult] = useState<{ code: string; preview: InvitePreview }>();
-  const form = useForm({ resolver: zodResolver(joinSchema), defaultValues: { invite: '' } });
+  const form = useForm({ resolver: valibotResolver(joinSchema), defaultValues: { invite: '' } });
 
   async function lookUpInvite({ invite }: { invite: string }): Promise<void> {
     const reference = parseInviteInput(invite);

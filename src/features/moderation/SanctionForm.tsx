@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
@@ -34,10 +34,10 @@ const DURATION_FIELDS = {
   ban: { name: 'purgeHours', labelKey: 'purgeLabel', options: PURGE_HOURS },
 } as const;
 
-const sanctionSchema = z.object({
+const sanctionSchema = v.object({
   reason: noteSchema,
-  timeoutMinutes: z.number(),
-  purgeHours: z.number(),
+  timeoutMinutes: v.number(),
+  purgeHours: v.number(),
 });
 
 type SanctionFormProps = {
@@ -57,7 +57,7 @@ export function SanctionForm({
 }: SanctionFormProps): ReactNode {
   const { t } = useTranslation();
   const form = useForm({
-    resolver: zodResolver(sanctionSchema),
+    resolver: valibotResolver(sanctionSchema),
     defaultValues: { reason: '', timeoutMinutes: 60, purgeHours: 0 },
   });
   const { submit, isSubmitting, formError } = useFormSubmit(form, onSubmit);

@@ -1,12 +1,6 @@
 import { t } from 'i18next';
-import * as z from 'zod/mini';
 
-import { hasLengthBetween } from '@/lib/text';
+import { createTextSchema } from '@/lib/createTextSchema';
 
 /** The note of a report, or the reason for a sanction. */
-export const noteSchema = z
-  .string()
-  .check(
-    z.trim(),
-    z.refine(hasLengthBetween(0, 500), { error: () => t('moderation.textTooLong') }),
-  );
+export const noteSchema = createTextSchema(0, 500, () => t('moderation.textTooLong'));

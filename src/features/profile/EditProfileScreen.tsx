@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { t as translate } from 'i18next';
 import type { ReactNode } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { useAccount } from '@/account/Account';
 import type { CurrentUser, UpdateProfileRequest } from '@/api/generated';
@@ -19,19 +19,17 @@ import { QueryContent } from '@/features/connection/QueryContent';
 import { cacheCurrentUser, useCurrentUserQuery } from '@/features/users/userQueries';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { countCharacters, hasLengthBetween } from '@/lib/text';
+import { createTextSchema } from '@/lib/createTextSchema';
+import { countCharacters } from '@/lib/text';
 
 import { AvatarEditor } from './AvatarEditor';
 
 const MAX_ABOUT_LENGTH = 190;
 
-const profileSchema = z.object({
+const profileSchema = v.object({
   displayName: displayNameSchema,
-  about: z.string().check(
-    z.trim(),
-    z.refine(hasLengthBetween(0, MAX_ABOUT_LENGTH), {
-      error: () => translate('profile.aboutTooLong', { maximum: MAX_ABOUT_LENGTH }),
-    }),
+  about: createTextSchema(0, MAX_ABOUT_LENGTH, () =>
+    translate('profile.aboutTooLong', { maximum: MAX_ABOUT_LENGTH }),
   ),
 });
 
@@ -58,7 +56,7 @@ function ProfileForm({ user }: { user: CurrentUser }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const form = useForm({
-    resolver: zodResolver(profileSchema),
+    resolver: valibotResolver(profileSchema),
     mode: 'onChange',
     defaultValues: { displayName: user.displayName, about: user.about },
   });

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { t } from 'i18next';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
@@ -6,7 +6,7 @@ import { ScalesIcon } from 'phosphor-react-native/src/icons/Scales';
 import { SmileyAngryIcon } from 'phosphor-react-native/src/icons/SmileyAngry';
 import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { useAccount } from '@/account/Account';
 import type { ReportReason } from '@/api/generated';
@@ -33,8 +33,8 @@ const REASON_ICONS = {
   other: DotsThreeIcon,
 };
 
-const reportSchema = z.object({
-  reason: z.enum(REASONS, { error: () => t('reports.reasonRequired') }),
+const reportSchema = v.object({
+  reason: v.picklist(REASONS, () => t('reports.reasonRequired')),
   note: noteSchema,
 });
 
@@ -47,7 +47,7 @@ export function ReportForm({ subject, isAboutOwner = false, onSent }: ReportForm
   // The default for the owner is the server admin, because there may be no other moderator.
   const [isForServerAdmin, setIsForServerAdmin] = useState(isAboutOwner || !communityId);
   const form = useForm({
-    resolver: zodResolver(reportSchema),
+    resolver: valibotResolver(reportSchema),
     mode: 'onChange',
     defaultValues: { note: '' },
   });

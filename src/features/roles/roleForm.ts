@@ -1,24 +1,23 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { isString } from 'es-toolkit/predicate';
 import { t } from 'i18next';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { Permission, Role, RoleColor } from '@/api/generated';
-import { hasLengthBetween } from '@/lib/text';
+import { createTextSchema } from '@/lib/createTextSchema';
 
-const roleSchema = z.object({
-  name: z
-    .string()
-    .check(z.trim(), z.refine(hasLengthBetween(1, 32), { error: () => t('roles.nameLength') })),
-  color: z.custom<RoleColor>(),
-  permissions: z.array(z.custom<Permission>()),
+const roleSchema = v.object({
+  name: createTextSchema(1, 32, () => t('roles.nameLength')),
+  color: v.custom<RoleColor>(isString),
+  permissions: v.array(v.custom<Permission>(isString)),
 });
 
-export type RoleValues = z.infer<typeof roleSchema>;
+export type RoleValues = v.InferOutput<typeof roleSchema>;
 
 export function useRoleForm(role?: Role): UseFormReturn<RoleValues> {
   return useForm({
-    resolver: zodResolver(roleSchema),
+    resolver: valibotResolver(roleSchema),
     defaultValues: {
       name: role?.name ?? '',
       color: role?.color ?? 'blue',

@@ -1,5 +1,5 @@
 import { compare, validate } from 'compare-versions';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { getServerId, type Server } from '@/account/Server';
 import { isConnectionError } from '@/api/ApiError';
@@ -11,10 +11,10 @@ import { ServerCheckError } from './ServerCheckError';
 
 const MINIMUM_SERVER_VERSION = '0.1.0';
 
-const versionSchema = z.string().check(z.refine(validate));
-const identitySchema = z.object({
-  software: z.literal('veranda'),
-  name: z.string(),
+const versionSchema = v.pipe(v.string(), v.check(validate));
+const identitySchema = v.object({
+  software: v.literal('veranda'),
+  name: v.string(),
   version: versionSchema,
   minimumAppVersion: versionSchema,
 });
@@ -28,7 +28,7 @@ export async function checkServer(baseUrl: string, isHosted: boolean): Promise<C
     .catch((error: unknown) => {
       throw new ServerCheckError(isConnectionError(error) ? 'unreachable' : 'notVeranda');
     });
-  if (!identitySchema.safeParse(info).success) {
+  if (!v.is(identitySchema, info)) {
     throw new ServerCheckError('notVeranda');
   }
   if (compare(info.version, MINIMUM_SERVER_VERSION, '<')) {

@@ -1,4 +1,4 @@
-import { isToday } from 'date-fns';
+import { isToday } from 'date-fns/isToday';
 import { t } from 'i18next';
 import { useMemo } from 'react';
 

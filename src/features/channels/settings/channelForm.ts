@@ -1,40 +1,28 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { t } from 'i18next';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { Channel, CreateChannelRequest } from '@/api/generated';
-import { hasLengthBetween } from '@/lib/text';
+import { createTextSchema } from '@/lib/createTextSchema';
 
 import { listCategories } from '../channelCategories';
 
-const channelSchema = z.object({
-  kind: z.enum(['text', 'voice']),
-  name: z
-    .string()
-    .check(z.trim(), z.refine(hasLengthBetween(1, 50), { error: () => t('channels.nameLength') })),
-  topic: z
-    .string()
-    .check(
-      z.trim(),
-      z.refine(hasLengthBetween(0, 250), { error: () => t('channels.topicTooLong') }),
-    ),
-  category: z
-    .string()
-    .check(
-      z.trim(),
-      z.refine(hasLengthBetween(0, 50), { error: () => t('channels.categoryTooLong') }),
-    ),
-  slowModeSeconds: z.number(),
-  isPrivate: z.boolean(),
+const channelSchema = v.object({
+  kind: v.picklist(['text', 'voice']),
+  name: createTextSchema(1, 50, () => t('channels.nameLength')),
+  topic: createTextSchema(0, 250, () => t('channels.topicTooLong')),
+  category: createTextSchema(0, 50, () => t('channels.categoryTooLong')),
+  slowModeSeconds: v.number(),
+  isPrivate: v.boolean(),
 });
 
-export type ChannelValues = z.infer<typeof channelSchema>;
+export type ChannelValues = v.InferOutput<typeof channelSchema>;
 
 /** Fields that the user has not edited follow later changes to `channel`. */
 export function useChannelForm(channel?: Channel): UseFormReturn<ChannelValues> {
   return useForm({
-    resolver: zodResolver(channelSchema),
+    resolver: valibotResolver(channelSchema),
     resetOptions: { keepDirtyValues: true, keepDirty: true },
     values: {
       kind: channel?.kind ?? 'text',

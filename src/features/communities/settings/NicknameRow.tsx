@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { t } from 'i18next';
 import { IdentificationBadgeIcon } from 'phosphor-react-native/src/icons/IdentificationBadge';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { Community } from '@/api/generated';
 import { Button } from '@/components/Button';
@@ -13,17 +13,12 @@ import { SettingsRow } from '@/components/SettingsRow';
 import { Sheet } from '@/components/Sheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { hasLengthBetween } from '@/lib/text';
+import { createTextSchema } from '@/lib/createTextSchema';
 
 import { useSetNicknameMutation } from '../communityMutations';
 
-const nicknameSchema = z.object({
-  nickname: z
-    .string()
-    .check(
-      z.trim(),
-      z.refine(hasLengthBetween(0, 32), { error: () => t('communities.nickname.tooLong') }),
-    ),
+const nicknameSchema = v.object({
+  nickname: createTextSchema(0, 32, () => t('communities.nickname.tooLong')),
 });
 
 export function NicknameRow({ community }: { community: Community }): ReactNode {
@@ -48,7 +43,7 @@ type NicknameFormProps = { community: Community; onSaved: () => void };
 function NicknameForm({ community, onSaved }: NicknameFormProps): ReactNode {
   const nicknameMutation = useSetNicknameMutation(community.id);
   const form = useForm({
-    resolver: zodResolver(nicknameSchema),
+    resolver: valibotResolver(nicknameSchema),
     defaultValues: { nickname: community.nickname ?? '' },
   });
   const { submit, isSubmitting, formError } = useFormSubmit(form, ({ nickname }) =>
