@@ -14,7 +14,7 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-export function findProgram(name: string): string | undefined {
+function findProgram(name: string): string | undefined {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
   return directories.map((directory) => path.join(directory, name)).find(existsSync);
 }

@@ -7,7 +7,7 @@ import type { TypingEvent } from '@/api/generated';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
 
 const TYPING_REPEAT_MS = 4000;
-export const TYPING_EXPIRY_MS = 6000;
+const TYPING_EXPIRY_MS = 6000;
 
 type Typist = TypingEvent & { expiryTimer: ReturnType<typeof setTimeout> };
 
