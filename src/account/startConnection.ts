@@ -10,6 +10,7 @@ import type { Account } from './Account';
 export function startConnection({ connection, queryClient }: Account): Unsubscribe {
   return combineSubscriptions(
     connection.subscribeToConnect(() => void refreshQueries(queryClient)),
+    connection.subscribe('events.missed', () => void refreshQueries(queryClient)),
     retainWhile(connection, focusManager.subscribe, () => focusManager.isFocused()),
   );
 }

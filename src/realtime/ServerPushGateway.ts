@@ -26,6 +26,7 @@ export class ServerPushGateway implements PushGateway {
     this.closeConnection = combineSubscriptions(
       connection.subscribe('push', (payload) => this.retryOnFailure(this.deliverPush(payload))),
       connection.subscribeToConnect(() => this.retryOnFailure(this.collectQueue())),
+      connection.subscribe('events.missed', () => this.retryOnFailure(this.collectQueue())),
       subscribeToNetworkChanges(connection),
       connection.retain(),
     );

@@ -14,6 +14,12 @@ class ServerEvent(Schema):
     event_name: ClassVar[str]
 
 
+class EventsMissedEvent(ServerEvent):
+    """Events may have been lost while the socket stayed open. The device refetches its data."""
+
+    event_name = "events.missed"
+
+
 def publish_event(event: ServerEvent, user_ids: Iterable[str]) -> None:
     """Emit `event` to every device of `user_ids` when the current transaction commits."""
     rooms = [get_user_room(user_id) for user_id in user_ids]

@@ -16,10 +16,12 @@ from veranda.core.domains import import_domain_modules
 from veranda.core.error_handling import convert_exception
 from veranda.realtime import connections
 from veranda.realtime.dispatch import client_events, dispatch_event
+from veranda.realtime.flow_control import enable_flow_control
 
 logger = logging.getLogger(__name__)
 
 MAX_FRAME_BYTES = 256 * 1024
+SHUTDOWN_POLL_INTERVAL_SECONDS = 1
 
 
 def init_realtime(app: Flask, socket_manager: Manager) -> None:
@@ -36,7 +38,12 @@ def init_realtime(app: Flask, socket_manager: Manager) -> None:
         max_http_buffer_size=MAX_FRAME_BYTES,
         ping_interval=12,
         ping_timeout=10,
+        allow_binary_packets=False,
+        # Without these, each library adds a plain-text handler of its own.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
     )
+    enable_flow_control(socketio.server.eio)
     socketio.on_event("connect", partial(handle_handshake, accept_access_token))
     socketio.on_event("disconnect", handle_disconnect)
     import_domain_modules("socket_handlers")
@@ -60,8 +67,12 @@ def handle_handshake(accept_token: Callable[[str], None], auth: object = None) -
 
 
 def handle_disconnect(_reason: str) -> None:
-    connections.close_connection()
-    commit_transaction()
+    try:
+        connections.close_connection()
+        commit_transaction()
+    except Exception:
+        # Socket.IO would never free the socket if this raised. Its row expires by itself.
+        logger.exception("connection was not deleted")
 
 
 def disable_websocket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
@@ -84,3 +95,13 @@ def run_heartbeat(app: Flask) -> None:
                 commit_transaction()
         except Exception:
             logger.exception("connection heartbeat failed")
+
+
+def close_sockets_on_shutdown(app: Flask, is_shutting_down: Callable[[], bool]) -> None:
+    """gunicorn lets requests finish before a worker exits, but a socket never finishes."""
+    engineio_server = app.extensions["socketio"].server.eio
+    while True:
+        gevent.sleep(SHUTDOWN_POLL_INTERVAL_SECONDS)
+        if is_shutting_down():
+            for socket in list(engineio_server.sockets.values()):
+                socket.close(wait=False)
