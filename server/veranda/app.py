@@ -17,8 +17,10 @@ from veranda.core.database import commit_transaction, db, parse_database_url
 from veranda.core.domains import import_domain_modules
 from veranda.core.error_handling import create_error_response, register_error_handlers
 from veranda.core.ids import IdConverter
+from veranda.core.json_provider import JsonProvider
 from veranda.core.settings import Settings
 from veranda.notifications.devices import init_push_namespace
+from veranda.operations.security_headers import add_security_headers
 from veranda.realtime.setup import init_realtime
 
 API_PREFIX = "/api/v1"
@@ -35,6 +37,7 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
         json_errors=False,
         enable_openapi=False,
     )
+    app.json = JsonProvider(app)
     app.config.update(
         SECRET_KEY=settings.secret_key.get_secret_value(),
         JWT_SECRET_KEY=jwt.Key.load(settings.secret_key.get_secret_value(), "HS256"),
@@ -79,6 +82,8 @@ def register_routes(app: APIFlask) -> None:
     for module in import_domain_modules("root_routes"):
         app.register_blueprint(module.blueprint)
     app.before_request(authenticate_request)
+    # These run in reverse order, so the response to a failed commit also gets the headers.
+    app.after_request(add_security_headers)
     app.after_request(commit_request)
     register_error_handlers(app)
 

@@ -1,15 +1,20 @@
 """The production entry point of gunicorn, Celery and the `flask` command."""
 
+import gc
+
 from limits.storage import RedisStorage
 from limits.strategies import FixedWindowRateLimiter
 from pydantic import ValidationError
-from socketio import RedisManager
 
 from veranda.app import create_app
 from veranda.core.adapters import Adapters
 from veranda.core.background import CeleryTaskQueue
 from veranda.core.settings import Settings
 from veranda.mail.smtp import SmtpMailer, init_flask_mail
+from veranda.operations.logs import configure_logging
+from veranda.operations.request_log import init_request_log
+from veranda.operations.worker import connect_worker_signals
+from veranda.realtime.redis_manager import RecoveringRedisManager
 from veranda.storage.setup import create_file_store
 
 
@@ -25,13 +30,19 @@ def create_adapters(settings: Settings) -> Adapters:
     return Adapters(
         task_queue=CeleryTaskQueue(),
         rate_limiter=FixedWindowRateLimiter(RedisStorage(settings.redis_url, wrap_exceptions=True)),
-        socket_manager=RedisManager(settings.redis_url),
+        socket_manager=RecoveringRedisManager(settings.redis_url),
         file_store=create_file_store(settings),
         mailer=SmtpMailer() if settings.mail_server else None,
     )
 
 
 settings = load_settings()
+configure_logging(settings.log_level.upper())
 app = create_app(settings, create_adapters(settings))
 init_flask_mail(app, settings)
+init_request_log(app)
 celery = app.extensions["celery"]
+connect_worker_signals()
+# The collector then skips these objects, so Celery's forked scheduler keeps sharing their memory.
+gc.collect()
+gc.freeze()

@@ -36,6 +36,12 @@ def create_celery(app: Flask, broker_url: str) -> Celery:
         # A task is redelivered when its worker dies, so every task must be safe to repeat.
         task_acks_late=True,
         task_reject_on_worker_lost=True,
+        # While Redis is down, enqueueing fails at once, so that it does not delay a send's ack.
+        broker_transport_options={"max_retries": 0},
+        task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
+        broker_connection_max_retries=None,
+        # Keeps no state on disk. Instead, a worker that starts runs every periodic task.
+        beat_scheduler="celery.beat:Scheduler",
         beat_schedule={
             task.name: {"task": task.name, "schedule": interval}
             for module in import_domain_modules("tasks")

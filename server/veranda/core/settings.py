@@ -1,5 +1,6 @@
 from enum import StrEnum
 from pathlib import Path
+from typing import Literal
 
 from flask import current_app
 from pydantic import Field, SecretStr, ValidationInfo, field_validator
@@ -38,6 +39,7 @@ class Settings(BaseSettings):
     trusted_proxy_count: int = Field(default=1, ge=0)
     rate_limit_multiplier: int = Field(default=1, ge=1)
     bcrypt_log_rounds: int = Field(default=12, ge=4)
+    log_level: Literal["info", "warning", "error"] = "info"
 
     # Mail is off while `mail_server` is empty.
     mail_server: str = ""

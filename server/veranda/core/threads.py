@@ -1,6 +1,7 @@
 from collections.abc import Callable
 from typing import ParamSpec, TypeVar
 
+from gevent.monkey import is_module_patched
 from gevent.threadpool import ThreadPoolExecutor
 
 Parameters = ParamSpec("Parameters")
@@ -14,6 +15,9 @@ def run_in_thread(
     function: Callable[Parameters, ResultT], *args: Parameters.args, **kwargs: Parameters.kwargs
 ) -> ResultT:
     """Run CPU-bound `function` in a native thread, so that it does not stall the event loop."""
+    if not is_module_patched("socket"):
+        # There is no event loop, and the Celery worker's threads cannot share gevent's pool.
+        return function(*args, **kwargs)
 
     def call_function() -> ResultT | Exception:
         try:

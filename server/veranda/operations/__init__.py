@@ -1,0 +1,1 @@
+"""Running a server: logs, health routes, service checks and backups."""

@@ -1,0 +1,28 @@
+"""Hooks into the Celery worker's life cycle."""
+
+import logging
+from typing import Any
+
+from celery import current_app, signals
+
+logger = logging.getLogger(__name__)
+
+
+def connect_worker_signals() -> None:
+    signals.setup_logging.connect(keep_logging_configuration)
+    signals.worker_ready.connect(enqueue_periodic_tasks)
+    signals.task_retry.connect(log_retry)
+
+
+def keep_logging_configuration(**_details: object) -> None:
+    """Celery replaces the log handlers unless `setup_logging` has a receiver."""
+
+
+def enqueue_periodic_tasks(**_details: object) -> None:
+    """Resume the work of a worker that was killed, without waiting for the schedule."""
+    for entry in current_app.conf.beat_schedule.values():
+        current_app.send_task(entry["task"])
+
+
+def log_retry(sender: Any, reason: Any, **_details: object) -> None:
+    logger.warning("task %s failed and will be retried", sender.name, exc_info=reason.exc)
