@@ -79,6 +79,7 @@ export default function getConfig(): ExpoConfig {
         { types: ['mediaPlayback', 'microphone', 'camera', 'remoteMessaging'] },
       ],
       './plugins/withCalls',
+      './plugins/withUserCertificates',
       'expo-background-task',
       ['expo-audio', { enableBackgroundPlayback: false }],
       ['expo-image-picker', { photosPermission: 'Veranda sends only the photos that you pick.' }],

@@ -43,3 +43,19 @@ test('the application enables the media projection service', () => {
 test.each(['ringtone', 'ringback'])('the %s is a raw resource', (sound) => {
   expect(project.hasFile(`${MAIN_DIRECTORY}/res/raw/incallmanager_${sound}.mp3`)).toBe(true);
 });
+
+test("only the system's and the user's certificate authorities are trusted", () => {
+  const resource = project.readFile(`${MAIN_DIRECTORY}/res/xml/network_security_config.xml`);
+
+  expect(manifest).toContain('android:networkSecurityConfig="@xml/network_security_config"');
+  expect(resource.match(/(?<=<certificates src=")\w+/g)).toEqual(['system', 'user']);
+});
+
+test.each([
+  ['main', false],
+  ['debug', true],
+])('cleartext traffic in the %s source set is permitted: %s', (sourceSet, isPermitted) => {
+  const resourcePath = `android/app/src/${sourceSet}/res/xml/network_security_config.xml`;
+
+  expect(project.readFile(resourcePath)).toContain(`cleartextTrafficPermitted="${isPermitted}"`);
+});
