@@ -13,7 +13,7 @@ from veranda.app import create_app
 from veranda.core.database import db
 from veranda.realtime.connections import local_identities
 
-pytest_plugins = ["tests.support.fixtures"]
+pytest_plugins = ["tests.support.fixtures", "tests.support.resources"]
 
 
 @pytest.fixture(scope="session")

@@ -1,11 +1,14 @@
 """The row types of the tables in `tables/`. A row's `{name}` is an id from `resource_ids`."""
 
 import json
+import pkgutil
 import re
 from dataclasses import dataclass
+from importlib import import_module
 from io import BytesIO
 from typing import NamedTuple
 
+from tests.access_control import tables
 from tests.support.clients import SocketClient
 from tests.support.images import encode_image
 from veranda.app import API_PREFIX
@@ -28,6 +31,14 @@ MEMBER = Outcomes(SUCCESS)
 PERMISSION = Outcomes("missing_permission")
 COMMUNITY_OWNER = Outcomes("owner_only")
 RESOURCE_OWNER = Outcomes("not_found")
+
+
+def list_operations():
+    return [
+        operation
+        for module in pkgutil.iter_modules(tables.__path__, prefix=f"{tables.__name__}.")
+        for operation in import_module(module.name).OPERATIONS
+    ]
 
 
 def expect_for_everyone(outcome):

@@ -1,19 +1,11 @@
 """Calls every route and socket event as three users who have no special rights."""
 
-import pkgutil
-from importlib import import_module
-
 import pytest
 
-from tests.access_control import tables
-from tests.access_control.operations import Outcomes
+from tests.access_control.operations import Outcomes, list_operations
 from veranda.realtime.dispatch import client_events
 
-OPERATIONS = [
-    operation
-    for module in pkgutil.iter_modules(tables.__path__, prefix=f"{tables.__name__}.")
-    for operation in import_module(module.name).OPERATIONS
-]
+OPERATIONS = list_operations()
 
 
 def test_every_route_and_socket_event_has_a_row(app, resource_ids):

@@ -1,62 +1,57 @@
-import os
-import secrets
-import sys
+from contextlib import closing
 from pathlib import Path
+from tempfile import TemporaryDirectory
 
 import pytest
 
 from tests.support.live_clients import LiveUser
-from tests.support.processes import find_free_port, require_program, run_process
-
-SERVER_DIRECTORY = Path(__file__).parents[2]
-
-
-@pytest.fixture(scope="module")
-def redis_url():
-    port = find_free_port()
-    command = [require_program("redis-server"), "--bind", "127.0.0.1", "--port", port, "--save", ""]
-    with run_process(command, port=port):
-        yield f"redis://127.0.0.1:{port}/0"
+from tests.support.processes import find_free_port
+from tests.support.stack import Stack
 
 
-@pytest.fixture(scope="module")
-def production_environment(migrated_app, database_url, redis_url, tmp_path_factory):
-    return os.environ | {
-        "SECRET_KEY": secrets.token_hex(32),
-        "DATABASE_URL": database_url,
-        "REDIS_URL": redis_url,
-        "PUBLIC_URL": "https://chat.example.org",
+@pytest.fixture(scope="session")
+def shared_stack():
+    """The production stack, with two servers, on a non-default port and below a path prefix."""
+    variables = {
+        "PATH_PREFIX": "/chat",
         "REGISTRATION_MODE": "open",
-        "BCRYPT_LOG_ROUNDS": "4",
-        "STORAGE_DIRECTORY": str(tmp_path_factory.mktemp("files")),
+        "BCRYPT_LOG_ROUNDS": 4,
+        "RATE_LIMIT_MULTIPLIER": 1000,
+        # Nothing listens on this port until a test starts a mail server.
+        "MAIL_PORT": find_free_port(),
+        "MAIL_SERVER": "127.0.0.1",
+        "MAIL_SECURITY": "none",
+        "MAIL_SENDER": "chat@example.org",
     }
-
-
-@pytest.fixture(scope="module")
-def base_url(production_environment):
-    port = find_free_port()
-    command = [sys.executable, "-m", "gunicorn", f"--bind=127.0.0.1:{port}", "--graceful-timeout=1"]
-    with run_process(command, port=port, cwd=SERVER_DIRECTORY, env=production_environment):
-        yield f"http://127.0.0.1:{port}"
+    with TemporaryDirectory(prefix="veranda-stack-") as directory:
+        Path(directory).chmod(0o711)
+        with closing(Stack(Path(directory), server_count=2, **variables)) as stack:
+            stack.start()
+            yield stack
 
 
 @pytest.fixture
-def celery_worker(production_environment, tmp_path):
-    command = [sys.executable, "-m", "celery", "--app=veranda.wsgi:celery", "worker", "--beat"]
-    command += ["--pool=solo", f"--schedule={tmp_path / 'schedule'}"]
-    with run_process(command, cwd=SERVER_DIRECTORY, env=production_environment):
-        yield
+def stack(shared_stack):
+    """The stack, with every service running and empty logs. It keeps earlier tests' data."""
+    shared_stack.start_stopped_services()
+    for service in shared_stack.services:
+        service.clear_log()
+    yield shared_stack
+    # pytest shows this output when the test fails.
+    for service in shared_stack.services:
+        print(f"--- {service.log_path.name}\n{service.read_log()[-5000:]}")
 
 
 @pytest.fixture
-def create_live_user(app, base_url):
-    """Returns connected users. Depends on `app`, which empties the database afterwards."""
+def create_live_user(stack):
+    """A function that returns a connected user, by default of the first server without Caddy."""
     users = []
 
-    def create_live_user():
-        users.append(LiveUser(base_url))
-        users[-1].connect_socket()
-        return users[-1]
+    def create_live_user(base_url=stack.server_urls[0]):
+        user = LiveUser(base_url, stack.root_certificate_path)
+        user.connect_socket()
+        users.append(user)
+        return user
 
     yield create_live_user
     for user in users:
