@@ -24,14 +24,11 @@ export const test = base.extend<Fixtures>({
   phone: async ({ installApp }, provide, { project }) => {
     const page = await installApp();
     const isSmall = project.name === 'small';
-    const session = await page.context().newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', {
-      insets: isSmall ? { top: 20, bottom: 0 } : { top: 47, bottom: 28 },
-    });
+    await emulateSafeArea(page, isSmall ? { top: 20, bottom: 0 } : { top: 47, bottom: 28 });
     if (isSmall) await lengthenNames(page);
-    // Unanswered read marks leave the seed data unread for the next capture.
-    await page.route('**/read-state', noop);
-    await page.reload();
+    // Unanswered read marks leave the seed data unread for the next test. The route is on the
+    // context because `page.unrouteAll` releases the requests that a page route holds.
+    await page.context().route('**/read-state', noop);
     await provide(page);
     await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
@@ -65,6 +62,7 @@ export async function captureMovingScreen(page: Page, name: string): Promise<voi
   await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     // The browser's version of the long-press menu hides the app behind it with this attribute.
     .exclude('[data-aria-hidden]')
     // These rules are about a browser's tab title and keyboard scrolling, which phones lack.
@@ -97,6 +95,15 @@ export async function captureQueryStates(
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, `${name}-error`);
   await page.unroute(apiUrl);
+}
+
+async function emulateSafeArea(page: Page, insets: { top: number; bottom: number }): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const applyInsets = (): Promise<unknown> =>
+    session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await applyInsets();
+  // Chromium may reset the insets during a navigation. The call rejects if the page has closed.
+  page.on('load', () => void applyInsets().catch(noop));
 }
 
 async function lengthenNames(page: Page): Promise<void> {
