@@ -9,7 +9,7 @@ export default defineConfig({
   timeout: 240_000,
   projects: [
     { name: 'dark', use: { colorScheme: 'dark', deviceScaleFactor: 2 } },
-    { name: 'light', use: { colorScheme: 'light', deviceScaleFactor: 2 } },
     { name: 'small', use: { viewport: { width: 320, height: 640 }, deviceScaleFactor: 2 } },
+    { name: 'light', use: { colorScheme: 'light', deviceScaleFactor: 2 } },
   ],
 });

@@ -12,7 +12,14 @@ import {
 } from '../support/configuredServer';
 import { SERVER_URL } from '../support/environment';
 import { buildUserDetails, createUser } from '../support/users';
-import { test as base, captureQueryStates, captureScreen, expect, SAM } from './support';
+import {
+  test as base,
+  captureMovingScreen,
+  captureQueryStates,
+  captureScreen,
+  expect,
+  SAM,
+} from './support';
 
 const test = base.extend<{ server: ConfiguredServer }>({ server: provideConfiguredServer });
 
@@ -88,8 +95,14 @@ test('devices and data export', async ({ signInAs }) => {
   await tapButton(page, 'Back');
   await tapButton(page, 'Download my data');
   await captureScreen(page, 'data-export');
+  // The export finishes at once, so its status requests fail until the capture is done.
+  await page.route('**/account/export', (route) =>
+    route.request().method() === 'GET' ? route.abort() : route.fallback(),
+  );
   await tapButton(page, 'Prepare my data');
-  await captureScreen(page, 'data-export-pending');
+  await expect(page.getByText('Preparing your data')).toBeVisible();
+  await captureMovingScreen(page, 'data-export-pending');
+  await page.unroute('**/account/export');
   await expect(getButton(page, /^Download ZIP/)).toBeVisible();
   await captureScreen(page, 'data-export-ready');
   await captureQueryStates(page, 'devices', {

@@ -1,4 +1,4 @@
-import { goOffline, tapButton } from '../support/actions';
+import { goOffline, tapButton, tapDialogButton } from '../support/actions';
 import {
   getComposer,
   openConversation,
@@ -6,7 +6,7 @@ import {
   selectMessageAction,
   sendFromComposer,
 } from '../support/chat';
-import { createUser } from '../support/users';
+import { createDm, createUser, sendMessages } from '../support/users';
 import { captureQueryStates, captureScreen, expect, test } from './support';
 
 test('direct message', async ({ signInAs }) => {
@@ -33,6 +33,27 @@ test('message actions', async ({ signInAs }) => {
   await captureQueryStates(page, 'chat', { path: page.url(), apiUrl: /v1\/scopes\/\w+\/messages/ });
 });
 
+test('formatted messages and dialogs', async ({ signInAs }) => {
+  const { alice, bob, dmId } = await createDm();
+  await sendMessages(bob, dmId, [
+    'مرحبا! متى نلتقي لمناقشة الكتاب هذا الأسبوع؟',
+    '> Not all who wander are lost\nIt is on [the reading list](https://example.org/books)',
+  ]);
+  await sendMessages(alice, dmId, ['Thursday works for me']);
+  const page = await signInAs(alice);
+  await openConversation(page, 'Bob');
+  await page.getByText('the reading list', { exact: true }).tap();
+  await captureScreen(page, 'chat-link-dialog');
+  await tapDialogButton(page, 'Cancel');
+  await selectMessageAction(page, 'Thursday works', 'Delete');
+  await captureScreen(page, 'chat-delete-dialog');
+  await tapDialogButton(page, 'Cancel');
+  await selectMessageAction(page, 'Thursday works', 'Edit');
+  await captureScreen(page, 'chat-editing');
+  await tapButton(page, 'Details');
+  await captureScreen(page, 'chat-drawer');
+});
+
 test('refused and oversized messages', async ({ signInAs }) => {
   const [robin, stranger] = await Promise.all([createUser('Robin'), createUser('Alex')]);
   const { data: dm } = await robin.api.openDm({ body: { userId: stranger.id } });
@@ -54,6 +75,10 @@ test('group', async ({ signInAs }) => {
   await captureScreen(page, 'group-drawer');
   await tapButton(page, 'Rename group');
   await captureScreen(page, 'group-rename-sheet');
+  await page.reload();
+  await tapButton(page, 'Details');
+  await tapButton(page, 'Add friends');
+  await captureScreen(page, 'group-add-members');
 });
 
 test('new conversation', async ({ signInAs }) => {

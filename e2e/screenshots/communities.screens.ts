@@ -2,11 +2,17 @@ import { io, type Socket } from 'socket.io-client';
 
 import { createAnonymousApi } from '@/api/httpClient';
 
-import { tapButton } from '../support/actions';
+import { fillField, getButton, tapButton, tapDialogButton } from '../support/actions';
 import { getComposer } from '../support/chat';
-import { getRailItem, openChannel, openCommunitySettings } from '../support/communities';
+import {
+  createCommunity,
+  getRailItem,
+  openChannel,
+  openCommunitySettings,
+} from '../support/communities';
 import { SERVER_URL } from '../support/environment';
-import { captureQueryStates, captureScreen, SAM, test } from './support';
+import { sendMessages } from '../support/users';
+import { captureQueryStates, captureScreen, expect, SAM, test } from './support';
 
 const CLUB_NAME = 'Ridge Trail Club';
 const ONLINE_USERNAMES = ['maya', 'noor', 'priya', 'theo', 'kenji', 'amara'];
@@ -48,12 +54,31 @@ test('community and channels', async ({ signInAs }) => {
   await captureQueryStates(page, 'community', { path: '/', apiUrl: /v1\/communities\/\w+$/ });
 });
 
+test('channel during a timeout', async ({ signInAs }) => {
+  const { alice, bob, communityId, generalId } = await createCommunity();
+  await sendMessages(bob, generalId, ['مرحبا بالجميع، متى نلتقي لمناقشة الكتاب هذا الأسبوع؟']);
+  await alice.api.timeOutMember({
+    path: { communityId, userId: bob.id },
+    body: { timeoutMinutes: 60 },
+  });
+  const page = await signInAs(bob);
+  await openChannel(page);
+  await captureScreen(page, 'channel-timed-out');
+  await captureQueryStates(page, 'channel', {
+    path: page.url(),
+    apiUrl: /v1\/scopes\/\w+\/messages/,
+  });
+});
+
 test('community settings', async ({ signInAs }) => {
   const page = await signInAs();
   await openCommunitySettings(page, 'Photo Society');
   await captureScreen(page, 'community-settings-member');
   await tapButton(page, /^Nickname/);
   await captureScreen(page, 'community-nickname-sheet');
+  await page.goto(`${page.url()}/roles`);
+  await expect(getButton(page, 'Go back')).toBeVisible();
+  await captureScreen(page, 'community-no-permission');
   await page.goto('/');
   await openCommunitySettings(page, CLUB_NAME);
   await captureScreen(page, 'community-settings');
@@ -62,6 +87,9 @@ test('community settings', async ({ signInAs }) => {
   await tapButton(page, 'Back');
   await tapButton(page, 'Delete community');
   await captureScreen(page, 'community-delete-sheet');
+  await page.reload();
+  await tapButton(page, 'Rename');
+  await captureScreen(page, 'community-rename-sheet');
 });
 
 test('channel management', async ({ signInAs }) => {
@@ -83,6 +111,12 @@ test('role management', async ({ signInAs }) => {
   await openCommunitySettings(page, CLUB_NAME);
   await tapButton(page, /^Roles/);
   await captureScreen(page, 'roles');
+  await tapButton(page, 'Create role');
+  await fillField(page, 'Name', 'Photographers');
+  await captureScreen(page, 'roles-new');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'roles-discard-dialog');
+  await tapDialogButton(page, 'Discard');
   await tapButton(page, 'Edit Guides');
   await captureScreen(page, 'roles-edit');
   await tapButton(page, /^Members/);

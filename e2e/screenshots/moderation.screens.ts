@@ -66,6 +66,8 @@ test('invite sheet, report sheet and empty states', async ({ signInAs }) => {
   await captureScreen(page, 'reports-sheet');
   await page.goto(`/communities/${communityId}/settings/reports`);
   await captureWithText(page, 'All clear', 'reports-empty');
+  await page.goto(`/communities/${communityId}/settings/bans`);
+  await captureWithText(page, 'Nobody is banned', 'moderation-bans-empty');
   await page.goto(`/communities/${communityId}/settings/invites`);
   await captureWithText(page, 'No active invites', 'invites-empty');
   await getButton(page, 'Invite people').last().tap();

@@ -53,7 +53,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     const isStable = previousImage?.equals(image);
     previousImage = image;
     expect(isStable).toBe(true);
-  }).toPass({ intervals: [300] });
+  }).toPass({ intervals: [300], timeout: 45_000 });
   await captureMovingScreen(page, name);
 }
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { Tone } from '@/theme/colors';
-import { spacing } from '@/theme/metrics';
+import { durationsMs, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/ThemeContext';
 
 import { Icon, type IconComponent } from './Icon';
@@ -13,12 +14,17 @@ type BannerProps = { tone: Tone; icon: IconComponent; message: string };
 export function Banner({ tone, icon, message }: BannerProps): ReactNode {
   const backgroundColor = useColors()[`${tone}Tint`];
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, { backgroundColor }]}>
+    <Animated.View
+      entering={FadeIn.duration(durationsMs.short)}
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor }]}
+    >
       <Icon icon={icon} color={`${tone}Text`} size={16} weight="bold" />
       <Text variant="footnote" font="semibold" color={`${tone}Text`} style={styles.message}>
         {message}
       </Text>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -16,24 +16,27 @@ export type RowLabelProps = {
   /** Takes the place of `icon`, for example an avatar. */
   leading?: ReactNode;
   isDestructive?: boolean;
+  /** Shown beside `title`, or below it when both do not fit. */
+  value?: string;
 };
 
 type SettingsRowProps = RowLabelProps & {
-  value?: string;
   trailing?: ReactNode;
+  /** False for a row that acts at once instead of opening something. */
+  hasChevron?: boolean;
   onPress?: () => void;
 };
 
 /** A row of a `Card`. With `onPress` it has a chevron, unless it is destructive. */
-export function SettingsRow({ value, trailing, onPress, ...label }: SettingsRowProps): ReactNode {
+export function SettingsRow({
+  trailing,
+  hasChevron = true,
+  onPress,
+  ...label
+}: SettingsRowProps): ReactNode {
   const content = (
     <>
       <RowLabel {...label} />
-      {value !== undefined && (
-        <Text color="textMuted" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
     </>
   );
@@ -41,7 +44,9 @@ export function SettingsRow({ value, trailing, onPress, ...label }: SettingsRowP
   return (
     <Touchable feedback="highlight" onPress={() => onPress()} style={styles.row}>
       {content}
-      {!label.isDestructive && <Icon icon={CaretRightIcon} color="textMuted" size={16} />}
+      {hasChevron && !label.isDestructive && (
+        <Icon icon={CaretRightIcon} color="textMuted" size={16} />
+      )}
     </Touchable>
   );
 }
@@ -69,13 +74,23 @@ function RowLabel({
   icon,
   leading,
   isDestructive = false,
+  value,
 }: RowLabelProps): ReactNode {
   return (
     <>
       {leading}
       {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
       <View style={styles.label}>
-        <Text color={isDestructive ? 'dangerText' : 'textPrimary'}>{title}</Text>
+        <View style={styles.titleLine}>
+          <Text color={isDestructive ? 'dangerText' : 'textPrimary'} style={styles.title}>
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text color="textMuted" numberOfLines={1}>
+              {value}
+            </Text>
+          )}
+        </View>
         {description !== undefined && (
           <Text variant="footnote" color="textMuted">
             {description}
@@ -96,5 +111,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   label: { flex: 1 },
-  value: { maxWidth: '55%' },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

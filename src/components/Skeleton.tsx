@@ -49,6 +49,25 @@ export function ListSkeleton(): ReactNode {
   );
 }
 
+/** The skeleton of a settings screen: one titled `Card` for each of `rowCounts`. */
+export function SettingsSkeleton({ rowCounts }: { rowCounts: number[] }): ReactNode {
+  const styles = useStyles(themedStyles);
+  return (
+    <Skeleton style={styles.cards}>
+      {rowCounts.map((rowCount, index) => (
+        <View key={index} style={[styles.card, { opacity: 1 - index * 0.25 }]}>
+          <SkeletonBlock width="35%" height={12} />
+          <SkeletonBlock
+            width="100%"
+            height={sizes.settingsRow * rowCount}
+            borderRadius={radius.lg}
+          />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
 const themedStyles = createThemedStyles((colors) => ({
   block: { borderRadius: radius.full, backgroundColor: colors.surfacePressed },
   list: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
@@ -59,4 +78,6 @@ const themedStyles = createThemedStyles((colors) => ({
     gap: spacing.md,
   },
   lines: { flex: 1, gap: spacing.sm },
+  cards: { flex: 1, overflow: 'hidden', gap: spacing.xl, padding: spacing.lg },
+  card: { gap: spacing.md },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { radius, spacing } from '@/theme/metrics';
+import { durationsMs, opacity, radius, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 
 import { type RowLabelProps, SettingsRow } from './SettingsRow';
@@ -27,7 +27,9 @@ export function SwitchRow({
 }: SwitchRowProps): ReactNode {
   const styles = useStyles(themedStyles);
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: durationsMs.short }) },
+    ],
   }));
   return (
     <Touchable
@@ -36,11 +38,14 @@ export function SwitchRow({
       disabled={isDisabled}
       feedback="highlight"
       onPress={() => onChange(!isOn)}
+      style={styles.row}
     >
       <SettingsRow
         {...label}
         trailing={
-          <View style={[styles.track, isOn && styles.activeTrack]}>
+          <View
+            style={[styles.track, isOn && styles.activeTrack, isDisabled && styles.disabledTrack]}
+          >
             <Animated.View style={[styles.thumb, thumbStyle]} />
           </View>
         }
@@ -50,6 +55,8 @@ export function SwitchRow({
 }
 
 const themedStyles = createThemedStyles((colors) => ({
+  // A disabled row dims only its switch, because its description gives the reason.
+  row: { opacity: 1 },
   track: {
     width: TRACK_WIDTH,
     padding: spacing.xxs,
@@ -57,6 +64,7 @@ const themedStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.divider,
   },
   activeTrack: { backgroundColor: colors.primaryFill },
+  disabledTrack: { opacity: opacity.disabled },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,

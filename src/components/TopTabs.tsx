@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { sizes, spacing } from '@/theme/metrics';
+import { durationsMs, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 
 import { Badge } from './Badge';
@@ -20,6 +21,11 @@ export function TopTabs<Key extends string>({
   onSelect,
 }: TopTabsProps<Key>): ReactNode {
   const styles = useStyles(themedStyles);
+  const tabWidthPercent = 100 / tabs.length;
+  const offsetPercent = tabWidthPercent * tabs.findIndex(({ key }) => key === selectedKey);
+  const indicatorStyle = useAnimatedStyle(() => ({
+    left: withTiming(`${offsetPercent}%`, { duration: durationsMs.medium }),
+  }));
   return (
     <View role="tablist" style={styles.tabs}>
       {tabs.map(({ key, label, badgeCount = 0 }) => (
@@ -34,13 +40,18 @@ export function TopTabs<Key extends string>({
             font="semibold"
             color={key === selectedKey ? 'primaryText' : 'textMuted'}
             maxFontSizeMultiplier={1.4}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.label}
           >
             {label}
           </Text>
           <Badge count={badgeCount} />
-          {key === selectedKey && <View style={styles.underline} />}
         </Touchable>
       ))}
+      <Animated.View style={[styles.indicator, { width: `${tabWidthPercent}%` }, indicatorStyle]}>
+        <View style={styles.underline} />
+      </Animated.View>
     </View>
   );
 }
@@ -59,11 +70,10 @@ const themedStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: 6,
   },
+  label: { flexShrink: 1 },
+  indicator: { position: 'absolute', bottom: -1, alignItems: 'center' },
   underline: {
-    position: 'absolute',
-    bottom: -1,
-    left: '20%',
-    right: '20%',
+    width: '60%',
     height: spacing.xxs,
     borderRadius: 1,
     backgroundColor: colors.primaryText,

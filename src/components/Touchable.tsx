@@ -17,9 +17,9 @@ export function Touchable({ style, feedback = 'fade', ...props }: TouchableProps
     <Pressable
       role="button"
       style={({ pressed }) => [
+        props.disabled && styles.disabled,
         style,
         pressed && styles[feedback],
-        props.disabled && styles.disabled,
       ]}
       {...props}
     />

@@ -17,4 +17,7 @@ export const sizes = {
   drawerSwipeEdge: 32,
 } as const;
 
+/** Reanimated skips these animations under Reduce Motion. */
+export const durationsMs = { short: 150, medium: 220 } as const;
+
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;

@@ -12,6 +12,7 @@ import { Card } from '@/components/Card';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsRow } from '@/components/SettingsRow';
+import { SettingsSkeleton } from '@/components/Skeleton';
 import { QueryContent } from '@/features/connection/QueryContent';
 import { SignOutRow } from '@/features/settings/SignOutRow';
 import { UserAvatar } from '@/features/users/UserAvatar';
@@ -26,7 +27,7 @@ export function AccountScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('accountSettings.title')} />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<SettingsSkeleton rowCounts={[1, 3, 1]} />}>
         {(user) => (
           <ScreenScrollView>
             <Card>

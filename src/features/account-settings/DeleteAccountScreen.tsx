@@ -16,6 +16,7 @@ import { InlineError } from '@/components/InlineError';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsRow } from '@/components/SettingsRow';
+import { SettingsSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useCommunityListQuery } from '@/features/communities/communityQueries';
 import { QueryContent } from '@/features/connection/QueryContent';
@@ -32,9 +33,9 @@ export function DeleteAccountScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('accountSettings.deletion.title')} />
-      <QueryContent query={userQuery}>
+      <QueryContent query={userQuery} skeleton={<SettingsSkeleton rowCounts={[3, 1]} />}>
         {(user) => (
-          <QueryContent query={communitiesQuery}>
+          <QueryContent query={communitiesQuery} skeleton={<SettingsSkeleton rowCounts={[3, 1]} />}>
             {(communities) => (
               <DeleteAccountForm
                 user={user}

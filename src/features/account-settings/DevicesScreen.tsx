@@ -11,6 +11,7 @@ import { confirmAction } from '@/components/confirmAction';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsRow } from '@/components/SettingsRow';
+import { SettingsSkeleton } from '@/components/Skeleton';
 import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
@@ -30,7 +31,9 @@ export function DevicesScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('accountSettings.devices.title')} />
       <ConnectionBanner />
-      <QueryContent query={query}>{(devices) => <DeviceList devices={devices} />}</QueryContent>
+      <QueryContent query={query} skeleton={<SettingsSkeleton rowCounts={[1, 3]} />}>
+        {(devices) => <DeviceList devices={devices} />}
+      </QueryContent>
     </Screen>
   );
 }

@@ -29,7 +29,7 @@ export function ParticipantsSheet({
               <Text font="semibold" numberOfLines={1}>
                 {participant.name}
               </Text>
-              <Text variant="footnote" color="textMuted" numberOfLines={1}>
+              <Text variant="footnote" color="textMuted" numberOfLines={2}>
                 {participant.isMutedByModerator
                   ? t('calls.mutedByModerator')
                   : `@${participant.user.username}`}

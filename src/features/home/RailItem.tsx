@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Badge } from '@/components/Badge';
 import { Touchable } from '@/components/Touchable';
-import { spacing } from '@/theme/metrics';
+import { durationsMs, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 
 type RailItemProps = {
@@ -28,6 +28,11 @@ export function RailItem({
   children,
 }: RailItemProps): ReactNode {
   const styles = useStyles(themedStyles);
+  const unselectedHeight = isUnread ? spacing.sm : 0;
+  const indicatorHeight = isSelected ? spacing.xxl : unselectedHeight;
+  const indicatorStyle = useAnimatedStyle(() => ({
+    height: withTiming(indicatorHeight, { duration: durationsMs.medium }),
+  }));
   return (
     <Touchable
       aria-label={compact([label, statusLabel]).join(', ')}
@@ -35,9 +40,7 @@ export function RailItem({
       onPress={onPress}
       style={styles.item}
     >
-      {(isSelected || isUnread) && (
-        <View style={[styles.unreadDot, isSelected && styles.selectionBar]} />
-      )}
+      <Animated.View style={[styles.indicator, isSelected && styles.selected, indicatorStyle]} />
       {children}
       <Badge count={badgeCount} ringColor="surfaceSunken" style={styles.badge} />
     </Touchable>
@@ -46,14 +49,13 @@ export function RailItem({
 
 const themedStyles = createThemedStyles((colors) => ({
   item: { alignItems: 'center', justifyContent: 'center', paddingVertical: 5 },
-  unreadDot: {
+  indicator: {
     position: 'absolute',
     left: -spacing.xs,
     width: spacing.sm,
-    height: spacing.sm,
     borderRadius: spacing.xs,
     backgroundColor: colors.textPrimary,
   },
-  selectionBar: { height: spacing.xxl, backgroundColor: colors.primaryText },
+  selected: { backgroundColor: colors.primaryText },
   badge: { position: 'absolute', top: 1, right: 5 },
 }));

@@ -8,8 +8,10 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { InviteSheet } from './InviteSheet';
 
+type InviteButtonProps = { community: Community; isHeaderAction?: boolean };
+
 /** Renders nothing without `create_invite`. */
-export function InviteButton({ community }: { community: Community }): ReactNode {
+export function InviteButton({ community, isHeaderAction = false }: InviteButtonProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   if (!community.permissions.includes('create_invite')) return null;
@@ -18,7 +20,8 @@ export function InviteButton({ community }: { community: Community }): ReactNode
       <IconButton
         icon={UserPlusIcon}
         label={t('invites.invitePeople')}
-        variant="subtle"
+        variant={isHeaderAction ? undefined : 'subtle'}
+        color={isHeaderAction ? 'primaryText' : undefined}
         onPress={sheet.open}
       />
       <InviteSheet community={community} isOpen={sheet.isOpen} onClose={sheet.close} />

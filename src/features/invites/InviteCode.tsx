@@ -34,7 +34,14 @@ export function InviteCode({ invite }: { invite: Invite | undefined }): ReactNod
         <QRCode value={invite.url} size={QR_CODE_SIZE} />
       </View>
       <View style={styles.codeFrame}>
-        <Text variant="title" selectable testID="invite-code" style={styles.code}>
+        <Text
+          variant="title"
+          selectable
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          testID="invite-code"
+          style={styles.code}
+        >
           {invite.code}
         </Text>
         <Button

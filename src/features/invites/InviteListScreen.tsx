@@ -39,7 +39,7 @@ export function InviteListScreen({ community }: { community: Community }): React
     <Screen>
       <ScreenHeader
         title={t('invites.title')}
-        actions={canCreate && <IconButton icon={PlusIcon} {...buttonProps} />}
+        actions={canCreate && <IconButton icon={PlusIcon} color="primaryText" {...buttonProps} />}
       />
       <ConnectionBanner />
       <PagedCardList

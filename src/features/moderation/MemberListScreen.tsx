@@ -32,7 +32,7 @@ export function MemberListScreen({ community }: { community: Community }): React
     <Screen>
       <ScreenHeader
         title={t('communities.members.title')}
-        actions={<InviteButton community={community} />}
+        actions={<InviteButton community={community} isHeaderAction />}
       />
       <ConnectionBanner />
       <SearchableMemberList

@@ -7,6 +7,7 @@ import type { Community, Member } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SettingsSkeleton } from '@/components/Skeleton';
 import { StateView } from '@/components/StateView';
 import { Text } from '@/components/Text';
 import { CommunityProvider } from '@/features/channels/chat/CommunityProvider';
@@ -34,7 +35,7 @@ export function MemberScreen({ community, userId }: MemberScreenProps): ReactNod
     <Screen>
       <ScreenHeader title={t('moderation.member.title')} />
       <ConnectionBanner />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<SettingsSkeleton rowCounts={[1, 3, 3]} />}>
         {(member) =>
           member ? (
             <CommunityProvider community={community}>

@@ -1,7 +1,7 @@
 import { PushPinSlashIcon } from 'phosphor-react-native/src/icons/PushPinSlash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAccount } from '@/account/Account';
 import type { Message } from '@/api/generated';
@@ -50,12 +50,11 @@ const themedStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     overflow: 'hidden',
-    marginHorizontal: spacing.md,
+    marginHorizontal: spacing.lg,
     marginTop: spacing.md,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.divider,
     borderRadius: radius.lg,
     borderCurve: 'continuous',
+    backgroundColor: colors.surfaceCard,
   },
   message: { flex: 1 },
   unpin: { marginTop: spacing.xxs, marginLeft: -spacing.md },

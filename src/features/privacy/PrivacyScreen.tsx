@@ -10,10 +10,9 @@ import { Card } from '@/components/Card';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { RadioRow, SettingsRow } from '@/components/SettingsRow';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { SettingsSkeleton } from '@/components/Skeleton';
 import { QueryContent } from '@/features/connection/QueryContent';
 import { formatNumber } from '@/i18n/formatters';
-import { radius, sizes, spacing } from '@/theme/metrics';
 
 import { useBlockedUsers } from './blocks';
 import { PendingChangesBanner } from './PendingChangesBanner';
@@ -30,7 +29,10 @@ export function PrivacyScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('privacy.title')} />
       <PendingChangesBanner />
-      <QueryContent query={query} skeleton={<PrivacySkeleton />}>
+      <QueryContent
+        query={query}
+        skeleton={<SettingsSkeleton rowCounts={SETTINGS.map(() => LEVELS.length)} />}
+      >
         {(settings) => (
           <ScreenScrollView>
             {SETTINGS.map((setting) => (
@@ -70,19 +72,5 @@ function LevelPicker({ setting, selectedLevel }: LevelPickerProps): ReactNode {
         ))}
       </Card>
     </View>
-  );
-}
-
-function PrivacySkeleton(): ReactNode {
-  const cardHeight = sizes.settingsRow * LEVELS.length;
-  return (
-    <ScreenScrollView>
-      {SETTINGS.map((setting) => (
-        <Skeleton key={setting} style={{ gap: spacing.md }}>
-          <SkeletonBlock width="45%" height={14} />
-          <SkeletonBlock width="100%" height={cardHeight} borderRadius={radius.lg} />
-        </Skeleton>
-      ))}
-    </ScreenScrollView>
   );
 }

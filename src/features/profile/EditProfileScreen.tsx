@@ -12,6 +12,7 @@ import { FormTextField } from '@/components/FormTextField';
 import { InlineError } from '@/components/InlineError';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SettingsSkeleton } from '@/components/Skeleton';
 import { showToast } from '@/components/toast';
 import { displayNameSchema } from '@/features/auth/authSchemas';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
@@ -40,7 +41,7 @@ export function EditProfileScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('profile.edit')} />
       <ConnectionBanner />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<SettingsSkeleton rowCounts={[2, 1, 2]} />}>
         {(user) => (
           <ScreenScrollView>
             <AvatarEditor user={user} />

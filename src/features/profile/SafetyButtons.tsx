@@ -38,6 +38,6 @@ export function SafetyButtons({ user, communityId, isBlocked }: SafetyButtonsPro
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -77,6 +77,7 @@ export function ReportActionForm({
           icon={TrashIcon}
           title={t('reports.deleteMessage')}
           description={t('reports.deleteMessageDescription')}
+          isDestructive
           trailing={pendingActions.includes('delete_message') && <Spinner />}
           onPress={deleteMessage}
         />

@@ -41,7 +41,7 @@ export function ReportCard({ report, channel, onTakeAction }: ReportCardProps): 
             {t(`reports.reasons.${report.reason}`)}
           </Text>
         </View>
-        <View style={[styles.row, styles.flexible]}>
+        <View style={styles.source}>
           {channel ? (
             <MessageLink channel={channel} sequenceNumber={report.sequenceNumber} />
           ) : (
@@ -125,7 +125,7 @@ function ReportOutcome({ report }: { report: Report }): ReactNode {
         size={24}
         weight="fill"
       />
-      <View style={styles.flexible}>
+      <View style={styles.outcome}>
         <Text variant="footnote" font="semibold">
           {isActioned ? actionLabels.join(' · ') : t('reports.statuses.dismissed')}
         </Text>
@@ -144,9 +144,10 @@ function ReportOutcome({ report }: { report: Report }): ReactNode {
 
 const themedStyles = createThemedStyles((colors) => ({
   card: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  flexible: { flex: 1 },
-  button: { flex: 1, minHeight: 40 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  source: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
+  outcome: { flexGrow: 1, flexBasis: '50%' },
+  button: { flexGrow: 1, minWidth: '45%', minHeight: 40 },
   reason: {
     paddingHorizontal: 10,
     paddingVertical: 3,

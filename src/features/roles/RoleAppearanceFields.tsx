@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
@@ -24,6 +25,8 @@ const ROLE_COLORS: RoleColor[] = [
   'red',
   'yellow',
 ];
+// A narrow screen wraps these into two equal rows.
+const SWATCH_GROUPS = chunk(ROLE_COLORS, ROLE_COLORS.length / 2);
 const SWATCH_SIZE = 32;
 // The light scheme's text shades are too dark to tell orange from yellow.
 const SWATCH_COLORS = roleColorsByScheme.dark;
@@ -45,21 +48,28 @@ export function RoleAppearanceFields({ control }: { control: Control<RoleValues>
           {t('roles.colorLabel')}
         </Text>
         <View role="radiogroup" aria-label={t('roles.colorLabel')} style={styles.swatches}>
-          {ROLE_COLORS.map((color) => (
-            <Touchable
-              key={color}
-              role="radio"
-              aria-label={t(`roles.colors.${color}`)}
-              aria-checked={color === field.value}
-              onPress={() => field.onChange(color)}
-              style={[styles.ring, color === field.value && { borderColor: SWATCH_COLORS[color] }]}
-            >
-              <View style={[styles.swatch, { backgroundColor: SWATCH_COLORS[color] }]}>
-                {color === field.value && (
-                  <Icon icon={CheckIcon} color="textOnFill" size={16} weight="bold" />
-                )}
-              </View>
-            </Touchable>
+          {SWATCH_GROUPS.map((colors) => (
+            <View key={colors[0]} style={styles.group}>
+              {colors.map((color) => (
+                <Touchable
+                  key={color}
+                  role="radio"
+                  aria-label={t(`roles.colors.${color}`)}
+                  aria-checked={color === field.value}
+                  onPress={() => field.onChange(color)}
+                  style={[
+                    styles.ring,
+                    color === field.value && { borderColor: SWATCH_COLORS[color] },
+                  ]}
+                >
+                  <View style={[styles.swatch, { backgroundColor: SWATCH_COLORS[color] }]}>
+                    {color === field.value && (
+                      <Icon icon={CheckIcon} color="textOnFill" size={16} weight="bold" />
+                    )}
+                  </View>
+                </Touchable>
+              ))}
+            </View>
           ))}
         </View>
       </View>
@@ -70,6 +80,7 @@ export function RoleAppearanceFields({ control }: { control: Control<RoleValues>
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   swatches: { flexDirection: 'row', flexWrap: 'wrap' },
+  group: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-around' },
   ring: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

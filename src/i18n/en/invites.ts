@@ -37,8 +37,9 @@ export const invites = {
   open: 'Open community',
   link: {
     title: "You're invited to a community",
-    unknownServer: "It's on this server. Continue only if you trust it and whoever sent the link.",
-    knownServer: "It's on this server, where you already have an account.",
+    unknownServer:
+      "It's on the server below. Continue only if you trust it and whoever sent the link.",
+    knownServer: "It's on the server below, where you already have an account.",
     hostedService: "It's on the hosted service. Create an account or sign in to join.",
     brokenTitle: "This invite link doesn't work",
   },

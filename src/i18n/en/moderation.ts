@@ -38,7 +38,8 @@ export const moderation = {
     title: 'Member',
     joined: 'Joined {{date}}',
     recentMessages: 'Recent messages',
-    auditNotice: 'Blocks hide nothing here. The audit log records that you opened this list.',
+    auditNotice:
+      'You see these even if one of you blocked the other. The audit log records your visit.',
     noMessages: 'No messages in the channels that you can see.',
     attachment: 'Attachment',
     deleteMessage: 'Delete message',

@@ -24,6 +24,6 @@ export const profile = {
   displayNameHint: 'Your username stays @{{username}}',
   aboutPlaceholder: 'A line or two about you',
   aboutLength: '{{length}} / {{maximum}}',
-  aboutTooLong: 'Use at most {{maximum}} characters.',
+  aboutTooLong: 'Use up to {{maximum}} characters.',
   saved: 'Profile saved',
 };

@@ -26,7 +26,10 @@ export const reports = {
   statuses: { open: 'Open', actioned: 'Actioned', dismissed: 'Dismissed' },
   empty: {
     open: { title: 'All clear', description: 'New reports appear here as they arrive.' },
-    actioned: { title: 'Nothing actioned', description: 'Reports that led to action stay here.' },
+    actioned: {
+      title: 'No action taken yet',
+      description: 'Reports that led to action stay here.',
+    },
     dismissed: { title: 'Nothing dismissed', description: 'Dismissed reports stay here.' },
   },
   sources: { channel: 'Channel', dm: 'Direct message', group: 'Group', profile: 'Profile' },

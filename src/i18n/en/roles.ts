@@ -11,7 +11,7 @@ export const roles = {
   permissionCount_zero: 'No extra permissions',
   permissionCount_one: '{{count}} permission',
   permissionCount_other: '{{count}} permissions',
-  locked: 'Not below your highest role',
+  locked: 'Only a higher role can edit it',
   notHeld: "You can't give a permission that you don't have",
   nameLabel: 'Name',
   nameLength: 'Use 1 to 32 characters.',

@@ -45,6 +45,7 @@ export function useAttachmentMenu(
         title={label}
         icon={icon}
         isDestructive={isDestructive}
+        hasChevron={false}
         onPress={() => {
           disclosure.close();
           onSelect();

@@ -53,7 +53,11 @@ export function SharedMediaScreen({ scopeId }: { scopeId: string }): ReactNode {
               title={t(`attachments.shared.${category}.emptyTitle`)}
               description={t(`attachments.shared.${category}.emptyDescription`)}
             >
-              <Button label={t('attachments.shared.backToChat')} onPress={navigateBack} />
+              <Button
+                label={t('attachments.shared.backToChat')}
+                variant="soft"
+                onPress={navigateBack}
+              />
             </StateView>
           )
         }

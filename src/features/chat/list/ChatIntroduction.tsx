@@ -14,7 +14,9 @@ export function ChatIntroduction({
   return (
     <View style={styles.introduction}>
       <View style={styles.picture}>{picture}</View>
-      <Text variant="title">{title}</Text>
+      <Text variant="title" numberOfLines={2}>
+        {title}
+      </Text>
       <Text color="textMuted">{description}</Text>
     </View>
   );

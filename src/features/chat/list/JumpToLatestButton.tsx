@@ -7,7 +7,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
 import { useScopeState } from '@/features/sync/readState';
-import { sizes, spacing } from '@/theme/metrics';
+import { durationsMs, sizes, spacing } from '@/theme/metrics';
 
 import { useChat } from '../ChatContext';
 
@@ -16,7 +16,7 @@ export function JumpToLatestButton(): ReactNode {
   const { scope, store } = useChat();
   const unreadCount = useScopeState(scope.id)?.unreadCount ?? 0;
   return (
-    <Animated.View entering={FadeIn.duration(150)} style={styles.button}>
+    <Animated.View entering={FadeIn.duration(durationsMs.short)} style={styles.button}>
       <IconButton
         icon={CaretDownIcon}
         label={t('chat.jumpToLatest')}

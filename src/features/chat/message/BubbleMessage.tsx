@@ -70,15 +70,26 @@ function BubbleMessage({ row, showsAuthor }: { row: ChatRow; showsAuthor: boolea
             </MessageMenu>
           </View>
         )}
-        {message.pinnedAt !== null && <PinnedMark />}
         <ReactionBar message={message} />
         <SendStatus row={row} alignment="flex-end" />
-        {endsGroup && sendState === 'sent' && (
-          <Text variant="caption" color="textMuted" style={styles.caption}>
-            {formatTime(message.createdAt)}
-          </Text>
-        )}
+        <BubbleFooter row={row} />
       </View>
+    </View>
+  );
+}
+
+function BubbleFooter({ row: { message, sendState, endsGroup } }: { row: ChatRow }): ReactNode {
+  const showsTime = endsGroup && sendState === 'sent';
+  const isPinned = message.pinnedAt !== null;
+  if (!showsTime && !isPinned) return null;
+  return (
+    <View style={[styles.caption, styles.footer]}>
+      {showsTime && (
+        <Text variant="caption" color="textMuted">
+          {formatTime(message.createdAt)}
+        </Text>
+      )}
+      {isPinned && <PinnedMark />}
     </View>
   );
 }
@@ -106,4 +117,5 @@ const styles = StyleSheet.create({
   ownColumn: { alignItems: 'flex-end' },
   content: { maxWidth: '100%' },
   caption: { paddingHorizontal: 6 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

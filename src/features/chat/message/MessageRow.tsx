@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,11 +17,14 @@ import { SystemMessage } from './SystemMessage';
 export const MessageRow = memo(function MessageRow({ row }: { row: ChatRow }): ReactNode {
   const { t } = useTranslation();
   const { MessageLayout } = useChat().scope;
-  const { message } = row;
+  const { message, startsDay, startsUnread } = row;
+  const dividerLabel = compact([
+    startsDay && formatDay(message.createdAt),
+    startsUnread && t('chat.newMessages'),
+  ]).join(' · ');
   return (
     <>
-      {row.startsDay && <RowDivider label={formatDay(message.createdAt)} />}
-      {row.startsUnread && <RowDivider label={t('chat.newMessages')} isEmphasized />}
+      {dividerLabel !== '' && <RowDivider label={dividerLabel} isEmphasized={startsUnread} />}
       <View role="article">
         <MessageHighlight sequenceNumber={message.sequenceNumber} />
         {message.systemEvent ? (

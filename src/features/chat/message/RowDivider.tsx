@@ -12,7 +12,13 @@ export function RowDivider({ label, isEmphasized = false }: RowDividerProps): Re
   return (
     <View style={styles.divider}>
       <View style={[styles.line, { backgroundColor }]} />
-      <Text variant="caption" font="semibold" color={isEmphasized ? 'primaryText' : 'textMuted'}>
+      <Text
+        variant="caption"
+        font="semibold"
+        color={isEmphasized ? 'primaryText' : 'textMuted'}
+        isCentered
+        style={styles.label}
+      >
         {label}
       </Text>
       <View style={[styles.line, { backgroundColor }]} />
@@ -29,5 +35,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.xs,
   },
+  label: { flexShrink: 1 },
   line: { flex: 1, height: StyleSheet.hairlineWidth },
 });
