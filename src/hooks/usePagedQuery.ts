@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { TRANSIENT_QUERY_OPTIONS } from '@/account/queryPersistence';
+import { getCursorPagingOptions } from '@/api/getCursorPagingOptions';
 
 type Page<Item> = { items: Item[]; nextCursor: string | null; totalCount?: number };
 
@@ -18,10 +19,7 @@ export function usePagedQuery<Item>(
 ): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,
-    queryFn: async ({ pageParam }: { pageParam: string | null }) =>
-      (await fetchPage({ cursor: pageParam })).data,
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...getCursorPagingOptions((cursor) => fetchPage({ cursor })),
     select: ({ pages }) => ({
       items: pages.flatMap((page) => page.items),
       totalCount: pages[0]?.totalCount,

@@ -16,7 +16,7 @@ import {
   getNextFieldProps,
   MAILED_CODE_INPUT_PROPS,
 } from '@/features/auth/inputProps';
-import { getCurrentUserQuery, useCurrentUserQuery } from '@/features/users/userQueries';
+import { cacheCurrentUser, useCurrentUserQuery } from '@/features/users/userQueries';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { navigateBack } from '@/lib/navigation';
 
@@ -31,7 +31,7 @@ export function ChangeEmailScreen(): ReactNode {
   const [unconfirmedRequest, setUnconfirmedRequest] = useState<ChangeEmailRequest | null>(null);
 
   function completeChange(user: CurrentUser): void {
-    account.queryClient.setQueryData(getCurrentUserQuery(account).queryKey, user);
+    cacheCurrentUser(account, user);
     showToast('success', t('accountSettings.email.changed', { email: user.email }));
     navigateBack();
   }

@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 
 import { type Account, useAccount } from '@/account/Account';
 import type { ActivityItem, ActivityKind } from '@/api/generated';
+import { getCursorPagingOptions } from '@/api/getCursorPagingOptions';
 import {
   flattenResults,
   subscribeToResultChanges,
@@ -22,12 +23,9 @@ export function useActivityQuery(filter: ActivityFilter): UseInfiniteQueryResult
   const isFocused = useIsFocused();
   return useInfiniteQuery({
     queryKey: [...ACTIVITY_KEY, filter],
-    queryFn: async ({ pageParam }: { pageParam: string | null }) => {
-      const query = { kind: filter === 'all' ? null : filter, cursor: pageParam };
-      return (await api.listActivity({ query })).data;
-    },
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...getCursorPagingOptions((cursor) =>
+      api.listActivity({ query: { kind: filter === 'all' ? null : filter, cursor } }),
+    ),
     select: flattenResults<ActivityItem>,
     // The tab stays mounted. Without this, a mention of @everyone would make every member fetch.
     enabled: isFocused,

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { type Account, useAccount } from '@/account/Account';
 import { TRANSIENT_QUERY_OPTIONS } from '@/account/queryPersistence';
+import { resolveServerUrl } from '@/account/Server';
 import { ApiError } from '@/api/ApiError';
 import type { Attachment } from '@/api/generated';
 
@@ -24,7 +25,7 @@ async function fetchAttachmentUris(
     path: { scopeId },
     query: { ids: ids.join() },
   });
-  return ids.map((id) => data.urls[id] && account.server.baseUrl + data.urls[id]);
+  return ids.map((id) => data.urls[id] && resolveServerUrl(account.server, data.urls[id]));
 }
 
 export async function fetchAttachmentUri(

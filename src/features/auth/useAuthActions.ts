@@ -12,7 +12,7 @@ import type {
 } from '@/api/generated';
 import { createAnonymousApi } from '@/api/httpClient';
 import { useSelectedServer } from '@/features/servers/serverSelection';
-import { getCurrentUserQuery } from '@/features/users/userQueries';
+import { cacheCurrentUser } from '@/features/users/userQueries';
 import { useServices } from '@/services/Services';
 
 type AuthActions = {
@@ -34,7 +34,7 @@ export function useAuthActions(): AuthActions {
 
   async function completeSignIn(result: SignInResult): Promise<void> {
     const account = await startSession(server, result, services);
-    account.queryClient.setQueryData(getCurrentUserQuery(account).queryKey, result.user);
+    cacheCurrentUser(account, result.user);
   }
 
   return {

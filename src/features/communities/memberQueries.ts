@@ -13,11 +13,19 @@ import { memoize } from 'es-toolkit/function';
 
 import { type Account, defineAccountResource, useAccount } from '@/account/Account';
 import { TRANSIENT_QUERY_OPTIONS } from '@/account/queryPersistence';
-import type { Member, MemberGroup, MemberPage } from '@/api/generated';
+import type {
+  ListMembersData,
+  Member,
+  MemberGroup,
+  MemberPage,
+  UserSummary,
+} from '@/api/generated';
+import { getCursorPagingOptions } from '@/api/getCursorPagingOptions';
 import { defineQuery, type QueryDefinition } from '@/lib/defineQuery';
 import { refreshQueries } from '@/lib/queryUpdates';
 
 import { getCommunityKey, PRESENCE_REFRESH_INTERVAL_MS } from './communityQueries';
+import { getMemberName } from './members/memberDetails';
 
 export type MemberFilters = { search?: string; roleId?: string; channelId?: string };
 export type MemberListData = { members: Member[]; groups: MemberGroup[] };
@@ -60,12 +68,9 @@ export function useMemberListQuery(
   const { api } = useAccount();
   return useInfiniteQuery({
     queryKey: [...getMemberListKey(communityId), filters],
-    queryFn: async ({ pageParam }: { pageParam: string | null }) => {
-      const query = { ...filters, cursor: pageParam };
-      return (await api.listMembers({ path: { communityId }, query })).data;
-    },
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...getCursorPagingOptions((cursor) =>
+      api.listMembers({ path: { communityId }, query: { ...filters, cursor } }),
+    ),
     select: ({ pages }) => ({
       // A member who goes offline between two requests is on both pages.
       members: uniqBy(
@@ -78,6 +83,16 @@ export function useMemberListQuery(
     refetchInterval: PRESENCE_REFRESH_INTERVAL_MS,
     ...(filters.search ? TRANSIENT_QUERY_OPTIONS : { meta: { selectStoredData: selectFirstPage } }),
   });
+}
+
+/** Returns the first page of matching members, as users under their nicknames. */
+export async function searchMembers(
+  { api }: Account,
+  communityId: string,
+  query: ListMembersData['query'],
+): Promise<UserSummary[]> {
+  const { data } = await api.listMembers({ path: { communityId }, query });
+  return data.items.map((member) => ({ ...member.user, displayName: getMemberName(member) }));
 }
 
 export async function refreshMember(

@@ -3,11 +3,11 @@ import { t } from 'i18next';
 import { useStore } from 'zustand';
 
 import { type Account, defineAccountResource, useAccount } from '@/account/Account';
+import { rollBackWrite } from '@/account/rollBackWrite';
 import { WriteQueue } from '@/account/WriteQueue';
 import { fetchAllPages } from '@/api/fetchAllPages';
 import type { UserSummary } from '@/api/generated';
 import { confirmAction } from '@/components/confirmAction';
-import { showErrorToast } from '@/components/toast';
 import { defineQuery, type QueryDefinition } from '@/lib/defineQuery';
 import { updateQuery } from '@/lib/queryUpdates';
 
@@ -29,10 +29,7 @@ export const getBlockQueue = defineAccountResource(
       version: 1,
       getOrderingKey: ({ user }) => user.id,
       send: (change) => sendBlockChange(account, change),
-      onFailure: (write, error, queue) => {
-        showErrorToast(error);
-        queue.remove(write.id);
-      },
+      onFailure: rollBackWrite,
     }),
 );
 

@@ -3,9 +3,9 @@ import { noop } from 'es-toolkit/function';
 import { useStore } from 'zustand';
 
 import { type Account, defineAccountResource, useAccount } from '@/account/Account';
+import { rollBackWrite } from '@/account/rollBackWrite';
 import { WriteQueue } from '@/account/WriteQueue';
 import type { PrivacyLevel, PrivacySettings } from '@/api/generated';
-import { showErrorToast } from '@/components/toast';
 import { defineQuery, type QueryDefinition } from '@/lib/defineQuery';
 import { updateQuery } from '@/lib/queryUpdates';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
@@ -32,10 +32,7 @@ export const getPrivacyChangeQueue = defineAccountResource(
         const { data } = await account.api.updatePrivacySettings({ body: { [setting]: level } });
         cachePrivacySettings(account, data);
       },
-      onFailure: (write, error, queue) => {
-        showErrorToast(error);
-        queue.remove(write.id);
-      },
+      onFailure: rollBackWrite,
     }),
 );
 

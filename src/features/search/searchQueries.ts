@@ -7,6 +7,7 @@ import {
 import { type Account, useAccount } from '@/account/Account';
 import { TRANSIENT_QUERY_OPTIONS } from '@/account/queryPersistence';
 import type { AttachmentKind, SearchResult, SearchResultPage } from '@/api/generated';
+import { getCursorPagingOptions } from '@/api/getCursorPagingOptions';
 import {
   flattenResults,
   subscribeToResultChanges,
@@ -30,10 +31,7 @@ export function useMessageSearchQuery(
   const account = useAccount();
   return useInfiniteQuery({
     queryKey: [...SEARCH_KEY, target, criteria],
-    queryFn: async ({ pageParam }: { pageParam: string | null }) =>
-      (await searchMessages(account, target, criteria, pageParam)).data,
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...getCursorPagingOptions((cursor) => searchMessages(account, target, criteria, cursor)),
     select: flattenResults<SearchResult>,
     placeholderData: keepPreviousData,
     ...TRANSIENT_QUERY_OPTIONS,

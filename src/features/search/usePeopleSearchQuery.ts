@@ -4,7 +4,7 @@ import { uniqBy } from 'es-toolkit/array';
 import { type Account, useAccount } from '@/account/Account';
 import { TRANSIENT_QUERY_OPTIONS } from '@/account/queryPersistence';
 import type { UserSummary } from '@/api/generated';
-import { getMemberName } from '@/features/communities/members/memberDetails';
+import { searchMembers } from '@/features/communities/memberQueries';
 import {
   getConversationListQuery,
   getConversationQuery,
@@ -36,14 +36,9 @@ async function searchPeople(
   { communityId, scopeId }: SearchTarget,
   text: string,
 ): Promise<UserSummary[]> {
-  const { api, queryClient } = account;
-  if (communityId) {
-    const query = { search: text, channelId: scopeId };
-    const { data } = await api.listMembers({ path: { communityId }, query });
-    return data.items.map((member) => ({ ...member.user, displayName: getMemberName(member) }));
-  }
+  if (communityId) return searchMembers(account, communityId, { search: text, channelId: scopeId });
   const users = scopeId
-    ? (await queryClient.ensureQueryData(getConversationQuery(account, scopeId))).members
+    ? (await account.queryClient.ensureQueryData(getConversationQuery(account, scopeId))).members
     : await listContacts(account);
   return users.filter((user) => matchesUser(user, text));
 }

@@ -2,6 +2,7 @@ import { Image, type ImageSource } from 'expo-image';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { type Account, useAccount } from '@/account/Account';
+import { resolveServerUrl } from '@/account/Server';
 import type { Attachment } from '@/api/generated';
 import { useColors } from '@/theme/ThemeContext';
 
@@ -50,7 +51,8 @@ async function getThumbnailSource(
   if (isLocalAttachment(attachment)) {
     return attachment.kind === 'image' ? { uri: await getLocalUri(account, attachment) } : null;
   }
-  const uri = account.server.baseUrl + attachment.thumbnailUrl;
+  if (attachment.thumbnailUrl === null) return null;
+  const uri = resolveServerUrl(account.server, attachment.thumbnailUrl);
   // Offline the token cannot be refreshed, and `cacheKey` finds the cached image without it.
   const token = await account.tokens.getAccessToken().catch(() => '');
   return { uri, cacheKey: uri, headers: { Authorization: `Bearer ${token}` } };

@@ -8,6 +8,7 @@ import { useEffect } from 'react';
 import { useAccount } from '@/account/Account';
 import { TRANSIENT_QUERY_OPTIONS } from '@/account/queryPersistence';
 import type { AttachmentCategory, SharedAttachmentPage } from '@/api/generated';
+import { getCursorPagingOptions } from '@/api/getCursorPagingOptions';
 import { combineSubscriptions } from '@/lib/subscriptions';
 
 // A multiple of the grid's column count, so that each page fills its rows.
@@ -22,12 +23,12 @@ export function useSharedAttachmentsQuery(
     // A stored copy could outlive the deletion of its messages.
     ...TRANSIENT_QUERY_OPTIONS,
     queryKey: ['scopes', scopeId, 'sharedAttachments', category],
-    queryFn: async ({ pageParam: cursor }: { pageParam: string | null }) => {
-      const options = { path: { scopeId }, query: { category, cursor, limit: PAGE_SIZE } };
-      return (await api.listSharedAttachments(options)).data;
-    },
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...getCursorPagingOptions((cursor) =>
+      api.listSharedAttachments({
+        path: { scopeId },
+        query: { category, cursor, limit: PAGE_SIZE },
+      }),
+    ),
   });
 
   const { refetch } = query;

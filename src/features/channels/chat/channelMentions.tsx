@@ -1,8 +1,8 @@
 import type { Account } from '@/account/Account';
-import type { Channel, Role, UserSummary } from '@/api/generated';
+import type { Channel, Role } from '@/api/generated';
 import type { MentionSuggestion } from '@/features/chat/ChatScope';
 import { createUserSuggestion, getUserMentionLabel } from '@/features/chat/userMentions';
-import { getMemberName } from '@/features/communities/members/memberDetails';
+import { searchMembers } from '@/features/communities/memberQueries';
 import type { Mention, MentionQuery } from '@/features/messages/mentions';
 import { getRoleMentionName } from '@/features/roles/roleDetails';
 import { RoleIcon } from '@/features/roles/RoleIcon';
@@ -22,7 +22,11 @@ export async function suggestChannelMentions(
     const textChannels = channels.filter(({ kind }) => kind === 'text');
     return filterByName(textChannels, text).map(createChannelSuggestion);
   }
-  const users = await searchChannelViewers(account, channel, text);
+  const users = await searchMembers(account, channel.communityId, {
+    search: text,
+    channelId: channel.id,
+    limit: MAX_SUGGESTIONS_PER_KIND,
+  });
   // A role mention notifies nobody unless its author has `manage_messages`.
   const notifiableRoles = channel.permissions.includes('manage_messages') ? roles : [];
   return [
@@ -45,19 +49,6 @@ export function getChannelMentionLabel(
     case 'channel':
       return `#${channels.find(({ id }) => id === mention.id)?.name ?? mention.id}`;
   }
-}
-
-/** Returns users under their nicknames. */
-async function searchChannelViewers(
-  { api }: Account,
-  channel: Channel,
-  search: string,
-): Promise<UserSummary[]> {
-  const { data } = await api.listMembers({
-    path: { communityId: channel.communityId },
-    query: { search, channelId: channel.id, limit: MAX_SUGGESTIONS_PER_KIND },
-  });
-  return data.items.map((member) => ({ ...member.user, displayName: getMemberName(member) }));
 }
 
 function filterByName<Item extends { name: string }>(items: Item[], text: string): Item[] {

@@ -6,9 +6,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { type Account, defineAccountResource, useAccount } from '@/account/Account';
+import { rollBackWrite } from '@/account/rollBackWrite';
 import { WriteQueue } from '@/account/WriteQueue';
 import type { NotificationSetting } from '@/api/generated';
-import { showErrorToast } from '@/components/toast';
 import { skipSubscription, subscribeToClock } from '@/hooks/useDeadline';
 import { updateQuery } from '@/lib/queryUpdates';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
@@ -33,10 +33,7 @@ export const getNotificationSettingQueue = defineAccountResource(
         const { data } = await account.api.updateNotificationSetting({ path: { targetId }, body });
         receiveSetting(account, data);
       },
-      onFailure: (write, error, queue) => {
-        queue.remove(write.id);
-        showErrorToast(error);
-      },
+      onFailure: rollBackWrite,
     }),
 );
 
