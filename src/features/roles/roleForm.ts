@@ -15,10 +15,12 @@ const roleSchema = v.object({
 
 export type RoleValues = v.InferOutput<typeof roleSchema>;
 
+/** Fields that the user has not edited follow later changes to `role`. */
 export function useRoleForm(role?: Role): UseFormReturn<RoleValues> {
   return useForm({
     resolver: valibotResolver(roleSchema),
-    defaultValues: {
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
+    values: {
       name: role?.name ?? '',
       color: role?.color ?? 'blue',
       permissions: role?.permissions ?? [],
