@@ -7,7 +7,11 @@ import type { DataTag, QueryClient, QueryKey } from '@tanstack/react-query';
  */
 export async function refreshQueries(queryClient: QueryClient, queryKey?: QueryKey): Promise<void> {
   const queries = queryClient.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' });
-  await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  await Promise.allSettled([
+    // `invalidateQueries` does not wait for the fetch of a query that no screen shows.
+    ...queries.map((query) => query.promise),
+    queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false }),
+  ]);
   await queryClient.invalidateQueries(
     { predicate: (query) => queries.includes(query) },
     { cancelRefetch: false },
