@@ -1,4 +1,4 @@
-import type { Message, ScopeState, SyncState } from '@/api/generated';
+import type { Conversation, Message, ScopeState, SyncState } from '@/api/generated';
 import type { MessageWindow } from '@/features/messages/messageWindow';
 
 export const ALICE_ID = 'A'.repeat(26);
@@ -29,12 +29,31 @@ export function buildMessage(sequenceNumber: number, overrides?: Partial<Message
   };
 }
 
+/** `message` after its deletion, which is the next change in its scope. */
+export function buildTombstone(message: Message): Message {
+  const revision = message.revision + 1;
+  return { ...message, revision, body: '', pinnedAt: null, deletedAt: '2027-01-09T13:00:00Z' };
+}
+
 export function buildWindow(
   messages: Message[],
   overrides?: Partial<MessageWindow>,
 ): MessageWindow {
   const revision = Math.max(0, ...messages.map((message) => message.revision));
   return { messages, revision, hasOlder: false, hasNewer: false, ...overrides };
+}
+
+export function buildDm(lastMessage: Message | null = null): Conversation {
+  const lastMessageAt = '2027-01-09T12:00:00Z';
+  return {
+    id: SCOPE_ID,
+    kind: 'dm',
+    name: 'Bob',
+    ownerId: null,
+    members: [],
+    lastMessage,
+    lastMessageAt,
+  };
 }
 
 export function buildSyncState(overrides?: Partial<ScopeState>): SyncState {

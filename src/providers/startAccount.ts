@@ -8,7 +8,7 @@ import { subscribeToConversationEvents } from '@/features/conversations/conversa
 import { subscribeToFriendEvents } from '@/features/friends/friendQueries';
 import { getMessageChangeQueue } from '@/features/messages/messageChanges';
 import { subscribeToMessageEvents } from '@/features/messages/messageEvents';
-import { getOutbox } from '@/features/messages/outbox';
+import { startOutbox } from '@/features/messages/outbox';
 import { subscribeToTypingEvents } from '@/features/messages/typing';
 import { subscribeToModerationEvents } from '@/features/moderation/moderationQueries';
 import {
@@ -22,7 +22,7 @@ import {
   startPrivacySettingsUpdates,
 } from '@/features/privacy/privacySettings';
 import { subscribeToProfileEvents } from '@/features/profile/profileEvents';
-import { getReportOutbox } from '@/features/reports/reportOutbox';
+import { startReportOutbox } from '@/features/reports/reportOutbox';
 import { subscribeToReportEvents } from '@/features/reports/reportQueries';
 import { subscribeToSearchEvents } from '@/features/search/searchQueries';
 import { getReadMarkQueue } from '@/features/sync/readState';
@@ -61,10 +61,10 @@ export function startAccountWrites(account: Account): Unsubscribe {
     startQueryPersistence(account),
     subscribeToNetworkChanges(account.connection),
 
-    getOutbox(account).start(),
+    startOutbox(account),
     getMessageChangeQueue(account).start(),
     getReadMarkQueue(account).start(),
-    getReportOutbox(account).start(),
+    startReportOutbox(account),
     getBlockQueue(account).start(),
     getPrivacyChangeQueue(account).start(),
     getNotificationSettingQueue(account).start(),

@@ -1,17 +1,17 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Message } from '@/api/generated';
-import type { ComposerText } from '@/features/messages/mentions';
 import { createRequiredContext } from '@/lib/createRequiredContext';
 
 import type { ChatScope } from './ChatScope';
+import type { MessageEdit } from './composer/messageEdit';
 
 export type ScrollRequest =
   { target: 'latest' } | { target: 'message' | 'firstUnread'; sequenceNumber: number };
 
 /** What the parts of one open chat share. Each part subscribes to the fields that it shows. */
 type ChatState = {
-  edit: (ComposerText & { message: Message }) | null;
+  edit: MessageEdit | null;
   reactionSheet: { kind: 'picker' | 'list'; message: Message } | null;
   scrollRequest: ScrollRequest | null;
   highlightedSequenceNumber: number | null;

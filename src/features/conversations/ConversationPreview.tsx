@@ -8,6 +8,7 @@ import { describeAttachments } from '@/features/attachments/describeAttachments'
 import { describeCallEntry } from '@/features/calls/callText';
 import { GroupEventText } from '@/features/groups/GroupEventText';
 import { useDraft } from '@/features/messages/drafts';
+import { applyMessageChanges, usePendingMessageChanges } from '@/features/messages/messageChanges';
 import { MessageSnippet } from '@/features/messages/MessageSnippet';
 import { createReplyPreview } from '@/features/messages/messageWindow';
 import { createUnsentMessage, useOutboxEntries } from '@/features/messages/outbox';
@@ -22,6 +23,7 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
   const isTyping = useTypingUserIds(conversation.id).length > 0;
   const draftText = useDraft(conversation.id).text.trim();
   const outboxEntries = useOutboxEntries(conversation.id);
+  const changes = usePendingMessageChanges();
   const blockedIds = useBlockedUserIds();
 
   if (isTyping) return <Span color="primaryText">{t('conversations.typing')}</Span>;
@@ -38,7 +40,9 @@ export function ConversationPreview({ conversation }: { conversation: Conversati
   }
 
   const unsentEntry = outboxEntries.at(-1);
-  const message = unsentEntry ? createUnsentMessage(unsentEntry, userId) : conversation.lastMessage;
+  const message = unsentEntry
+    ? createUnsentMessage(unsentEntry, userId)
+    : conversation.lastMessage && applyMessageChanges(conversation.lastMessage, changes, userId);
   if (!message) return t('conversations.noMessages');
   if (blockedIds.has(message.authorId)) return t('privacy.hiddenMessage');
   if (message.systemEvent?.type === 'call') return describeCallEntry(message.systemEvent);

@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import type { Account } from '@/account/Account';
 import type { Conversation, Message } from '@/api/generated';
 import { subscribeToMessages } from '@/features/messages/messageEvents';
+import { subscribeToMissedDeletions } from '@/features/messages/missedDeletions';
 import {
   getSyncSnapshot,
   requestSync,
@@ -21,6 +22,7 @@ import {
 export function subscribeToConversationEvents(account: Account): Unsubscribe {
   return combineSubscriptions(
     subscribeToMessages(account, (message) => updateLastMessage(account, message)),
+    subscribeToMissedDeletions(account, (tombstone) => updateLastMessage(account, tombstone)),
     account.connection.subscribe('conversation.update', ({ conversationId }) => {
       refreshConversationList(account);
       const { queryKey } = getConversationQuery(account, conversationId);

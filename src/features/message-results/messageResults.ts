@@ -2,6 +2,7 @@ import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 
 import type { Account } from '@/account/Account';
 import type { Message } from '@/api/generated';
+import { subscribeToMissedDeletions } from '@/features/messages/missedDeletions';
 import { useBlockedUserIds } from '@/features/privacy/blocks';
 import { subscribeToSyncResponses } from '@/features/sync/syncQueries';
 import { refreshQueries } from '@/lib/queryUpdates';
@@ -24,7 +25,7 @@ export function useUnblockedResults<Result extends MessageResult>(
   return results.filter(({ message }) => !blockedUserIds.has(message.authorId));
 }
 
-/** Applies edits, deletions and lost access to the paged results under `queryKey`. */
+/** Applies edits, deletions, blocks and lost access to the paged results under `queryKey`. */
 export function subscribeToResultChanges(account: Account, queryKey: QueryKey): Unsubscribe {
   const { connection, queryClient } = account;
 
@@ -55,10 +56,17 @@ export function subscribeToResultChanges(account: Account, queryKey: QueryKey): 
     connection.subscribe('message.delete', ({ message }) =>
       removeResults(({ id }) => id === message.id),
     ),
-    connection.subscribe('sync.required', refreshResults),
-    subscribeToSyncResponses(account, ({ scopes }) =>
-      removeResults(({ scopeId }) => !scopes[scopeId]),
+    subscribeToMissedDeletions(account, (tombstone) =>
+      removeResults(({ id }) => id === tombstone.id),
     ),
+    connection.subscribe('sync.required', refreshResults),
+    subscribeToSyncResponses(account, ({ scopes, cacheVersion }, previous) => {
+      if (previous && cacheVersion !== previous.cacheVersion) {
+        void queryClient.resetQueries({ queryKey });
+      } else {
+        removeResults(({ scopeId }) => !scopes[scopeId]);
+      }
+    }),
   );
 }
 

@@ -4,11 +4,12 @@ import { useStore } from 'zustand';
 import { type Account, defineAccountResource, useAccount } from '@/account/Account';
 import { UNSENT_KEY_PREFIX } from '@/account/AccountStorage';
 import { createAccountStore } from '@/account/createAccountStore';
-import type { Attachment, ReplyPreview } from '@/api/generated';
+import type { Attachment } from '@/api/generated';
 
 import type { ComposerText } from './mentions';
+import type { ReplyTarget } from './replyTargets';
 
-export type Draft = ComposerText & { replyTo: ReplyPreview | null; attachments: Attachment[] };
+export type Draft = ComposerText & { replyTo: ReplyTarget | null; attachments: Attachment[] };
 
 export const EMPTY_DRAFT: Draft = { text: '', mentionsByLabel: {}, replyTo: null, attachments: [] };
 

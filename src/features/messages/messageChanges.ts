@@ -1,6 +1,7 @@
 import { union, without } from 'es-toolkit/array';
+import { useStore } from 'zustand';
 
-import { type Account, defineAccountResource } from '@/account/Account';
+import { type Account, defineAccountResource, useAccount } from '@/account/Account';
 import { WriteQueue } from '@/account/WriteQueue';
 import type { Message, Reaction } from '@/api/generated';
 import { showErrorToast } from '@/components/toast';
@@ -41,19 +42,33 @@ export function enqueueMessageChange(
   content: ChangeContent,
 ): void {
   const queue = getMessageChangeQueue(account);
+  const replacesText = content.type === 'edit' || content.type === 'delete';
   for (const { id, payload, failureCode } of queue.store.getState().writes) {
-    const isSuperseded = payload.messageId === messageId && content.type !== 'reaction';
+    const isSuperseded = payload.messageId === messageId && replacesText;
     if (failureCode && isSuperseded) queue.remove(id);
   }
   queue.enqueue({ ...content, messageId, createdAt: new Date().toISOString() });
 }
 
-/** Returns `message` as it will be once the server has applied `userId`'s change. */
-export function applyMessageChange(
+/** Lists the queued changes that have not failed, oldest first. */
+export function usePendingMessageChanges(): MessageChange[] {
+  const { writes } = useStore(getMessageChangeQueue(useAccount()).store);
+  return writes.filter(({ failureCode }) => !failureCode).map(({ payload }) => payload);
+}
+
+/** Applies those of `changes` that are about `message`. */
+export function applyMessageChanges(
   message: Message,
-  change: MessageChange,
+  changes: MessageChange[],
   userId: string,
 ): Message {
+  return changes
+    .filter(({ messageId }) => messageId === message.id)
+    .reduce((result, change) => applyMessageChange(result, change, userId), message);
+}
+
+/** Returns `message` as it will be once the server has applied `userId`'s change. */
+function applyMessageChange(message: Message, change: MessageChange, userId: string): Message {
   if (message.deletedAt) return message;
   switch (change.type) {
     case 'edit':
@@ -62,6 +77,7 @@ export function applyMessageChange(
       return {
         ...message,
         body: '',
+        attachments: [],
         reactions: [],
         replyToId: null,
         pinnedAt: null,

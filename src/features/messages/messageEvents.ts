@@ -1,3 +1,5 @@
+import { hashKey } from '@tanstack/react-query';
+
 import type { Account } from '@/account/Account';
 import type { Message } from '@/api/generated';
 import { countScopeChange, type ScopeChange } from '@/features/sync/scopeStateUpdates';
@@ -7,6 +9,7 @@ import { refreshQueries, updateQuery } from '@/lib/queryUpdates';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
 
 import {
+  CACHED_MESSAGE_COUNT,
   getCachedWindow,
   getMessageWindowQuery,
   MAX_WINDOW_SIZE,
@@ -44,9 +47,11 @@ export function receiveMessage(account: Account, message: Message): void {
 function receiveScopeChange(account: Account, change: ScopeChange): void {
   for (const windowName of WINDOW_NAMES) {
     const { queryKey } = getMessageWindowQuery(account, change.scopeId, windowName);
+    const isShown = account.queryClient.getQueryCache().get(hashKey(queryKey))?.isActive();
+    // Twice the paging limit, so that new messages do not drop what the user is reading.
+    const maxMessageCount = isShown ? 2 * MAX_WINDOW_SIZE : CACHED_MESSAGE_COUNT;
     updateQuery(account.queryClient, queryKey, (window) =>
-      // Twice the paging limit, so that new messages do not drop what the user is reading.
-      keepNewest(applyScopeChange(window, change), 2 * MAX_WINDOW_SIZE),
+      keepNewest(applyScopeChange(window, change), maxMessageCount),
     );
   }
   refreshOutdatedWindows(account, change.scopeId, change.revision);

@@ -52,6 +52,22 @@ export async function extendWindow(
   return resultName;
 }
 
+/**
+ * Returns a window, after updating it if it predates `revision`: an update can replace all of its
+ * messages with the newest page. Without a connection, the cached window is returned as it is.
+ */
+export async function ensureWindowRevision(
+  account: Account,
+  scopeId: string,
+  windowName: WindowName,
+  revision: number,
+): Promise<MessageWindow> {
+  const query = getMessageWindowQuery(account, scopeId, windowName);
+  const window = await account.queryClient.ensureQueryData(query);
+  if (window.revision >= revision) return window;
+  return account.queryClient.fetchQuery({ ...query, staleTime: 0 }).catch(() => window);
+}
+
 export async function loadDetachedWindow(
   account: Account,
   scopeId: string,

@@ -4,6 +4,7 @@ import { cacheUsers } from '@/features/users/userQueries';
 import { defineQuery, type QueryDefinition } from '@/lib/defineQuery';
 
 import { applyMessage, keepNewest, type MessageWindow } from './messageWindow';
+import { publishMissedDeletions } from './missedDeletions';
 
 /** How many of a scope's newest messages stay cached while its chat is closed. */
 export const CACHED_MESSAGE_COUNT = 100;
@@ -69,6 +70,7 @@ async function synchronizeWindow(
     path: { scopeId },
     query: { sinceRevision },
   });
+  publishMissedDeletions(account, changes.messages);
   // Read the window again, because events and paging may have changed it during the request.
   const window = getCachedWindow(account, scopeId, windowName);
   if (!window || window.revision < sinceRevision) {

@@ -1,6 +1,7 @@
 import { createTestAccount } from '@test/createTestAccount';
 import { buildMessage, SCOPE_ID } from '@test/factories';
 import { FakeSocket } from '@test/FakeSocket';
+import { synchronizeDeletion } from '@test/messageCache';
 
 import type { Message } from '@/api/generated';
 
@@ -32,4 +33,15 @@ test('an unpinned message is removed', async () => {
 
 test('an event from before the pin is ignored', async () => {
   expect(await listPinsAfterUpdate({ ...PIN, revision: 4, pinnedAt: null })).toEqual([PIN]);
+});
+
+test('a deletion that had no event removes the pin', async () => {
+  const account = await createTestAccount();
+  const { queryKey } = getPinsQuery(account, SCOPE_ID);
+  account.queryClient.setQueryData(queryKey, [PIN]);
+  subscribeToPinEvents(account);
+
+  await synchronizeDeletion(account, PIN);
+
+  expect(account.queryClient.getQueryData(queryKey)).toEqual([]);
 });

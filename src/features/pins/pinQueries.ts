@@ -1,13 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { orderBy, unionBy } from 'es-toolkit/array';
-import { useStore } from 'zustand';
 
 import { type Account, useAccount } from '@/account/Account';
 import type { Message } from '@/api/generated';
 import type { MessageResult } from '@/features/message-results/messageResults';
-import { applyMessageChange, getMessageChangeQueue } from '@/features/messages/messageChanges';
+import { applyMessageChanges, usePendingMessageChanges } from '@/features/messages/messageChanges';
 import { subscribeToMessages } from '@/features/messages/messageEvents';
 import { getCachedWindow, WINDOW_NAMES } from '@/features/messages/messageQueries';
+import { subscribeToMissedDeletions } from '@/features/messages/missedDeletions';
 import { defineQuery, type QueryDefinition } from '@/lib/defineQuery';
 import { refreshQueries, updateQuery } from '@/lib/queryUpdates';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
@@ -22,21 +22,16 @@ export function getPinsQuery({ api }: Account, scopeId: string): QueryDefinition
 /** Lists a scope's pins, with the user's unconfirmed message changes applied. */
 export function usePinsQuery(scopeId: string): UseQueryResult<MessageResult[]> {
   const account = useAccount();
-  const { writes } = useStore(getMessageChangeQueue(account).store);
-  const changes = writes.filter(({ failureCode }) => !failureCode).map(({ payload }) => payload);
-
-  function applyChanges(message: Message): Message {
-    return changes
-      .filter(({ messageId }) => messageId === message.id)
-      .reduce((result, change) => applyMessageChange(result, change, account.userId), message);
-  }
+  const changes = usePendingMessageChanges();
 
   function selectResults(pins: Message[]): MessageResult[] {
     // A message whose pin is still queued is only in the chat's cache.
     const changedMessages = listCachedMessages(account, scopeId).filter(({ id }) =>
       changes.some(({ messageId }) => messageId === id),
     );
-    const messages = unionBy(pins, changedMessages, ({ id }) => id).map(applyChanges);
+    const messages = unionBy(pins, changedMessages, ({ id }) => id).map((message) =>
+      applyMessageChanges(message, changes, account.userId),
+    );
     return sortPinned(messages).map((message) => ({ message }));
   }
 
@@ -46,6 +41,7 @@ export function usePinsQuery(scopeId: string): UseQueryResult<MessageResult[]> {
 export function subscribeToPinEvents(account: Account): Unsubscribe {
   return combineSubscriptions(
     subscribeToMessages(account, (message) => updatePins(account, message)),
+    subscribeToMissedDeletions(account, (tombstone) => updatePins(account, tombstone)),
     // A bulk deletion sends no event for each message.
     account.connection.subscribe('sync.required', () => refreshAllPins(account)),
   );

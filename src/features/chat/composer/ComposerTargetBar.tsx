@@ -10,48 +10,83 @@ import { Text } from '@/components/Text';
 import { updateDraft, useDraft } from '@/features/messages/drafts';
 import { MentionName } from '@/features/messages/MentionNameContext';
 import { MessageSnippet } from '@/features/messages/MessageSnippet';
-import { createReplyPreview } from '@/features/messages/messageWindow';
+import {
+  findReplyPreview,
+  type ReplyTarget,
+  useQuotableMessages,
+} from '@/features/messages/replyTargets';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 
 import { useChat } from '../ChatContext';
+import { hasUnsavedText, type MessageEdit } from './messageEdit';
 
 /** Shows the message that is being edited or replied to. */
 export function ComposerTargetBar(): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles(themedStyles);
-  const account = useAccount();
   const { scope, store } = useChat();
-  const editedMessage = useStore(store, (state) => state.edit?.message);
+  const edit = useStore(store, (state) => state.edit);
   const { replyTo } = useDraft(scope.id);
-  const target = editedMessage ? createReplyPreview(editedMessage) : replyTo;
-  if (!target) return null;
+  if (edit) return <EditBar edit={edit} />;
+  return replyTo && <ReplyBar target={replyTo} />;
+}
 
-  function clearTarget(): void {
-    if (editedMessage) {
-      store.setState({ edit: null });
-    } else {
-      updateDraft(account, scope.id, { replyTo: null });
-    }
-  }
+function EditBar({ edit }: { edit: MessageEdit }): ReactNode {
+  const { t } = useTranslation();
+  const { store } = useChat();
+  useDiscardConfirmation(hasUnsavedText(edit));
+  return (
+    <TargetBar
+      messageId={edit.message.id}
+      title={t('chat.editing')}
+      cancelLabel={t('chat.cancelEdit')}
+      onCancel={() => store.setState({ edit: null })}
+    />
+  );
+}
 
+function ReplyBar({ target }: { target: ReplyTarget }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { scope } = useChat();
+  return (
+    <TargetBar
+      messageId={target.id}
+      title={
+        <>
+          {t('chat.replyingTo')}
+          <MentionName kind="user" id={target.authorId} />
+        </>
+      }
+      cancelLabel={t('chat.cancelReply')}
+      onCancel={() => updateDraft(account, scope.id, { replyTo: null })}
+    />
+  );
+}
+
+type TargetBarProps = {
+  messageId: string;
+  title: ReactNode;
+  cancelLabel: string;
+  onCancel: () => void;
+};
+
+function TargetBar({ messageId, title, cancelLabel, onCancel }: TargetBarProps): ReactNode {
+  const styles = useStyles(themedStyles);
+  const preview = findReplyPreview(useQuotableMessages(useChat().scope.id), messageId);
   return (
     <View style={styles.bar}>
       <View style={styles.text}>
         <Text variant="footnote" font="semibold" color="primaryText" numberOfLines={1}>
-          {t(editedMessage ? 'chat.editing' : 'chat.replyingTo')}
-          {!editedMessage && <MentionName kind="user" id={target.authorId} />}
+          {title}
         </Text>
-        <Text variant="footnote" color="textMuted" numberOfLines={1}>
-          <MessageSnippet preview={target} />
-        </Text>
+        {preview && (
+          <Text variant="footnote" color="textMuted" numberOfLines={1}>
+            <MessageSnippet preview={preview} />
+          </Text>
+        )}
       </View>
-      <IconButton
-        icon={XIcon}
-        label={t(editedMessage ? 'chat.cancelEdit' : 'chat.cancelReply')}
-        variant="subtle"
-        onPress={clearTarget}
-      />
+      <IconButton icon={XIcon} label={cancelLabel} variant="subtle" onPress={onCancel} />
     </View>
   );
 }

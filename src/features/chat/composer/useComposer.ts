@@ -11,6 +11,7 @@ import { createTypingReporter } from '@/features/messages/typing';
 import { countCharacters } from '@/lib/text';
 
 import { useChat } from '../ChatContext';
+import { hasUnsavedText } from './messageEdit';
 
 type ComposerState = {
   content: ComposerText;
@@ -60,8 +61,8 @@ export function useComposer(): ComposerState {
 
   function submit(): void {
     if (edit) {
-      const { message } = edit;
-      if (body !== message.body) enqueueMessageChange(account, message.id, { type: 'edit', body });
+      if (hasUnsavedText(edit))
+        enqueueMessageChange(account, edit.message.id, { type: 'edit', body });
       store.setState({ edit: null });
     } else {
       sendDraft(body, draft.attachments);

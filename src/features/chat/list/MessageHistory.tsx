@@ -1,22 +1,45 @@
 import type { ReactNode } from 'react';
 
 import { QueryContent } from '@/features/connection/QueryContent';
+import type { MessageWindow } from '@/features/messages/messageWindow';
+import { useOutboxEntries } from '@/features/messages/outbox';
 
+import { useChat } from '../ChatContext';
 import { ChatSkeleton } from './ChatSkeleton';
 import { MessageList } from './MessageList';
-import { useMessageWindow } from './useMessageWindow';
+import { type Paging, useMessageWindow } from './useMessageWindow';
 import { useUnreadBoundary } from './useUnreadBoundary';
+
+const UNLOADED_WINDOW: MessageWindow = {
+  messages: [],
+  revision: 0,
+  hasOlder: true,
+  hasNewer: false,
+};
 
 export function MessageHistory(): ReactNode {
   const { query, paging, listKey, scrollRequest } = useMessageWindow();
+  const { data, error, refetch } = query;
   const unreadAfter = useUnreadBoundary();
+  const hasUnsentMessages = useOutboxEntries(useChat().scope.id).length > 0;
+
+  // Unsent messages stay visible without any history, which then loads like an older page.
+  const fallbackWindow = hasUnsentMessages ? UNLOADED_WINDOW : undefined;
+  const fallbackPaging: Paging = {
+    loadPage: () => void refetch(),
+    failedDirection: error ? 'older' : null,
+  };
+
   return (
-    <QueryContent query={query} skeleton={<ChatSkeleton />}>
+    <QueryContent
+      query={{ data: data ?? fallbackWindow, error, refetch }}
+      skeleton={<ChatSkeleton />}
+    >
       {(window) => (
         <MessageList
           key={listKey}
           window={window}
-          paging={paging}
+          paging={data ? paging : fallbackPaging}
           scrollRequest={scrollRequest}
           unreadAfter={unreadAfter}
         />

@@ -3,8 +3,9 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { QueuedWrite } from '@/account/WriteQueue';
 import type { ApiErrorCode } from '@/api/ApiError';
 import type { Message } from '@/api/generated';
-import { applyMessageChange, type MessageChange } from '@/features/messages/messageChanges';
+import { applyMessageChanges, type MessageChange } from '@/features/messages/messageChanges';
 import { createUnsentMessage, type OutboxEntry } from '@/features/messages/outbox';
+import { findReplyPreview } from '@/features/messages/replyTargets';
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
 
@@ -39,7 +40,7 @@ export function buildChatRows(sources: ChatRowSources): ChatRow[] {
   const { userId, messages, outboxEntries, changes, unreadAfter } = sources;
   const stored = messages.map((message) => getStoredContent(message, changes, userId));
   const unsent = outboxEntries
-    .map((entry) => getUnsentContent(entry, userId))
+    .map((entry) => getUnsentContent(entry, sources))
     // The event for a message can arrive before its ack.
     .filter(({ key }) => !stored.some((content) => content.key === key));
   const contents = [...stored, ...unsent];
@@ -79,22 +80,25 @@ function getStoredContent(
   changes: QueuedWrite<MessageChange>[],
   userId: string,
 ): RowContent {
-  let message = storedMessage;
-  let failure: WriteFailure | null = null;
-  for (const { id, payload, failureCode } of changes) {
-    if (payload.messageId !== message.id) continue;
-    message = applyMessageChange(message, payload, userId);
-    if (failureCode) failure = { writeId: id, code: failureCode, isEdit: true };
-  }
+  const writes = changes.filter(({ payload }) => payload.messageId === storedMessage.id);
+  const message = applyMessageChanges(
+    storedMessage,
+    writes.map(({ payload }) => payload),
+    userId,
+  );
+  const failedWrite = writes.find(({ failureCode }) => failureCode !== null);
+  const failure = failedWrite?.failureCode
+    ? { writeId: failedWrite.id, code: failedWrite.failureCode, isEdit: true }
+    : null;
   return { key: getRowKey(message), message, sendState: 'sent', failure };
 }
 
-function getUnsentContent(entry: OutboxEntry, userId: string): RowContent {
+function getUnsentContent(entry: OutboxEntry, { userId, messages }: ChatRowSources): RowContent {
   const message = createUnsentMessage(entry, userId);
   const code = entry.failureCode;
   return {
     key: getRowKey(message),
-    message,
+    message: { ...message, replyTo: findReplyPreview(messages, message.replyToId) },
     sendState: code ? 'failed' : 'pending',
     failure: code && { writeId: entry.id, code, isEdit: false },
   };

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/Account';
 import {
+  ensureWindowRevision,
   extendWindow,
   loadDetachedWindow,
   type PageDirection,
@@ -61,8 +62,11 @@ export function useMessageWindow(): MessageWindowState {
       const isShown = position.windowName === 'latest';
       return isShown ? { ...position, scrollRequest } : { ...jumpedPosition, windowName: 'latest' };
     }
-    const window = await account.queryClient.ensureQueryData(
-      getMessageWindowQuery(account, scope.id, position.windowName),
+    const window = await ensureWindowRevision(
+      account,
+      scope.id,
+      position.windowName,
+      scrollRequest.sequenceNumber,
     );
     if (coversSequenceNumber(window, scrollRequest.sequenceNumber)) {
       return { ...position, scrollRequest };

@@ -13,6 +13,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/account/Account';
+import { confirmDiscard } from '@/components/confirmDiscard';
 import type { MenuAction } from '@/components/LongPressMenu';
 import { showToast } from '@/components/toast';
 import { confirmMessageDeletion } from '@/features/messages/confirmMessageDeletion';
@@ -22,6 +23,7 @@ import { openReportSheet } from '@/features/reports/openReportSheet';
 import { ProfileCommunityContext } from '@/features/users/profileTarget';
 
 import { useChat } from '../ChatContext';
+import { hasUnsavedText } from '../composer/messageEdit';
 import type { ChatRow } from '../list/chatRows';
 import { useStartReply } from './useStartReply';
 
@@ -42,7 +44,8 @@ export function useMessageActions(row: ChatRow): MenuAction[] {
   const canPin = canReact && scope.canPinMessages;
   const canDelete = isStored && (isOwn || scope.canManageMessages);
 
-  function startEdit(): void {
+  async function startEdit(): Promise<void> {
+    if (hasUnsavedText(store.getState().edit) && !(await confirmDiscard())) return;
     store.setState({ edit: { message, ...decodeMentions(message.body, scope.getMentionLabel) } });
   }
 
