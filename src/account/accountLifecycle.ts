@@ -24,6 +24,8 @@ const openAccounts = new Map<string, Promise<Account>>();
 export function openAccount(session: Session, services: Services): Promise<Account> {
   const account = openAccounts.get(session.accountId) ?? createAccount(session, services);
   openAccounts.set(session.accountId, account);
+  // A failed load is not cached, so that Retry reads the storage again.
+  account.catch(() => openAccounts.delete(session.accountId));
   return account;
 }
 

@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createStore, useStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { useStore } from 'zustand';
+
+import { createDeviceStore } from '@/lib/createDeviceStore';
 
 import type { Server } from './Server';
 
@@ -14,13 +14,9 @@ type SessionState = {
   isAddingServer: boolean;
 };
 
-export const sessionStore = createStore(
-  persist((): SessionState => ({ sessions: [], isAddingServer: false }), {
-    name: 'sessions',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ sessions }) => ({ sessions }),
-  }),
+export const sessionStore = createDeviceStore<SessionState>(
+  { sessions: [], isAddingServer: false },
+  { name: 'sessions', version: 1, partialize: ({ sessions }) => ({ sessions }) },
 );
 
 export function useActiveSession(): Session | undefined {

@@ -1,18 +1,14 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createStore, useStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { useStore } from 'zustand';
 
 import type { Server } from '@/account/Server';
+import { createDeviceStore } from '@/lib/createDeviceStore';
 
 type PendingInvite = { baseUrl: string; code: string };
 
 // Stored, so that the invite survives a restart of the app during sign-up.
-const pendingInviteStore = createStore(
-  persist((): { invite: PendingInvite | null } => ({ invite: null }), {
-    name: 'pendingInvite',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+const pendingInviteStore = createDeviceStore<{ invite: PendingInvite | null }>(
+  { invite: null },
+  { name: 'pendingInvite', version: 1 },
 );
 
 /** The invite's preview opens as soon as an account on its server is active. */

@@ -1,17 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createStore, useStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { useStore } from 'zustand';
 
 import type { Server } from '@/account/Server';
+import { createDeviceStore } from '@/lib/createDeviceStore';
 
 const MAX_RECENT_SERVER_COUNT = 3;
 
-const recentServerStore = createStore(
-  persist((): { servers: Server[] } => ({ servers: [] }), {
-    name: 'recentServers',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+const recentServerStore = createDeviceStore<{ servers: Server[] }>(
+  { servers: [] },
+  { name: 'recentServers', version: 1 },
 );
 
 export function useRecentServers(): Server[] {
