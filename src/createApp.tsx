@@ -8,7 +8,7 @@ import { startNotifications } from '@/features/notifications/startNotifications'
 import { startDeviceStateTracking } from '@/lib/deviceState';
 import { type Services, ServicesContext } from '@/services/Services';
 
-const routes = require.context('./app');
+import { routeContext } from './routeContext';
 
 export function createApp(services: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
@@ -18,7 +18,7 @@ export function createApp(services: Services): ComponentType {
   return function App() {
     return (
       <ServicesContext value={services}>
-        <ExpoRoot context={routes} />
+        <ExpoRoot context={routeContext} />
       </ServicesContext>
     );
   };

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { AccountContext } from '@/account/Account';
 import type { Session } from '@/account/sessionStore';
 
+import { HideSplashScreen } from './HideSplashScreen';
 import { startAccount } from './startAccount';
 import { useOpenAccount } from './useOpenAccount';
 
@@ -18,6 +19,7 @@ export function AccountProvider({ session, children }: AccountProviderProps): Re
       <QueryClientProvider client={account.queryClient}>
         <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
       </QueryClientProvider>
+      <HideSplashScreen />
     </AccountContext>
   );
 }

@@ -1,6 +1,5 @@
 import { useFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -20,10 +19,6 @@ export function RootProviders({ children }: { children: ReactNode }): ReactNode 
   const areSessionsLoaded = useIsHydrated(sessionStore);
   const arePreferencesLoaded = useIsHydrated(preferenceStore);
   const isReady = (areFontsLoaded || fontError) && areSessionsLoaded && arePreferencesLoaded;
-
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
 
   if (!isReady) return null;
   return (
