@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
@@ -8,6 +8,7 @@ import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 import { Button } from './Button';
 import { answerConfirmation, useConfirmationStore } from './confirmAction';
 import { Text } from './Text';
+import { TopmostModal } from './TopmostModal';
 
 /** Rendered once at the root. `confirmAction` opens it. */
 export function ConfirmationDialog(): ReactNode {
@@ -16,14 +17,10 @@ export function ConfirmationDialog(): ReactNode {
   const { options, resolve } = useConfirmationStore();
   if (!options) return null;
   return (
-    <Modal
-      aria-label={options.title}
-      visible={resolve !== null}
+    <TopmostModal
+      label={options.title}
+      isVisible={resolve !== null}
       onRequestClose={() => answerConfirmation(false)}
-      animationType="fade"
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
     >
       <ScrollView
         style={styles.scrim}
@@ -52,7 +49,7 @@ export function ConfirmationDialog(): ReactNode {
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </TopmostModal>
   );
 }
 

@@ -1,8 +1,10 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Toaster } from 'sonner-native';
 
 import { radius, sizes, spacing } from '@/theme/metrics';
@@ -21,6 +23,7 @@ export function ToastHost(): ReactNode {
   return (
     <Toaster
       theme={scheme}
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
       position={isKeyboardVisible ? 'top-center' : 'bottom-center'}
       offset={insets.bottom + sizes.tabBar + spacing.md}
       toastOptions={{
@@ -34,6 +37,15 @@ export function ToastHost(): ReactNode {
         error: <Icon icon={WarningCircleIcon} color="dangerText" weight="fill" />,
       }}
     />
+  );
+}
+
+/** The default overlay confines VoiceOver to the toast for as long as it is shown. */
+function NonModalOverlay({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
   );
 }
 

@@ -1,10 +1,11 @@
 import { noop } from 'es-toolkit/function';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, Vibration } from 'react-native';
+import { Keyboard, Vibration } from 'react-native';
 
 import { useAccount } from '@/account/Account';
 import type { Call, CallKind } from '@/api/generated';
+import { TopmostModal } from '@/components/TopmostModal';
 import { useIsAppInForeground } from '@/lib/deviceState';
 
 import { acceptCall, useActiveCall } from '../activeCall';
@@ -53,11 +54,9 @@ export function IncomingCallHost(): ReactNode {
 
   if (!call) return null;
   return (
-    <Modal
-      aria-label={t(`calls.incoming.${call.kind}`)}
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
+    <TopmostModal
+      label={t(`calls.incoming.${call.kind}`)}
+      isVisible
       onRequestClose={() => handleDecline(call)}
     >
       <IncomingCallScreen
@@ -67,6 +66,6 @@ export function IncomingCallHost(): ReactNode {
         onAccept={(kind) => void handleAccept(call, kind)}
         onDecline={() => handleDecline(call)}
       />
-    </Modal>
+    </TopmostModal>
   );
 }
