@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBackButton } from '@/hooks/useBackButton';
 import type { Disclosure } from '@/hooks/useDisclosure';
+import { useScreenBackHandler } from '@/hooks/useScreenBackHandler';
 import { sizes } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 
@@ -17,7 +17,7 @@ export function SideDrawer({ disclosure, content, children }: SideDrawerProps): 
   const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
   const [isOnScreen, setIsOnScreen] = useState(false);
-  useBackButton(disclosure.isOpen, disclosure.close);
+  useScreenBackHandler(disclosure.isOpen, disclosure.close);
   return (
     <Drawer
       open={disclosure.isOpen}

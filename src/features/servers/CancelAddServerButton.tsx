@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,15 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { setIsAddingServer, useSessions } from '@/account/sessionStore';
 import { IconButton } from '@/components/IconButton';
-import { useBackButton } from '@/hooks/useBackButton';
+import { useScreenBackHandler } from '@/hooks/useScreenBackHandler';
 import { spacing } from '@/theme/metrics';
 
 /** Returns from the server picker to the last active account, if there is one. */
 export function CancelAddServerButton(): ReactNode {
   const { t } = useTranslation();
   const isSignedIn = useSessions().length > 0;
-  const isFocused = useIsFocused();
-  useBackButton(isSignedIn && isFocused, () => setIsAddingServer(false));
+  useScreenBackHandler(isSignedIn, () => setIsAddingServer(false));
   if (!isSignedIn) return null;
   return (
     <View style={styles.corner}>

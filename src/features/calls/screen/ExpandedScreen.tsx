@@ -7,7 +7,7 @@ import type { CallParticipant } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
-import { useBackButton } from '@/hooks/useBackButton';
+import { useScreenBackHandler } from '@/hooks/useScreenBackHandler';
 import { sizes, spacing } from '@/theme/metrics';
 
 import type { CallSession } from '../session/CallSession';
@@ -24,7 +24,7 @@ type ExpandedScreenProps = {
 /** A shared screen at full size. */
 export function ExpandedScreen({ session, participant, onClose }: ExpandedScreenProps): ReactNode {
   const { t } = useTranslation();
-  useBackButton(true, onClose);
+  useScreenBackHandler(true, onClose);
   return (
     <>
       <View style={styles.header}>
