@@ -11,6 +11,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/useBackButton';
+import { SheetSettledContext } from '@/hooks/useSheetAutoFocus';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 
@@ -48,6 +49,7 @@ function SheetModal({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  const [isSettled, setIsSettled] = useState(false);
 
   useBackButton(isOpen, onClose);
   useEffect(() => {
@@ -62,6 +64,7 @@ function SheetModal({
   }, [isOpen]);
 
   function handleDismiss(): void {
+    setIsSettled(false);
     // Only a dismissal by gesture is news to the owner.
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
@@ -71,6 +74,7 @@ function SheetModal({
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={(snapIndex) => setIsSettled(snapIndex >= 0)}
       onDismiss={handleDismiss}
       snapPoints={height && [height]}
       enableDynamicSizing={!height}
@@ -85,7 +89,7 @@ function SheetModal({
       handleComponent={hasFloatingHandle ? FloatingHandle : Handle}
       style={styles.sheet}
     >
-      {children}
+      <SheetSettledContext value={isOpen && isSettled}>{children}</SheetSettledContext>
     </BottomSheetModal>
   );
 }

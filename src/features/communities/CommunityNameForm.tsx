@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { InlineError } from '@/components/InlineError';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useSheetAutoFocus } from '@/hooks/useSheetAutoFocus';
 import { createTextSchema } from '@/lib/createTextSchema';
 
 const nameSchema = v.object({
@@ -31,6 +32,7 @@ export function CommunityNameForm({
     resolver: valibotResolver(nameSchema),
     defaultValues: { name: initialName },
   });
+  useSheetAutoFocus(form, 'name');
   const { submit, isSubmitting, formError } = useFormSubmit(form, onSubmit);
   return (
     <>

@@ -13,6 +13,7 @@ import { usernameSchema } from '@/features/auth/authSchemas';
 import { USERNAME_INPUT_PROPS } from '@/features/auth/inputProps';
 import { useCurrentUserQuery } from '@/features/users/userQueries';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useSheetAutoFocus } from '@/hooks/useSheetAutoFocus';
 
 import { useSendFriendRequestMutation } from './friendMutations';
 
@@ -35,6 +36,7 @@ function AddFriendForm({ onSent }: { onSent: () => void }): ReactNode {
     resolver: valibotResolver(friendRequestSchema),
     defaultValues: { username: '' },
   });
+  useSheetAutoFocus(form, 'username');
 
   async function sendRequest({ username }: { username: string }): Promise<void> {
     const { status, otherUser } = await sendRequestMutation.mutateAsync(username);

@@ -9,6 +9,7 @@ import { FormTextField } from '@/components/FormTextField';
 import { InlineError } from '@/components/InlineError';
 import type { ConversationDetails } from '@/features/conversations/conversationDetails';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useSheetAutoFocus } from '@/hooks/useSheetAutoFocus';
 import { createTextSchema } from '@/lib/createTextSchema';
 
 import { useRenameGroupMutation } from './groupMutations';
@@ -25,6 +26,7 @@ export function RenameGroupForm({ group, onSaved }: RenameGroupFormProps): React
     resolver: valibotResolver(renameSchema),
     defaultValues: { name: group.name ?? '' },
   });
+  useSheetAutoFocus(form, 'name');
   const { submit, isSubmitting, formError } = useFormSubmit(form, (values) =>
     renameMutation.mutateAsync(values, { onSuccess: onSaved }),
   );

@@ -11,6 +11,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { InlineError } from '@/components/InlineError';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useSheetAutoFocus } from '@/hooks/useSheetAutoFocus';
 
 import { parseInviteInput } from './inviteLink';
 import { InvitePreviewCard } from './InvitePreviewCard';
@@ -28,6 +29,7 @@ export function JoinCommunityForm({ onFinished }: { onFinished: () => void }): R
   const { api, server } = useAccount();
   const [result, setResult] = useState<{ code: string; preview: InvitePreview }>();
   const form = useForm({ resolver: valibotResolver(joinSchema), defaultValues: { invite: '' } });
+  useSheetAutoFocus(form, 'invite');
 
   async function lookUpInvite({ invite }: { invite: string }): Promise<void> {
     const reference = parseInviteInput(invite);

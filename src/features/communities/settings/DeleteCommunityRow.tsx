@@ -12,6 +12,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useSheetAutoFocus } from '@/hooks/useSheetAutoFocus';
 
 import { useDeleteCommunityMutation } from '../communityMutations';
 
@@ -41,6 +42,7 @@ function DeletionForm({ community }: { community: Community }): ReactNode {
   const { t } = useTranslation();
   const deleteMutation = useDeleteCommunityMutation(community.id);
   const form = useForm({ defaultValues: { name: '' } });
+  useSheetAutoFocus(form, 'name');
   const { submit, isSubmitting, formError } = useFormSubmit(form, deleteMutation.mutateAsync);
   const isNameTyped = useWatch({ control: form.control, name: 'name' }).trim() === community.name;
   return (

@@ -13,6 +13,7 @@ import { SettingsRow } from '@/components/SettingsRow';
 import { Sheet } from '@/components/Sheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useSheetAutoFocus } from '@/hooks/useSheetAutoFocus';
 import { createTextSchema } from '@/lib/createTextSchema';
 
 import { useSetNicknameMutation } from '../communityMutations';
@@ -46,6 +47,7 @@ function NicknameForm({ community, onSaved }: NicknameFormProps): ReactNode {
     resolver: valibotResolver(nicknameSchema),
     defaultValues: { nickname: community.nickname ?? '' },
   });
+  useSheetAutoFocus(form, 'nickname');
   const { submit, isSubmitting, formError } = useFormSubmit(form, ({ nickname }) =>
     nicknameMutation.mutateAsync(nickname || null, { onSuccess: onSaved }),
   );
