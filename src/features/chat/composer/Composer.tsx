@@ -1,7 +1,7 @@
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { SmileyIcon } from 'phosphor-react-native/src/icons/Smiley';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
@@ -24,6 +24,7 @@ import { ComposerTargetBar } from './ComposerTargetBar';
 import { LengthNotice } from './LengthNotice';
 import { MentionSuggestions } from './MentionSuggestions';
 import { useComposer } from './useComposer';
+import { useCursorIndex } from './useCursorIndex';
 
 export function Composer(): ReactNode {
   const { t } = useTranslation();
@@ -35,24 +36,23 @@ export function Composer(): ReactNode {
   const emojiSheet = useDisclosure();
   const recorder = useDisclosure();
   const canAttach = canAttachFiles && !composer.isEditing;
-  // Measured from the end, which is where an input keeps its cursor when its value is replaced.
-  const [cursorOffsetFromEnd, setCursorOffsetFromEnd] = useState(0);
-  const cursorIndex = Math.max(0, text.length - cursorOffsetFromEnd);
+  const editedMessageId = composer.isEditing ? composer.targetId : undefined;
+  const [cursorIndex, setCursorIndex] = useCursorIndex(text, editedMessageId);
   const mentionQuery = findMentionQuery(text, cursorIndex);
 
   useEffect(() => {
     if (composer.targetId) inputRef.current?.focus();
   }, [composer.targetId]);
 
-  function replaceUpToCursor(startIndex: number, replacement: string): string {
-    return text.slice(0, startIndex) + replacement + text.slice(cursorIndex);
+  function replaceUpToCursor(startIndex: number, replacement: string): void {
+    composer.updateContent({
+      text: text.slice(0, startIndex) + replacement + text.slice(cursorIndex),
+    });
+    setCursorIndex(startIndex + replacement.length);
   }
 
-  function addMention({ label, mention }: MentionSuggestion, newText: string): void {
-    composer.updateContent({
-      text: newText,
-      mentionsByLabel: { ...mentionsByLabel, [label]: mention },
-    });
+  function addMention({ label, mention }: MentionSuggestion): void {
+    composer.updateContent({ mentionsByLabel: { ...mentionsByLabel, [label]: mention } });
   }
 
   if (recorder.isOpen) {
@@ -68,10 +68,10 @@ export function Composer(): ReactNode {
       {mentionQuery && (
         <MentionSuggestions
           query={mentionQuery}
-          onTypedInFull={(suggestion) => addMention(suggestion, text)}
+          onTypedInFull={addMention}
           onSelect={(suggestion) => {
-            const { startIndex } = mentionQuery;
-            addMention(suggestion, replaceUpToCursor(startIndex, `${suggestion.label} `));
+            addMention(suggestion);
+            replaceUpToCursor(mentionQuery.startIndex, `${suggestion.label} `);
             inputRef.current?.focus();
           }}
         />
@@ -93,9 +93,7 @@ export function Composer(): ReactNode {
             aria-label={placeholder}
             value={text}
             onChangeText={(newText) => composer.updateContent({ text: newText })}
-            onSelectionChange={({ nativeEvent }) =>
-              setCursorOffsetFromEnd(Math.max(0, text.length - nativeEvent.selection.end))
-            }
+            onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
             multiline
             style={styles.input}
           />
@@ -122,7 +120,7 @@ export function Composer(): ReactNode {
       <SheetFrame isOpen={emojiSheet.isOpen} onClose={emojiSheet.close} height="75%">
         <EmojiPicker
           onSelect={(emoji) => {
-            composer.updateContent({ text: replaceUpToCursor(cursorIndex, emoji) });
+            replaceUpToCursor(cursorIndex, emoji);
             emojiSheet.close();
           }}
         />
