@@ -17,6 +17,7 @@ import { IconButton } from '@/components/IconButton';
 import { Spinner } from '@/components/Spinner';
 import { StateView } from '@/components/StateView';
 import { Text } from '@/components/Text';
+import { useMatchingCall } from '@/features/calls/callQueries';
 import { QueryContent } from '@/features/connection/QueryContent';
 import { colorsByScheme } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/metrics';
@@ -42,6 +43,12 @@ export function VideoPlayerModal({
     staleTime: 'static',
     gcTime: 0,
   });
+  const isCallRinging = useMatchingCall((call) => call.isRinging) !== undefined;
+
+  // The call screen would open behind this modal.
+  useEffect(() => {
+    if (isCallRinging) onClose();
+  }, [isCallRinging, onClose]);
 
   return (
     <Modal aria-label={attachment.name} animationType="fade" onRequestClose={onClose}>
@@ -71,7 +78,9 @@ function Player({ uri, onRetry }: { uri: string; onRetry: () => void }): ReactNo
   const { t } = useTranslation();
   const player = useVideoPlayer(uri);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   if (status === 'error') {
     return (
       <StateView

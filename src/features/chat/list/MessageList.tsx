@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 import { disableMaintenanceNotice, GiftedChat, type IMessage } from 'react-native-gifted-chat';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/Account';
@@ -44,6 +45,7 @@ export function MessageList({
 }: MessageListProps): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
+  const insets = useSafeAreaInsets();
   const { scope } = useChat();
   const { messages, hasOlder, hasNewer } = window;
   const outboxEntries = useOutboxEntries(scope.id);
@@ -73,7 +75,12 @@ export function MessageList({
         messages={rows.map(createListItem).reverse()}
         // The library's ref type predates React 19, in which `current` can be null.
         messagesContainerRef={listRef as RefObject<FlatList<ListItem>>}
-        renderMessage={({ currentMessage }) => <MessageRow row={currentMessage.row} />}
+        renderMessage={({ currentMessage }) => (
+          // gifted-chat provides the list's insets, but a row's modals need the screen's.
+          <SafeAreaInsetsContext value={insets}>
+            <MessageRow row={currentMessage.row} />
+          </SafeAreaInsetsContext>
+        )}
         renderDay={renderNothing}
         // The composer is outside, so that it keeps its focus while a jump replaces this list.
         renderInputToolbar={renderNothing}
