@@ -1,4 +1,5 @@
 import type { ComponentProps, CSSProperties, ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import * as ContextMenu from 'zeego/context-menu';
 
 import { playHaptic } from '@/lib/haptics';
@@ -25,7 +26,10 @@ export function LongPressMenu({ actions, children }: LongPressMenuProps): ReactN
   const colors = useColors();
   if (actions.length === 0) return children;
   return (
-    <ContextMenu.Root onOpenChange={(isOpen) => isOpen && playHaptic()}>
+    // iOS plays a haptic of its own.
+    <ContextMenu.Root
+      onOpenChange={(isOpen) => isOpen && Platform.OS === 'android' && playHaptic()}
+    >
       <ContextMenu.Trigger>{children}</ContextMenu.Trigger>
       <ContextMenu.Content
         collisionPadding={spacing.sm}

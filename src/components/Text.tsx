@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
@@ -29,6 +30,8 @@ export function Span({ color, font, style, ...props }: SpanProps): ReactNode {
   const colors = useColors();
   return (
     <NativeText
+      // Without a handler, the long press that opens a menu would also count as a press.
+      onLongPress={props.onPress && noop}
       style={[color && { color: colors[color] }, style, font && { fontFamily: fonts[font] }]}
       {...props}
     />

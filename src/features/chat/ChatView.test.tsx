@@ -4,6 +4,7 @@ import { renderWithAccount } from '@test/renderWithAccount';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { Profiler } from 'react';
+import { Linking } from 'react-native';
 
 import { createConversationChatScope } from '@/features/conversations/conversationChatScope';
 import { receiveMessage } from '@/features/messages/messageEvents';
@@ -15,10 +16,11 @@ import { DmMessage } from './message/BubbleMessage';
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.useFakeTimers();
 
-/** Shows ten messages, and records the ids of the rows that render from then on. */
-async function renderChatView() {
+const TEN_MESSAGES = range(1, 11).map((sequenceNumber) => buildMessage(sequenceNumber));
+
+/** Shows `messages`, and records the ids of the rows that render from then on. */
+async function renderChatView(messages = TEN_MESSAGES) {
   const account = await createTestAccount();
-  const messages = range(1, 11).map((sequenceNumber) => buildMessage(sequenceNumber));
   mockApiMethod(account, 'listMessages', () => ({ ...buildWindow(messages), authors: [] }));
 
   const renderedIds = new Set<string>();
@@ -28,14 +30,21 @@ async function renderChatView() {
     </Profiler>
   );
   const dm = { id: SCOPE_ID, kind: 'dm' as const, name: 'Bob', ownerId: null, members: [] };
-  const scope = { ...createConversationChatScope(account, dm), MessageLayout };
+  const suggestMentions = jest.fn(async () => []);
+  const scope = { ...createConversationChatScope(account, dm), MessageLayout, suggestMentions };
   await renderWithAccount(account, <ChatView scope={scope} targetSequenceNumber={null} />);
   // gifted-chat renders nothing until it has been laid out.
   await fireEventAsync(screen.getByTestId('GC_WRAPPER'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 700 } },
   });
   renderedIds.clear();
-  return { account, renderedIds };
+  return { account, renderedIds, suggestMentions };
+}
+
+function selectScreenReaderAction(actionName: string) {
+  return fireEventAsync(screen.getByHintText(/^From /), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
 }
 
 test('a new message renders only its own row and its neighbour', async () => {
@@ -63,4 +72,42 @@ test('a sent message appears before the server has answered', async () => {
 
   expect(screen.getByText('Hello')).toBeOnTheScreen();
   expect(screen.getByText('Sending')).toBeOnTheScreen();
+});
+
+test.each([
+  ['onChangeText', 'onSelectionChange'],
+  ['onSelectionChange', 'onChangeText'],
+] as const)('a deletion updates the mention query when %s precedes %s', async (first, second) => {
+  const { suggestMentions } = await renderChatView();
+  await fireEventAsync.changeText(screen.getByLabelText('Message Bob'), '@bobb');
+  const { props } = screen.getByLabelText('Message Bob');
+  const events = {
+    onChangeText: '@bob',
+    onSelectionChange: { nativeEvent: { selection: { start: 4, end: 4 } } },
+  };
+
+  // A phone delivers both events before React renders.
+  await act(async () => {
+    props[first](events[first]);
+    props[second](events[second]);
+  });
+
+  expect(suggestMentions).toHaveBeenLastCalledWith({ trigger: '@', text: 'bob', startIndex: 0 });
+});
+
+test('a screen reader can reply to a message', async () => {
+  await renderChatView([buildMessage(1)]);
+
+  await selectScreenReaderAction('Reply');
+
+  expect(screen.getByRole('button', { name: 'Cancel reply' })).toBeOnTheScreen();
+});
+
+test('a screen reader can open a link in a message', async () => {
+  jest.mocked(Linking.openURL).mockResolvedValue(undefined);
+  await renderChatView([buildMessage(1, { body: 'See **https://example.org/map**' })]);
+
+  await selectScreenReaderAction('Open https://example.org/map');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.org/map');
 });

@@ -39,6 +39,10 @@ export function stripMarkdown(body: string): string {
   return getPlainText(parseMarkdown(body)).replace(/\s+/g, ' ').trim();
 }
 
+export function listLinkUrls(nodes: MarkdownNode[]): string[] {
+  return nodes.flatMap(({ token, children }) => token.attrGet('href') ?? listLinkUrls(children));
+}
+
 function getPlainText(nodes: MarkdownNode[]): string {
   return nodes
     .map(({ type, token, children }) => {

@@ -32,6 +32,8 @@ export const attachments = {
   downloading: 'Downloading {{name}}…',
   saved: 'Saved {{name}}',
   downloadFailed: "{{name}} couldn't be downloaded. Check your connection and try again.",
+  moreActions: 'More actions',
+  videoUnavailableInCall: 'Leave the call to play a video.',
   playVideo: 'Play {{name}}',
   playbackFailedTitle: "This can't be played",
   playbackFailed: 'Check your connection, or press and hold the video in the chat to save it.',

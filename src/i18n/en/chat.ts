@@ -7,6 +7,7 @@ export const chat = {
   characterCount: '{{length}} / {{limit}}',
   tooLong: 'Messages can be up to {{limit}} characters. This one has {{length}}.',
   sending: 'Sending',
+  sentBy: 'From {{name}} at {{time}}',
   notSent: 'Not sent',
   editNotSaved: 'Edit not saved',
   edited: '(edited)',
@@ -51,6 +52,7 @@ export const chat = {
   },
   openLinkTitle: 'Open this link?',
   openLink: 'Open',
+  openUrl: 'Open {{url}}',
   openLinkFailed: 'No app on this phone can open that link.',
 };
 

@@ -16,6 +16,7 @@ import { isLocalAttachment } from '../localAttachments';
 import type { AttachmentViewProps } from './AttachmentViewProps';
 import { exportAttachment } from './exportAttachment';
 import { getFileIcon } from './getFileIcon';
+import { getMenuTriggerProps } from './getMenuTriggerProps';
 
 export function FileCard({ scopeId, attachment, onLongPress }: AttachmentViewProps): ReactNode {
   const { t } = useTranslation();
@@ -48,7 +49,7 @@ export function FileCard({ scopeId, attachment, onLongPress }: AttachmentViewPro
       <Touchable
         aria-label={t('attachments.shareNamed', { name })}
         onPress={() => exportAttachment(account, scopeId, attachment, 'share')}
-        onLongPress={onLongPress}
+        {...getMenuTriggerProps(onLongPress)}
         style={styles.summary}
       >
         {summary}

@@ -15,8 +15,10 @@ import { colorsByScheme } from '@/theme/colors';
 import { radius, spacing } from '@/theme/metrics';
 
 import { useImageUris } from '../attachmentUris';
+import { isInCall } from '../audioSession';
 import { formatAttachmentDuration } from '../describeAttachments';
 import type { AttachmentViewProps } from './AttachmentViewProps';
+import { getMenuTriggerProps } from './getMenuTriggerProps';
 import type { Size } from './mediaLayout';
 import { Thumbnail, useThumbnailSource } from './Thumbnail';
 import { VideoPlayerModal } from './VideoPlayerModal';
@@ -67,12 +69,22 @@ function VideoTile({ scopeId, attachment, size, onLongPress }: MediaTileProps): 
   const { t } = useTranslation();
   const source = useThumbnailSource(attachment);
   const player = useDisclosure();
+
+  function openPlayer(): void {
+    // On iOS, expo-video makes the audio session playback-only, which stops a call's microphone.
+    if (Platform.OS === 'ios' && isInCall()) {
+      showToast('warning', t('attachments.videoUnavailableInCall'));
+    } else {
+      player.open();
+    }
+  }
+
   return (
     <>
       <Touchable
         aria-label={t('attachments.playVideo', { name: attachment.name })}
-        onPress={player.open}
-        onLongPress={onLongPress}
+        onPress={openPlayer}
+        {...getMenuTriggerProps(onLongPress)}
         style={styles.video}
       >
         <Thumbnail attachment={attachment} source={source} size={size} />

@@ -18,6 +18,7 @@ import { formatAttachmentDuration } from '../describeAttachments';
 import { decodeWaveform, resampleLevels } from '../waveform';
 import { WaveformBars } from '../WaveformBars';
 import type { AttachmentViewProps } from './AttachmentViewProps';
+import { getMenuTriggerProps } from './getMenuTriggerProps';
 
 const BAR_COUNT = 28;
 const PALETTES = {
@@ -55,7 +56,7 @@ export function VoiceControls(props: VoiceControlsProps): ReactNode {
       <Touchable
         aria-label={t(isPlaying ? 'attachments.voice.pause' : 'attachments.voice.play')}
         onPress={props.onToggle}
-        onLongPress={onLongPress}
+        {...getMenuTriggerProps(onLongPress)}
         style={styles.button}
       >
         <View style={[styles.circle, { backgroundColor: colors[palette.accent] }]}>

@@ -10,6 +10,7 @@ import type { Channel } from '@/api/generated';
 import { LongPressMenu, type MenuAction } from '@/components/LongPressMenu';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { getAccessibilityActionProps } from '@/lib/accessibilityActions';
 import { radius, sizes, spacing } from '@/theme/metrics';
 
 import { ChannelIcon } from '../ChannelIcon';
@@ -42,8 +43,9 @@ export function ChannelRow({
     iosSymbol: 'gearshape',
     onSelect: () => router.push(getChannelSettingsHref(channel)),
   };
+  const actions = channel.permissions.includes('manage_channels') ? [editAction] : [];
   return (
-    <LongPressMenu actions={channel.permissions.includes('manage_channels') ? [editAction] : []}>
+    <LongPressMenu actions={actions}>
       <View style={styles.margin}>
         <Touchable
           aria-label={compact([label, statusLabel]).join(', ')}
@@ -52,6 +54,7 @@ export function ChannelRow({
           // Without a handler, the end of a long press would count as a press.
           onLongPress={noop}
           style={styles.row}
+          {...getAccessibilityActionProps(actions)}
         >
           <ChannelIcon channel={channel} color={color} />
           <Text

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,6 +37,8 @@ export function ReplyQuote({ original, isOnFill }: ReplyQuoteProps): ReactNode {
     <Touchable
       accessibilityHint={t('chat.jumpToOriginal')}
       onPress={() => store.setState({ scrollRequest: { target: 'message', sequenceNumber } })}
+      // Without a handler, the long press that opens the menu would also count as a press.
+      onLongPress={noop}
       style={quoteStyle}
     >
       <Text

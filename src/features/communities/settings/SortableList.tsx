@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Sortable from 'react-native-sortables';
 
 import { Icon } from '@/components/Icon';
+import { getAccessibilityActionProps } from '@/lib/accessibilityActions';
 import { playHaptic } from '@/lib/haptics';
 import { sizes, spacing } from '@/theme/metrics';
 
@@ -78,13 +79,10 @@ export function DragHandle({ itemName, onMoveBy }: DragHandleProps): ReactNode {
         accessible
         role="img"
         aria-label={t('communities.reorder.handle', { name: itemName })}
-        accessibilityActions={[
-          { name: 'moveUp', label: t('communities.reorder.up', { name: itemName }) },
-          { name: 'moveDown', label: t('communities.reorder.down', { name: itemName }) },
-        ]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onMoveBy(nativeEvent.actionName === 'moveUp' ? -1 : 1)
-        }
+        {...getAccessibilityActionProps([
+          { label: t('communities.reorder.up', { name: itemName }), onSelect: () => onMoveBy(-1) },
+          { label: t('communities.reorder.down', { name: itemName }), onSelect: () => onMoveBy(1) },
+        ])}
         style={styles.handle}
       >
         <Icon icon={DotsSixVerticalIcon} color="textMuted" weight="bold" />
