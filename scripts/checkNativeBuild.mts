@@ -6,6 +6,11 @@ import { readFileSync, statSync } from 'node:fs';
 
 const OUTPUT_DIRECTORY = 'dist';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|test|e2e)\//;
+// Matches the names of the common analytics, crash reporting, attribution and advertising SDKs.
+const TRACKING_PACKAGE_PATTERN =
+  /analytics|telemetry|tracking|insights|\bads?\b|admob|adjust|amplitude|applovin|appsflyer|bugsnag|datadog|expo-observe|fbsdk|firebase|mixpanel|onesignal|posthog|sentry/;
+const PACKAGE_NAME_PATTERN = /(?<=node_modules\/)(@[^/]+\/)?[^/]+/g;
+const MAX_BUNDLE_MEGABYTES = 8;
 
 execSync(`expo export --source-maps --output-dir ${OUTPUT_DIRECTORY}`, {
   stdio: ['ignore', 'ignore', 'inherit'],
@@ -27,6 +32,18 @@ for (const platform of ['ios', 'android']) {
     [],
     `${platform} bundle contains development code`,
   );
+  const packageNames = new Set(
+    sources.flatMap((source) => source.match(PACKAGE_NAME_PATTERN) ?? []),
+  );
+  assert.deepEqual(
+    [...packageNames].filter((name) => TRACKING_PACKAGE_PATTERN.test(name)),
+    [],
+    `${platform} bundle contains analytics or advertising code`,
+  );
   const megabyteCount = statSync(bundlePath).size / 1e6;
   console.log(`${platform}: ${megabyteCount.toFixed(2)} MB from ${sources.length} modules`);
+  assert(
+    megabyteCount <= MAX_BUNDLE_MEGABYTES,
+    `${platform} bundle must be at most ${MAX_BUNDLE_MEGABYTES} MB, got ${megabyteCount} MB`,
+  );
 }
