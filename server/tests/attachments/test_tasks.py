@@ -1,4 +1,3 @@
-import pytest
 import time_machine
 from sqlalchemy import delete
 
@@ -10,13 +9,6 @@ from veranda.attachments.uploading import UNSENT_UPLOAD_LIFETIME
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db
 from veranda.users.models import User
-
-
-@pytest.fixture
-def count_files(app, tmp_path, monkeypatch):
-    """A function that counts the files stored during this test."""
-    monkeypatch.setattr(app.extensions["veranda.adapters"].file_store, "root_directory", tmp_path)
-    return lambda: len(list(tmp_path.glob("*/*")))
 
 
 def run_cleanup():

@@ -2,6 +2,11 @@ import pytest
 
 from tests.support.attachments import post_upload, send_file, upload_file
 from tests.support.clients import get_error
+from tests.support.images import encode_image
+from tests.support.transactions import (
+    count_held_connections,
+    fail_commit_after_file_write,
+)
 from veranda.storage.uploads import MAX_FILE_BYTES
 
 MEGABYTE = bytes(2**20)
@@ -77,3 +82,18 @@ def test_another_user_cannot_discard_an_upload(alice, bob, dm_id):
     upload = upload_file(alice, dm_id)
 
     assert get_error(bob.delete(f"/attachments/{upload['id']}")) == (404, "not_found")
+
+
+def test_failed_commit_leaves_no_file(alice, dm_id, count_files):
+    with fail_commit_after_file_write():
+        response = post_upload(alice, dm_id, encode_image())
+
+    assert (response.status_code, count_files()) == (503, 0)
+
+
+def test_upload_holds_no_connection_while_it_processes_the_file(alice, dm_id):
+    connection_count = count_held_connections(
+        lambda: upload_file(alice, dm_id), after="veranda.attachments.uploading.run_in_thread"
+    )
+
+    assert connection_count == 0

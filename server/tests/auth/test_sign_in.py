@@ -1,4 +1,5 @@
 from tests.support.clients import PASSWORD, build_sign_up_body, get_error, get_json
+from tests.support.transactions import count_held_connections
 from veranda.auth.service import SIGN_IN_EMAIL_LIMIT
 
 
@@ -43,3 +44,11 @@ def test_sign_in_is_rate_limited_per_email(api_client, alice):
 
     assert get_error(response) == (429, "rate_limited")
     assert int(response.headers["Retry-After"]) == response.json["retryAfterSeconds"]
+
+
+def test_sign_in_holds_no_connection_while_it_verifies_the_password(alice):
+    connection_count = count_held_connections(
+        alice.sign_in_on_new_device, after="veranda.auth.service.verify_password"
+    )
+
+    assert connection_count == 0

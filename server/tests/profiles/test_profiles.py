@@ -7,6 +7,7 @@ from tests.support.communities import CommunityFactory
 from tests.support.factories import create_friendship
 from tests.support.images import encode_image
 from tests.support.privacy import create_relationship, get_profile, set_privacy, update_profile
+from tests.support.transactions import fail_commit_after_file_write
 from veranda.core.ids import generate_id
 
 
@@ -104,3 +105,10 @@ def test_invalid_image_keeps_the_previous_avatar(app, alice):
     assert get_error(upload_avatar(alice, b"text"))[1] == "invalid_image"
     with app.test_client().get(avatar_url) as response:
         assert response.status_code == 200
+
+
+def test_failed_commit_leaves_no_avatar_file(alice, count_files):
+    with fail_commit_after_file_write():
+        response = upload_avatar(alice, encode_image())
+
+    assert (response.status_code, count_files()) == (503, 0)

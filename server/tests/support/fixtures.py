@@ -53,3 +53,10 @@ def count_queries():
     event.listen(Engine, "before_cursor_execute", record_statement)
     yield count_queries
     event.remove(Engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+def count_files(app, tmp_path, monkeypatch):
+    """A function that counts the files stored during this test."""
+    monkeypatch.setattr(app.extensions["veranda.adapters"].file_store, "root_directory", tmp_path)
+    return lambda: len(list(tmp_path.glob("*/*")))

@@ -1,11 +1,11 @@
 from base64 import b64encode
 from dataclasses import dataclass
-from io import BytesIO
-from typing import IO, Any
+from typing import IO
 
 from PIL import Image
 
 from veranda.attachments.models import AttachmentKind
+from veranda.pictures.encoding import encode_image
 
 THUMBNAIL_MIME = "image/webp"
 THUMBNAIL_SIZE_PIXELS = 800
@@ -47,10 +47,3 @@ def reduce_image(image: Image.Image, max_side_pixels: int) -> Image.Image:
     scale = min(1, max_side_pixels / max(image.size))
     width, height = (max(1, round(side * scale)) for side in image.size)
     return image.resize((width, height), reducing_gap=2)
-
-
-def encode_image(image: Image.Image, image_format: str, **options: Any) -> BytesIO:
-    content = BytesIO()
-    image.save(content, image_format, **options)
-    content.seek(0)
-    return content

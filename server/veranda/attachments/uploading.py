@@ -5,12 +5,10 @@ from sqlalchemy import func, select
 from veranda.attachments.errors import StorageQuotaExceededError
 from veranda.attachments.linking import discard_attachments
 from veranda.attachments.models import Attachment, AttachmentKind
-from veranda.attachments.processed_file import ProcessedFile
 from veranda.attachments.processing import build_file_name, process_file
 from veranda.attachments.schemas import AttachmentSchema, AttachmentUpload
-from veranda.core.adapters import get_adapters
 from veranda.core.clock import get_utc_now
-from veranda.core.database import db
+from veranda.core.database import db, release_connection
 from veranda.core.errors import NotFoundError
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.core.settings import get_settings
@@ -18,7 +16,7 @@ from veranda.core.threads import run_in_thread
 from veranda.messages.sending import require_send_access
 from veranda.roles.permissions import Permission
 from veranda.scopes.access import get_scope_access, require_permission
-from veranda.storage.errors import StorageUnavailableError
+from veranda.storage.saving import save_file
 from veranda.storage.uploads import get_byte_count
 
 UPLOAD_LIMIT = RateLimit("upload_attachment", count=100, minutes=1)
@@ -32,6 +30,7 @@ def upload_attachment(user_id: str, scope_id: str, upload: AttachmentUpload) -> 
     require_send_access(access)
     require_permission(access, Permission.ATTACH_FILES)
 
+    release_connection()
     processed = run_in_thread(
         process_file, upload.file.stream, upload.name, is_voice=upload.waveform is not None
     )
@@ -53,7 +52,9 @@ def upload_attachment(user_id: str, scope_id: str, upload: AttachmentUpload) -> 
     enforce_storage_quota(user_id, attachment.size)
     db.session.add(attachment)
     db.session.flush()
-    save_files(attachment, processed)
+    save_file(attachment.storage_key, processed.content)
+    if preview:
+        save_file(attachment.thumbnail_key, preview.thumbnail)
     return AttachmentSchema.model_validate(attachment)
 
 
@@ -66,17 +67,6 @@ def enforce_storage_quota(user_id: str, additional_bytes: int) -> None:
         raise StorageQuotaExceededError(
             f"{additional_bytes} more bytes exceed the storage quota of {quota_megabytes} MB"
         )
-
-
-def save_files(attachment: Attachment, processed: ProcessedFile) -> None:
-    file_store = get_adapters().file_store
-    file_store.save(attachment.storage_key, processed.content)
-    if processed.preview:
-        try:
-            file_store.save(attachment.thumbnail_key, processed.preview.thumbnail)
-        except StorageUnavailableError:
-            file_store.delete(attachment.storage_key)
-            raise
 
 
 def discard_upload(user_id: str, attachment_id: str) -> None:

@@ -6,12 +6,13 @@ from veranda.auth.models import AuthSession
 from veranda.auth.passwords import hash_password, verify_password
 from veranda.auth.schemas import NewcomerRequest, SignInRequest, SignInResult, SignUpRequest
 from veranda.auth.sessions import end_auth_sessions, start_auth_session
-from veranda.core.database import db
+from veranda.core.database import db, release_connection
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.core.settings import AuthMode, RegistrationMode, get_settings
 from veranda.invites.redemption import redeem_invite
 from veranda.registration.service import admit_newcomer
 from veranda.users.models import User
+from veranda.users.service import lock_user
 
 # The limits per address leave room for a class of 30 behind one router.
 SIGN_UP_ADDRESS_LIMIT = RateLimit("sign_up_address", count=150, minutes=60)
@@ -67,8 +68,11 @@ def sign_in(body: SignInRequest, client_address: str) -> SignInResult:
     enforce_rate_limit(SIGN_IN_ADDRESS_LIMIT, client_address)
     enforce_rate_limit(SIGN_IN_EMAIL_LIMIT, body.email)
     user = db.session.scalar(select(User).where(User.email == body.email))
-    is_password_valid = verify_password(body.password, user.password_hash if user else None)
-    if user is None or not is_password_valid:
+    password_hash = user.password_hash if user else None
+    release_connection()
+    is_password_valid = verify_password(body.password, password_hash)
+    # A password change that committed during the verification could not end this auth session.
+    if user is None or not is_password_valid or lock_user(user.id).password_hash != password_hash:
         raise errors.InvalidCredentialsError("email or password is incorrect")
     return start_auth_session(user, body.device_name)
 

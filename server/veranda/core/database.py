@@ -90,18 +90,34 @@ def run_after_commit(callback: Callable[[], object]) -> None:
     db.session.info.setdefault("after_commit", []).append(callback)
 
 
+def run_after_rollback(callback: Callable[[], object]) -> None:
+    """Undo a side effect if the current transaction rolls back. A commit discards `callback`."""
+    db.session.info.setdefault("after_rollback", []).append(callback)
+
+
 def commit_transaction() -> None:
     callbacks = db.session.info.pop("after_commit", [])
     db.session.commit()
-    for callback in callbacks:
-        try:
-            callback()
-        except Exception:
-            # The write is durable, so the caller must see success. Clients repair a lost event
-            # through GET /sync, and periodic tasks finish the work of a lost task.
-            logger.exception("after-commit callback failed")
+    db.session.info.pop("after_rollback", None)
+    run_callbacks(callbacks)
 
 
 def rollback_transaction() -> None:
     db.session.info.pop("after_commit", None)
     db.session.rollback()
+    run_callbacks(db.session.info.pop("after_rollback", []))
+
+
+def release_connection() -> None:
+    """End a transaction that has only read, so that slow work holds no pooled connection."""
+    commit_transaction()
+
+
+def run_callbacks(callbacks: Collection[Callable[[], object]]) -> None:
+    for callback in callbacks:
+        try:
+            callback()
+        except Exception:
+            # The caller must see the transaction's own outcome. Clients repair a lost event
+            # through GET /sync, and periodic tasks finish the work of a lost task.
+            logger.exception("transaction callback failed")

@@ -10,8 +10,10 @@ from veranda.core.database import run_after_commit
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.core.threads import run_in_thread
 from veranda.pictures.decoding import decode_upright, open_image
+from veranda.pictures.encoding import encode_image
 from veranda.pictures.schemas import PictureUpload
 from veranda.storage.responses import create_file_response
+from veranda.storage.saving import save_file
 
 PICTURE_SIZE_PIXELS = 384
 PICTURE_UPLOAD_LIMIT = RateLimit("upload_picture", count=30, minutes=10)
@@ -39,16 +41,13 @@ def delete_picture(token: str | None) -> None:
 def save_picture(image: Image.Image) -> str:
     """Store `image` as a square without metadata, and return its unguessable token."""
     token = secrets.token_hex(13).upper()
-    get_adapters().file_store.save(get_picture_key(token), run_in_thread(encode_picture, image))
+    save_file(get_picture_key(token), run_in_thread(encode_picture, image))
     return token
 
 
 def encode_picture(image: Image.Image) -> BytesIO:
     square = ImageOps.fit(image.convert("RGBA"), (PICTURE_SIZE_PIXELS, PICTURE_SIZE_PIXELS))
-    content = BytesIO()
-    square.save(content, "WEBP", quality=85)
-    content.seek(0)
-    return content
+    return encode_image(square, "WEBP", quality=85)
 
 
 def get_picture_key(token: str) -> str:

@@ -63,8 +63,10 @@ def update_profile(user_id: str, request: UpdateProfileRequest) -> CurrentUser:
 def set_avatar(user_id: str, upload: PictureUpload | None) -> CurrentUser:
     """Replace the avatar, or remove it if `upload` is None."""
     enforce_rate_limit(PROFILE_UPDATE_LIMIT, user_id)
+    # Decoding is slow, so it precedes the lock.
+    avatar_token = save_uploaded_picture(user_id, upload) if upload else None
     user = lock_undeleted_user(user_id)
     delete_picture(user.avatar_token)
-    user.avatar_token = save_uploaded_picture(user_id, upload) if upload else None
+    user.avatar_token = avatar_token
     publish_user_update(user)
     return CurrentUser.model_validate(user)

@@ -6,7 +6,7 @@ from typing import IO, ParamSpec, TypeVar
 from flask import request
 from werkzeug.exceptions import RequestEntityTooLarge
 
-from veranda.core.database import commit_transaction
+from veranda.core.database import release_connection
 from veranda.storage.errors import FileTooLargeError
 
 Parameters = ParamSpec("Parameters")
@@ -30,8 +30,7 @@ def accept_upload(view: Callable[Parameters, ResultT]) -> Callable[Parameters, R
 
 
 def receive_files() -> None:
-    # Return the connection that authentication used, so that slow uploads cannot drain the pool.
-    commit_transaction()
+    release_connection()
     request.max_content_length = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
     try:
         files = request.files
