@@ -1,7 +1,8 @@
+import struct
 from io import BytesIO
 
 import pytest
-from PIL import Image
+from PIL import ExifTags, Image
 
 from tests.support.attachments import download_file, post_upload, send_attachment, upload_file
 from tests.support.clients import get_error
@@ -18,6 +19,10 @@ SECOND_FRAME = {"save_all": True, "append_images": [Image.new("RGB", (120, 80), 
 
 def download_image(user, url):
     return Image.open(BytesIO(download_file(user, url).data))
+
+
+def get_location(image):
+    return image.getexif().get_ifd(ExifTags.IFD.GPSInfo)
 
 
 @pytest.mark.parametrize(
@@ -103,3 +108,45 @@ def test_decompression_bomb_is_refused(alice, dm_id, side_pixels):
     content = encode_image((side_pixels, side_pixels), "PNG", mode="1")
 
     assert get_error(post_upload(alice, dm_id, content)) == (413, "image_too_large")
+
+
+def test_tiff_photo_loses_its_location(alice, dm_id):
+    content = encode_image(image_format="TIFF", exif=build_camera_exif().tobytes())
+
+    attachment = send_attachment(alice, dm_id, content, "photo.dng")
+
+    assert get_location(Image.open(BytesIO(content))) != {}
+    assert get_location(download_image(alice, attachment["url"])) == {}
+
+
+def test_tiff_photo_keeps_its_pixels(alice, dm_id):
+    content = encode_image(image_format="TIFF", exif=build_camera_exif().tobytes())
+
+    attachment = send_attachment(alice, dm_id, content, "photo.tiff")
+
+    expected_pixels = Image.open(BytesIO(content)).tobytes()
+    assert download_image(alice, attachment["url"]).tobytes() == expected_pixels
+
+
+def test_damaged_photo_loses_its_exif_coordinates(alice, dm_id):
+    content = encode_image(exif=build_camera_exif())[:-200]
+    latitude = struct.pack(">6I", 48, 1, 51, 1, 30, 1)
+
+    attachment = send_attachment(alice, dm_id, content, "photo.jpg")
+
+    assert latitude in content
+    assert latitude not in download_file(alice, attachment["url"]).data
+
+
+def test_damaged_photo_loses_its_xmp_location(alice, dm_id):
+    content = encode_image(xmp=XMP_WITH_LOCATION)[:-200]
+
+    attachment = send_attachment(alice, dm_id, content, "photo.jpg")
+
+    assert b"48,51.5N" not in download_file(alice, attachment["url"]).data
+
+
+def test_text_file_that_quotes_a_location_is_unchanged(alice, dm_id):
+    attachment = send_attachment(alice, dm_id, XMP_WITH_LOCATION, "photo.xmp")
+
+    assert download_file(alice, attachment["url"]).data == XMP_WITH_LOCATION

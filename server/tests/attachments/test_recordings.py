@@ -69,3 +69,12 @@ def test_audio_without_a_waveform_is_a_plain_file(alice, dm_id):
 
 def test_waveform_does_not_make_html_a_voice_message(alice, dm_id):
     assert upload_file(alice, dm_id, b"<html>", waveform="08f")["kind"] == "file"
+
+
+def test_video_with_an_unknown_codec_loses_its_location(alice, dm_id):
+    content = read_sample("h264.mp4").replace(b"avc1", b"zzzz")
+
+    attachment = send_attachment(alice, dm_id, content, "video.mp4")
+
+    assert attachment["kind"] == "file"
+    assert LOCATION not in download_file(alice, attachment["url"]).data

@@ -7,6 +7,7 @@ from pathlib import PurePosixPath
 from typing import IO
 
 from veranda.attachments.images import process_image
+from veranda.attachments.location_erasure import erase_location
 from veranda.attachments.models import AttachmentKind
 from veranda.attachments.processed_file import ProcessedFile
 from veranda.pictures.errors import InvalidImageError
@@ -28,7 +29,7 @@ def process_file(content: IO[bytes], name: str, *, is_voice: bool) -> ProcessedF
         if recording := process_recording(content, container_format, is_voice=is_voice):
             return recording
     mime = mimetypes.guess_type(f"file{PurePosixPath(name).suffix}")[0] or BINARY_MIME
-    return ProcessedFile(AttachmentKind.FILE, mime, content)
+    return ProcessedFile(AttachmentKind.FILE, mime, erase_location(content))
 
 
 def detect_container_format(content: IO[bytes]) -> str | None:
