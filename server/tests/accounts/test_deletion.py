@@ -3,6 +3,7 @@ from tests.support.clients import PASSWORD, get_error, get_json
 from tests.support.factories import set_reaction
 from tests.support.groups import create_group
 from tests.support.privacy import block_user
+from tests.support.transactions import run_interleaved
 from veranda.accounts.deletion import continue_deletion
 from veranda.accounts.models import DeletionRequest, DeletionState
 from veranda.accounts.tasks import resume_account_jobs
@@ -168,3 +169,23 @@ def test_lost_job_is_resumed(alice, task_queue):
     task_queue.run_tasks()
 
     assert get_deletion_state(alice) == DeletionState.COMPLETED
+
+
+def test_deleted_user_goes_offline_for_contacts(alice, bob, dm_id, delete_account):
+    alice.connect_socket()
+    socket = bob.connect_socket()
+
+    delete_account(alice)
+
+    assert socket.get_events("presence") == [{"userId": alice.id, "isOnline": False}]
+
+
+def test_erasure_does_not_deadlock_with_a_block(app, alice, bob, dm_id, delete_account):
+    _, response = run_interleaved(
+        app,
+        lambda: delete_account(alice),
+        lambda: bob.put(f"/blocks/{alice.id}"),
+        pause_after="veranda.accounts.erasure.delete_friendship",
+    )
+
+    assert response.status_code == 204

@@ -4,6 +4,7 @@ import pytest
 import time_machine
 
 from tests.support.clients import PASSWORD, get_error, get_json
+from tests.support.transactions import run_interleaved
 from veranda.accounts.mailed_codes import (
     CODE_ATTEMPT_LIMIT,
     CODE_LIFETIME_MINUTES,
@@ -103,3 +104,16 @@ def test_server_without_mail_refuses_a_code_request(api_client, alice, set_maile
     set_mailer(None)
 
     assert get_error(request_code(api_client, alice.email)) == (409, "mail_unavailable")
+
+
+def test_reset_does_not_deadlock_with_a_new_code(app, api_client, alice, code, task_queue):
+    request_code(api_client, alice.email)
+
+    response, _ = run_interleaved(
+        app,
+        lambda: reset_password(api_client, alice.email, code),
+        task_queue.run_tasks,
+        pause_after="veranda.accounts.passwords.consume_mailed_code",
+    )
+
+    assert response.status_code == 200

@@ -61,3 +61,12 @@ def test_request_from_a_suspended_user_cannot_be_accepted(alice, bob, run_admin_
     response = bob.post(f"/friendships/{friendship['id']}/accept")
 
     assert get_error(response) == (403, "privacy_refused")
+
+
+def test_suspended_user_goes_offline_for_contacts(alice, bob, dm_id, run_admin_command):
+    alice.connect_socket()
+    socket = bob.connect_socket()
+
+    run_admin_command("suspend-user", "alice")
+
+    assert socket.get_events("presence") == [{"userId": alice.id, "isOnline": False}]

@@ -14,6 +14,7 @@ from veranda.core.background import enqueue_task
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db
 from veranda.hosted_login.service import unlink_identities
+from veranda.presence.service import publish_presence
 from veranda.profiles.changes import publish_user_update
 from veranda.users.models import PrivacyLevel, User
 from veranda.users.service import get_user, lock_user
@@ -35,6 +36,7 @@ def request_deletion(user_id: str, new_owner_ids: dict[str, str | None]) -> None
     user = lock_user(user_id)
     if user.is_deleted:
         return
+    publish_presence(user_id, is_online=False)
     anonymise_user(user)
     publish_user_update(user)
     end_auth_sessions(AuthSession.user_id == user_id)

@@ -33,7 +33,7 @@ from veranda.scopes.service import lock_scope
 from veranda.sync.models import ReadState
 from veranda.sync.schemas import SyncRequiredEvent
 from veranda.users.models import User
-from veranda.users.service import lock_user
+from veranda.users.service import lock_user, lock_users
 
 SCOPE_BATCH_SIZE = 10
 # The `users` row stays, so no foreign key cascades. A row that has the user here is deleted.
@@ -126,26 +126,28 @@ def erase_channel_files(user_id: str, channel_id: str) -> None:
 
 
 def erase_remaining_data(user_id: str) -> None:
+    # This may wait for an export that is being built, so it precedes every other lock.
+    delete_exports(DataExport.user_id == user_id)
+    # This locks the users, which `block_user` also does before it locks a friendship.
+    erase_own_blocks(user_id)
     for friendship_id in db.session.scalars(
         select(Friendship.id).where(build_participant_condition(user_id))
     ).all():
         delete_friendship(user_id, friendship_id)
-    erase_own_blocks(user_id)
     erase_abandoned_dms(user_id)
     for column in OWNER_COLUMNS:
         db.session.execute(delete(column.table).where(column == user_id))
     # A moderator's reason is free text, which may name the user.
     db.session.execute(update(AuditEntry).filter_by(target_user_id=user_id).values(reason=""))
     discard_attachments(Attachment.uploader_id == user_id)
-    delete_exports(DataExport.user_id == user_id)
     erase_avatar(user_id)
 
 
 def erase_own_blocks(user_id: str) -> None:
     """Blocks against the user stay, and keep hiding their community messages."""
-    blocked_ids = db.session.scalars(
-        delete(Block).filter_by(blocker_id=user_id).returning(Block.blocked_id)
-    ).all()
+    blocked_ids = db.session.scalars(select(Block.blocked_id).filter_by(blocker_id=user_id)).all()
+    lock_users([user_id, *blocked_ids])
+    db.session.execute(delete(Block).filter_by(blocker_id=user_id))
     db.session.execute(
         update(User).where(is_any_of(User.id, blocked_ids)).values(cache_version=generate_id())
     )

@@ -73,7 +73,13 @@ def reset_password(body: ResetPasswordRequest, client_address: str) -> SignInRes
     require_password_login()
     enforce_rate_limit(RESET_ADDRESS_LIMIT, client_address)
     enforce_rate_limit(CODE_ATTEMPT_LIMIT, body.email)
-    user_id = select(User.id).where(User.email == body.email).scalar_subquery()
+    user_id = (
+        select(User.id)
+        .where(User.email == body.email)
+        # Lock the user before the code, as `mail_code` does.
+        .with_for_update(key_share=True)
+        .scalar_subquery()
+    )
     mailed_code = consume_mailed_code(user_id, MailedCodePurpose.PASSWORD_RESET, body.code)
     user = lock_user(mailed_code.user_id)
     user.is_email_verified = True
