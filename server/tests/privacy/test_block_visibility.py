@@ -3,7 +3,7 @@
 import pytest
 
 from tests.support.clients import get_error, get_json
-from tests.support.factories import set_reaction
+from tests.support.factories import open_dm, set_reaction
 from tests.support.groups import create_group
 from tests.support.privacy import block_user, set_privacy, update_profile
 
@@ -159,3 +159,15 @@ def test_friend_request_gets_the_privacy_refusal(alice, bob, create_block):
     response = alice.post("/friendships", {"username": bob.username})
 
     assert get_error(response) == (403, "privacy_refused")
+
+
+def test_hidden_message_does_not_reorder_the_conversation_list(alice, bob, carol, create_block):
+    group_id = create_group(carol, [alice, bob])
+    dm_id = open_dm(carol, alice)
+    carol.send_message(dm_id)
+    create_block()
+
+    bob.send_message(group_id)
+
+    conversations = get_json(alice.get("/conversations"))["items"]
+    assert [conversation["id"] for conversation in conversations] == [dm_id, group_id]

@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, case, func, select
 
 from veranda.conversations.models import Conversation, ConversationKind, ConversationMember
 from veranda.conversations.schemas import ConversationPage, ConversationSchema
@@ -9,7 +9,10 @@ from veranda.core.errors import NotFoundError, ValidationFailedError
 from veranda.core.pagination import PageQuery, split_page
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.messages.history import get_last_messages
+from veranda.messages.lookup import build_unblocked_condition
+from veranda.messages.models import Message
 from veranda.messages.schemas import MessageSchema
+from veranda.privacy.policy import select_hidden_user_ids
 from veranda.scopes.models import Scope
 from veranda.scopes.service import create_scope
 from veranda.users.schemas import UserSummary
@@ -26,21 +29,35 @@ def select_own_conversations(user_id: str) -> Select[Conversation]:
 
 def list_conversations(user_id: str, query: PageQuery) -> ConversationPage:
     """List the conversations that have a message, most recently active first."""
+    activity_id = build_visible_activity_id(user_id).label("activity_id")
     statement = (
         select_own_conversations(user_id)
-        .add_columns(Scope.activity_id)
+        .add_columns(activity_id)
         .join(Scope, Scope.id == Conversation.id)
         .where(Scope.revision > 0)
-        .order_by(Scope.activity_id.desc())
+        .order_by(activity_id.desc())
     )
     if query.cursor:
-        statement = statement.where(Scope.activity_id < query.cursor)
+        statement = statement.where(activity_id < query.cursor)
     rows = db.session.execute(statement.limit(query.limit + 1)).all()
     page, next_cursor = split_page(rows, query.limit, lambda row: row.activity_id)
     return ConversationPage(
         items=serialize_conversations([row.Conversation for row in page], user_id),
         next_cursor=next_cursor,
     )
+
+
+def build_visible_activity_id(viewer_id: str) -> ColumnElement[str]:
+    """Like `Scope.activity_id`, but without the messages that a block hides from `viewer_id`."""
+    newest_visible_id = (
+        select(Message.id)
+        .where(Message.scope_id == Scope.id, build_unblocked_condition(viewer_id))
+        .order_by(Message.sequence_number.desc())
+        .limit(1)
+        .scalar_subquery()
+    )
+    has_blocks = select_hidden_user_ids(viewer_id).exists()
+    return case((has_blocks, func.coalesce(newest_visible_id, Scope.id)), else_=Scope.activity_id)
 
 
 def get_own_conversation(user_id: str, conversation_id: str) -> Conversation:
