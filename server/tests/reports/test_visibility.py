@@ -94,3 +94,27 @@ def test_queue_query_count_does_not_grow_with_reports(
         report_message(reporter, moderator.send_message(community.general_id))
 
     assert count_queries(lambda: list_reports(alice, community)) == initial_count
+
+
+def test_report_about_owner_goes_to_server_admin_without_other_moderators(
+    community, alice, reporter, server_admin
+):
+    get_json(post_report(reporter, alice.id, communityId=community.id))
+
+    assert len(list_reports(server_admin)) == 1
+
+
+def test_report_about_owner_goes_to_server_admin_when_no_moderator_views_the_channel(
+    alice, moderator, reporter, private_message, server_admin
+):
+    report_message(reporter, alice.send_message(private_message["scopeId"]))
+
+    assert len(list_reports(server_admin)) == 1
+
+
+def test_report_about_owner_by_the_only_moderator_goes_to_server_admin(
+    community, alice, moderator, server_admin
+):
+    get_json(post_report(moderator, alice.id, communityId=community.id))
+
+    assert len(list_reports(server_admin)) == 1

@@ -6,7 +6,7 @@ from veranda.core.database import db
 from veranda.core.errors import NotFoundError, ValidationFailedError
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.messages.models import Message
-from veranda.reports.delivery import mail_server_admins, publish_report_update
+from veranda.reports.delivery import get_reviewer_ids, mail_server_admins, publish_report_update
 from veranda.reports.models import Report, ReportSource
 from veranda.reports.schemas import CreateReportRequest
 from veranda.reports.snapshots import create_snapshot
@@ -37,13 +37,18 @@ def create_report(reporter_id: str, request: CreateReportRequest) -> None:
         attach_message(report, request.message_id)
     if report.community_id:
         owner_id = get_community_access(reporter_id, report.community_id).community.owner_id
-        if request.is_for_server_admin and report.target_user_id == owner_id:
+        is_about_owner = report.target_user_id == owner_id
+        if is_about_owner and (request.is_for_server_admin or not has_other_reviewer(report)):
             report.community_id = report.channel_id = None
     db.session.add(report)
     db.session.flush()
     publish_report_update(report)
     if report.community_id is None:
         mail_server_admins(report)
+
+
+def has_other_reviewer(report: Report) -> bool:
+    return bool(get_reviewer_ids(report) - {report.reporter_id})
 
 
 def attach_message(report: Report, message_id: str) -> None:

@@ -23,14 +23,18 @@ report_closed = Signal("Sent with a report id.")
 
 
 def publish_report_update(report: Report) -> None:
+    reviewer_ids = get_reviewer_ids(report)
+    publish_event(ReportUpdateEvent(community_id=report.community_id), reviewer_ids)
+    if report.status == ReportStatus.OPEN:
+        report_opened.send(report, reviewer_ids=reviewer_ids)
+
+
+def get_reviewer_ids(report: Report) -> set[str]:
     if report.community_id:
         reviewer_ids = list_moderator_ids(report.community_id, report.channel_id)
     else:
         reviewer_ids = [admin.id for admin in list_server_admins()]
-    recipient_ids = set(reviewer_ids) - {report.target_user_id}
-    publish_event(ReportUpdateEvent(community_id=report.community_id), recipient_ids)
-    if report.status == ReportStatus.OPEN:
-        report_opened.send(report, reviewer_ids=recipient_ids)
+    return set(reviewer_ids) - {report.target_user_id}
 
 
 def mail_server_admins(report: Report) -> None:
