@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.clients import get_error, get_json
 from tests.support.invites import create_invite, redeem_invite
+from tests.support.transactions import run_interleaved
 
 
 def time_out_member(community, actor, target):
@@ -161,3 +162,29 @@ def test_administrator_cannot_sanction_owner(community, alice, bob, apply_sancti
     community.grant_permissions(bob, "administrator")
 
     assert get_error(apply_sanction(community, bob, alice)) == (403, "hierarchy_violation")
+
+
+def test_purge_deletes_a_message_that_was_authorized_before_the_ban(
+    app, community, alice, bob, task_queue
+):
+    run_interleaved(
+        app,
+        lambda: bob.send_message(community.general_id, "Spam"),
+        lambda: get_json(ban_member(community, alice, bob, purgeHours=1)),
+        pause_after="veranda.messages.sending.require_send_access",
+    )
+
+    task_queue.run_tasks()
+
+    assert alice.list_bodies(community.general_id) == [""]
+
+
+def test_purge_keeps_a_message_sent_after_an_unban(community, alice, bob, task_queue):
+    ban_member(community, alice, bob, purgeHours=1)
+    alice.delete(f"{community.path}/bans/{bob.id}")
+    community.add_member(bob)
+    bob.send_message(community.general_id, "Back")
+
+    task_queue.run_tasks()
+
+    assert alice.list_bodies(community.general_id) == ["Back"]

@@ -17,6 +17,7 @@ from veranda.communities.access import (
 from veranda.communities.changes import publish_access_change
 from veranda.communities.membership import remove_member
 from veranda.communities.models import Membership, Timeout
+from veranda.core.background import enqueue_task
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db
 from veranda.core.pagination import PageQuery, count_rows, fetch_newest_page
@@ -24,8 +25,11 @@ from veranda.invites.models import Invite
 from veranda.moderation.messages import purge_messages
 from veranda.moderation.models import Ban
 from veranda.moderation.schemas import BanPage, BanSchema
+from veranda.moderation.tasks import repeat_purge
 from veranda.roles.permissions import Permission
 from veranda.users.service import get_user
+
+REPEAT_PURGE_DELAY_SECONDS = 3
 
 
 def time_out_member(
@@ -67,7 +71,10 @@ def ban_user(actor_id: str, community_id: str, user_id: str, purge_hours: int, r
         db.session.add(ban)
     record_audit_entry(access, AuditAction.MEMBER_BAN, target_user_id=user_id, reason=reason)
     if purge_hours:
-        purge_messages(community_id, user_id, get_utc_now() - timedelta(hours=purge_hours))
+        since = get_utc_now() - timedelta(hours=purge_hours)
+        purge_messages(community_id, user_id, since)
+        signature = repeat_purge.s(community_id, user_id, since.isoformat())
+        enqueue_task(signature, REPEAT_PURGE_DELAY_SECONDS)
 
 
 def unban_user(actor_id: str, community_id: str, user_id: str) -> None:
