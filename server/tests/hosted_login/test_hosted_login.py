@@ -2,6 +2,7 @@ import subprocess
 import sys
 
 import time_machine
+from authlib.integrations.flask_client import FlaskOAuth2App
 from pydantic import SecretStr
 
 from tests.support.clients import PASSWORD, get_error, get_json
@@ -164,3 +165,11 @@ def test_account_is_deleted_without_a_password(hosted_login):
     get_json(user.delete("/account", {}))
 
     assert get_json(hosted_login.sign_in(hosted_login.fetch_code()))["signedIn"] is None
+
+
+def test_user_info_of_another_subject_fails_the_login(hosted_login, monkeypatch):
+    monkeypatch.setattr(FlaskOAuth2App, "userinfo", lambda *_args, **_kwargs: {"sub": "other"})
+
+    response = hosted_login.browser.get(hosted_login.submit_provider_form(sub="subject"))
+
+    assert hosted_login.read_app_redirect(response).get("error") == "provider_failed"

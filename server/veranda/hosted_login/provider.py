@@ -55,5 +55,7 @@ def fetch_claims() -> ProviderClaims:
         # Some providers put the profile only in the UserInfo response, not in the ID token.
         if claims.email is None and "userinfo_endpoint" in client.load_server_metadata():
             user_info = client.userinfo(token=token)
+            if user_info.get("sub") != claims.sub:
+                raise ProviderError("sub of the UserInfo response differs from the ID token's")
             return ProviderClaims.model_validate({**user_info, "iss": claims.iss})
         return claims
