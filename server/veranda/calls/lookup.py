@@ -1,4 +1,7 @@
-"""Loads and locks calls. The lock order is: user, calls by scope id, participants, scope."""
+"""Loads and locks calls.
+
+The lock order is: user, calls by scope id, participants, scope, push queues.
+"""
 
 from sqlalchemy import ColumnElement, func, select
 

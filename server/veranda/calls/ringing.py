@@ -9,6 +9,7 @@ from veranda.calls.delivery import publish_call
 from veranda.calls.models import Call
 from veranda.calls.schemas import CallRingEvent
 from veranda.core.clock import get_utc_now
+from veranda.scopes.service import lock_scope
 
 RING_TIMEOUT = timedelta(seconds=45)
 
@@ -24,9 +25,13 @@ def start_ringing(call: Call, user_ids: Collection[str]) -> None:
 
 def stop_ringing(call: Call, user_ids: Collection[str]) -> None:
     """Stop ringing on every device of `user_ids`, with the next `call.state` event."""
-    call.ringing_user_ids = [item for item in call.ringing_user_ids if item not in user_ids]
-    if user_ids:
-        ringing_stopped.send(call.id, user_ids=user_ids)
+    stopped_ids = set(call.ringing_user_ids).intersection(user_ids)
+    if not stopped_ids:
+        return
+    call.ringing_user_ids = [item for item in call.ringing_user_ids if item not in stopped_ids]
+    # The signal locks push queues, and a call that then ends posts to the scope.
+    lock_scope(call.scope_id)
+    ringing_stopped.send(call.id, user_ids=stopped_ids)
 
 
 def mark_rings_missed(call: Call) -> None:

@@ -69,13 +69,18 @@ def select_channel_members(channel_id: str, community_id: str) -> Select[*tuple[
 
 def build_unread_condition(scope_id: str, subscribers: Subquery) -> ColumnElement[bool]:
     """True for each `Message` row that notifies a subscriber who `receives_all`."""
+    is_missed_call = and_(
+        Message.system_event["outcome"].astext == "missed",
+        # A call entry mentions only the users for whom the call rang out.
+        build_mention_condition(subscribers),
+    )
     return and_(
         Message.scope_id == scope_id,
         Message.sequence_number > subscribers.c.read_cursor,
         Message.created_at >= subscribers.c.joined_at,
         Message.author_id != subscribers.c.user_id,
         Message.deleted_at.is_(None),
-        or_(Message.system_event.is_(None), Message.system_event["outcome"].astext == "missed"),
+        or_(Message.system_event.is_(None), is_missed_call),
         ~build_block_condition(Message.author_id, subscribers.c.user_id),
     )
 
