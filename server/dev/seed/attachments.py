@@ -9,8 +9,8 @@ import av
 from werkzeug.datastructures import FileStorage
 
 from dev.seed.pictures import draw_landscape
-from veranda.attachments.processed_file import encode_image
 from veranda.attachments.schemas import AttachmentUpload
+from veranda.pictures.encoding import encode_image
 
 # From blue to sunset red.
 SKY_HUE_RANGE = (0.55, 0.98)

@@ -4,18 +4,13 @@ from veranda.accounts.schemas import SignedInDevice, SignedInDevicePage
 from veranda.auth.models import AuthSession
 from veranda.auth.sessions import end_auth_sessions
 from veranda.auth.tokens import Identity
-from veranda.core.database import db
-from veranda.core.pagination import PageQuery, split_page
+from veranda.core.pagination import PageQuery, fetch_newest_page
 
 
 def list_devices(identity: Identity, query: PageQuery) -> SignedInDevicePage:
     """List the user's auth sessions, newest first."""
     statement = select(AuthSession).where(AuthSession.user_id == identity.user_id)
-    if query.cursor:
-        statement = statement.where(AuthSession.id < query.cursor)
-    statement = statement.order_by(AuthSession.id.desc()).limit(query.limit + 1)
-    rows = db.session.scalars(statement).all()
-    auth_sessions, next_cursor = split_page(rows, query.limit, lambda row: row.id)
+    auth_sessions, next_cursor = fetch_newest_page(statement, AuthSession.id, query)
     devices = [
         SignedInDevice(
             id=auth_session.id,

@@ -5,7 +5,6 @@ from tempfile import TemporaryFile
 
 from celery import shared_task
 from flask import Response
-from itsdangerous import BadData, URLSafeTimedSerializer
 from sqlalchemy import ColumnElement, select
 
 from veranda.accounts.export_archive import write_archive
@@ -19,7 +18,7 @@ from veranda.core.clock import get_utc_now
 from veranda.core.database import IdExpression, db
 from veranda.core.errors import NotFoundError
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
-from veranda.core.settings import get_settings
+from veranda.core.signing import create_url_token, decode_url_token
 from veranda.storage.responses import create_file_response
 from veranda.storage.uploads import get_byte_count
 from veranda.users.service import lock_users
@@ -27,6 +26,7 @@ from veranda.users.service import lock_users
 BUILD_TIMEOUT = timedelta(hours=6)
 EXPORT_LIFETIME = timedelta(days=7)
 LINK_LIFETIME_SECONDS = 10 * 60
+TOKEN_PURPOSE = "data-export"
 EXPORT_LIMIT = RateLimit("data_export", count=5, minutes=60)
 
 
@@ -90,16 +90,15 @@ def get_ready_export(user_id: IdExpression) -> DataExport:
 
 def create_export_link(identity: Identity) -> DataExportLink:
     get_ready_export(identity.user_id)
-    token = create_link_serializer().dumps(identity.auth_session_id)
+    token = create_url_token(identity.auth_session_id, purpose=TOKEN_PURPOSE)
     return DataExportLink(url=f"/api/v1/account/export/archive?token={token}")
 
 
 def create_export_response(token: str) -> Response:
     """A link ends with the auth session that asked for it."""
-    try:
-        auth_session_id = create_link_serializer().loads(token, max_age=LINK_LIFETIME_SECONDS)
-    except BadData:
-        raise NotFoundError("token is invalid or expired") from None
+    auth_session_id = decode_url_token(
+        token, purpose=TOKEN_PURPOSE, max_age_seconds=LINK_LIFETIME_SECONDS
+    )
     user_id = select(AuthSession.user_id).filter_by(id=auth_session_id).scalar_subquery()
     export = get_ready_export(user_id)
     response = create_file_response(export.file_key, "application/zip")
@@ -107,7 +106,3 @@ def create_export_response(token: str) -> Response:
     response.headers["Content-Disposition"] = f"attachment; filename={file_name}"
     response.headers["Cache-Control"] = "no-store"
     return response
-
-
-def create_link_serializer() -> URLSafeTimedSerializer:
-    return URLSafeTimedSerializer(get_settings().secret_key.get_secret_value(), salt="data-export")

@@ -1,7 +1,6 @@
 from urllib.parse import quote
 
 from flask import Response
-from itsdangerous import BadData, URLSafeTimedSerializer
 
 from veranda.attachments.lookup import get_visible_attachment, select_visible_attachments
 from veranda.attachments.models import Attachment, AttachmentKind
@@ -12,10 +11,11 @@ from veranda.auth.models import AuthSession
 from veranda.auth.tokens import Identity
 from veranda.core.database import db, is_any_of
 from veranda.core.errors import NotFoundError
-from veranda.core.settings import get_settings
+from veranda.core.signing import create_url_token, decode_url_token
 from veranda.storage.responses import create_file_response
 
 SIGNED_URL_LIFETIME_SECONDS = 30 * 60
+TOKEN_PURPOSE = "attachment"
 
 
 def create_content_response(user_id: str, attachment_id: str) -> Response:
@@ -39,27 +39,19 @@ def create_signed_urls(identity: Identity, scope_id: str, attachment_ids: list[s
             is_any_of(Attachment.id, attachment_ids)
         )
     )
-    serializer = create_serializer()
     urls = {}
     for attachment in attachments:
-        token = serializer.dumps([identity.auth_session_id, attachment.id])
+        token = create_url_token([identity.auth_session_id, attachment.id], purpose=TOKEN_PURPOSE)
         urls[attachment.id] = f"/api/v1/signed-attachment?token={token}"
     return SignedUrls(urls=urls, expires_in_seconds=SIGNED_URL_LIFETIME_SECONDS)
 
 
 def create_signed_response(token: str) -> Response:
     """Authorize the download again, so that a signed URL ends with its holder's access."""
-    try:
-        auth_session_id, attachment_id = create_serializer().loads(
-            token, max_age=SIGNED_URL_LIFETIME_SECONDS
-        )
-    except BadData:
-        raise NotFoundError("token is invalid or expired") from None
+    auth_session_id, attachment_id = decode_url_token(
+        token, purpose=TOKEN_PURPOSE, max_age_seconds=SIGNED_URL_LIFETIME_SECONDS
+    )
     auth_session = db.session.get(AuthSession, auth_session_id)
     if auth_session is None:
         raise NotFoundError("auth session of token has ended")
     return create_content_response(auth_session.user_id, attachment_id)
-
-
-def create_serializer() -> URLSafeTimedSerializer:
-    return URLSafeTimedSerializer(get_settings().secret_key.get_secret_value(), salt="attachment")

@@ -56,9 +56,8 @@ def open_container(content: IO[bytes], container_format: str) -> InputContainer:
 
 def select_audio_stream(source: InputContainer) -> list[Stream]:
     """Return the first audio stream with a known codec, if any. Spatial audio has none."""
-    return [stream for stream in source.streams if stream.type == "audio" and stream.codec_context][
-        :1
-    ]
+    streams = [item for item in source.streams if item.type == "audio" and item.codec_context]
+    return streams[:1]
 
 
 def decode_first_frame(source: InputContainer) -> Image.Image:

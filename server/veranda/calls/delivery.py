@@ -6,7 +6,6 @@ from collections.abc import Collection
 from sqlalchemy import select
 
 from veranda.calls.models import Call
-from veranda.calls.policy import find_channel_rules
 from veranda.calls.schemas import CallList, CallRingEvent, CallStateEvent
 from veranda.calls.serialization import describe_scopes, serialize_call, serialize_calls
 from veranda.channels.access import (
@@ -14,6 +13,7 @@ from veranda.channels.access import (
     list_viewer_ids,
 )
 from veranda.channels.models import Channel
+from veranda.channels.rules import find_channel_rules
 from veranda.communities.models import Membership
 from veranda.conversations.models import ConversationMember
 from veranda.core.database import db, is_any_of
@@ -64,5 +64,5 @@ def get_call_recipient_ids(call: Call) -> list[str]:
     if call.community_id is None:
         members = select(ConversationMember.user_id).filter_by(conversation_id=call.scope_id)
         return list(db.session.scalars(members))
-    rules = find_channel_rules(call)
+    rules = find_channel_rules(call.scope_id)
     return list_viewer_ids(rules, build_online_condition(Membership.user_id)) if rules else []

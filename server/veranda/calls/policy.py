@@ -8,15 +8,14 @@ from veranda.calls.models import Call, CallMediaSource
 from veranda.channels.access import (
     ChannelAccess,
     build_active_timeout_condition,
-    build_channel_rules,
-    get_role_permissions,
 )
-from veranda.channels.models import Channel, ChannelKind
-from veranda.communities.models import Community, Membership, Timeout
+from veranda.channels.models import ChannelKind
+from veranda.channels.rules import find_channel_rules
+from veranda.communities.models import Membership, Timeout
 from veranda.conversations.models import Conversation
 from veranda.core.database import db
 from veranda.core.errors import ForbiddenError
-from veranda.roles.permissions import Permission, PermissionRules, compute_permissions
+from veranda.roles.permissions import Permission, compute_permissions
 from veranda.scopes.access import (
     CONVERSATION_PERMISSIONS,
     ScopeAccess,
@@ -63,7 +62,7 @@ def load_permissions(call: Call, user_ids: Collection[str]) -> dict[str, frozens
         conversation = db.session.get(Conversation, call.scope_id)
         member_ids = conversation.member_ids if conversation else []
         return {user_id: CONVERSATION_PERMISSIONS for user_id in user_ids if user_id in member_ids}
-    rules = find_channel_rules(call)
+    rules = find_channel_rules(call.scope_id)
     if rules is None:
         return {}
     members = db.session.execute(
@@ -76,13 +75,3 @@ def load_permissions(call: Call, user_ids: Collection[str]) -> dict[str, frozens
         held = compute_permissions(rules, role_ids, is_owner=user_id == rules.owner_id)
         permissions_by_user_id[user_id] = held & LISTENING_PERMISSIONS if timeout_until else held
     return permissions_by_user_id
-
-
-def find_channel_rules(call: Call) -> PermissionRules | None:
-    """Return None if the call's channel has been deleted."""
-    channel = db.session.get(Channel, call.scope_id)
-    if channel is None:
-        return None
-    community = db.session.get_one(Community, channel.community_id)
-    role_permissions = get_role_permissions([community.id])[community.id]
-    return build_channel_rules(channel, community.owner_id, role_permissions)

@@ -9,9 +9,10 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, and_, exists, func, literal, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from veranda.channels.access import build_channel_rules, get_role_permissions, list_viewer_ids
+from veranda.channels.access import list_viewer_ids
 from veranda.channels.models import Channel
-from veranda.communities.models import Community, Membership
+from veranda.channels.rules import find_channel_rules
+from veranda.communities.models import Membership
 from veranda.core.database import db, is_any_of
 from veranda.messages.models import Message
 from veranda.notifications.models import Notification, NotificationKind, PushCursor, PushDevice
@@ -79,8 +80,8 @@ def notify_new_messages(scope_id: str, is_new: ColumnElement[bool]) -> None:
     channel = db.session.get(Channel, scope_id)
     community_id = channel.community_id if channel else None
     user_ids = list_notified_user_ids(scope_id, community_id, is_new)
-    if channel and user_ids:
-        user_ids = filter_viewer_ids(channel, user_ids)
+    if channel and user_ids and (rules := find_channel_rules(scope_id)):
+        user_ids = list_viewer_ids(rules, is_any_of(Membership.user_id, user_ids))
     raise_notification(
         NotificationKind.MESSAGES,
         scope_id,
@@ -111,10 +112,3 @@ def list_notified_user_ids(
             or_(and_(subscribers.c.receives_all, has_message), has_mention),
         )
     ).all()
-
-
-def filter_viewer_ids(channel: Channel, user_ids: Sequence[str]) -> list[str]:
-    community = db.session.get_one(Community, channel.community_id)
-    role_permissions = get_role_permissions([community.id])[community.id]
-    rules = build_channel_rules(channel, community.owner_id, role_permissions)
-    return list_viewer_ids(rules, is_any_of(Membership.user_id, user_ids))

@@ -9,11 +9,11 @@ from veranda.messages.schemas import MessageSchema
 
 MAX_SEARCH_LENGTH = 100
 
+SearchText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_SEARCH_LENGTH)]
+
 
 class SearchQuery(PageQuery):
-    text: Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_SEARCH_LENGTH)] = (
-        ""
-    )
+    text: SearchText = ""
     author_id: Id | None = None
     attachment_kind: AttachmentKind | None = None
 
