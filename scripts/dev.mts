@@ -63,7 +63,12 @@ async function configureRelay(): Promise<Relay | undefined> {
     JANUS_API_PORT: String(port),
     JANUS_API_SECRET: randomUUID(),
   };
-  const command = { name: 'janus', command: 'deploy/janus/start-janus.sh', env: environment };
+  // Level 2 logs only errors.
+  const command = {
+    name: 'janus',
+    command: 'deploy/janus/start-janus.sh --debug-level=2',
+    env: environment,
+  };
   return { environment, commands: [command] };
 }
 

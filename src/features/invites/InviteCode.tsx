@@ -2,7 +2,8 @@ import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { SvgXml } from 'react-native-svg';
+import { renderSVG } from 'uqr';
 
 import type { Invite } from '@/api/generated';
 import { Button } from '@/components/Button';
@@ -31,7 +32,11 @@ export function InviteCode({ invite }: { invite: Invite | undefined }): ReactNod
   return (
     <View style={styles.column}>
       <View accessible role="img" aria-label={t('invites.qrCode')} style={styles.qrFrame}>
-        <QRCode value={invite.url} size={QR_CODE_SIZE} />
+        <SvgXml
+          xml={renderSVG(invite.url, { ecc: 'M', border: 0 })}
+          width={QR_CODE_SIZE}
+          height={QR_CODE_SIZE}
+        />
       </View>
       <View style={styles.codeFrame}>
         <Text
