@@ -19,6 +19,7 @@ import { saveTokens, TokenManager } from './TokenManager';
 const SIGN_OUT_TIMEOUT_MS = 3000;
 
 const openAccounts = new Map<string, Promise<Account>>();
+const accountsSigningOut = new WeakSet<Account>();
 
 /** Returns the session's account, loading its stored data on the first call. */
 export function openAccount(session: Session, services: Services): Promise<Account> {
@@ -42,6 +43,7 @@ export async function startSession(
 }
 
 export async function signOut(account: Account): Promise<void> {
+  accountsSigningOut.add(account);
   // Signing out also works offline: the tokens are erased, and the server expires the session.
   await withTimeout(() => account.api.signOut(), SIGN_OUT_TIMEOUT_MS).catch(noop);
   await closeAccount(account, { keepsUnsent: false });
@@ -68,6 +70,7 @@ export async function createAccount(session: Session, services: Services): Promi
     requestRefresh: async (refreshToken) =>
       (await anonymousApi.refreshTokens({ body: { refreshToken } })).data,
     onSessionEnded: () => {
+      if (accountsSigningOut.has(account)) return;
       void closeAccount(account, { keepsUnsent: true });
       showToast('warning', t('auth.sessionEnded', { serverName: server.name }));
     },
