@@ -1,15 +1,13 @@
 import { createTestAccount, mockApiMethod } from '@test/createTestAccount';
-import { buildMessage, buildWindow, SCOPE_ID } from '@test/factories';
-import { renderWithAccount } from '@test/renderWithAccount';
+import { buildMessage, buildWindow } from '@test/factories';
+import { renderChat } from '@test/renderChat';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { Profiler } from 'react';
 import { Linking } from 'react-native';
 
-import { createConversationChatScope } from '@/features/conversations/conversationChatScope';
 import { receiveMessage } from '@/features/messages/messageEvents';
 
-import { ChatView } from './ChatView';
 import type { ChatRow } from './list/chatRows';
 import { DmMessage } from './message/BubbleMessage';
 
@@ -29,14 +27,8 @@ async function renderChatView(messages = TEN_MESSAGES) {
       <DmMessage row={row} />
     </Profiler>
   );
-  const dm = { id: SCOPE_ID, kind: 'dm' as const, name: 'Bob', ownerId: null, members: [] };
   const suggestMentions = jest.fn(async () => []);
-  const scope = { ...createConversationChatScope(account, dm), MessageLayout, suggestMentions };
-  await renderWithAccount(account, <ChatView scope={scope} targetSequenceNumber={null} />);
-  // gifted-chat renders nothing until it has been laid out.
-  await fireEventAsync(screen.getByTestId('GC_WRAPPER'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 700 } },
-  });
+  await renderChat(account, { MessageLayout, suggestMentions });
   renderedIds.clear();
   return { account, renderedIds, suggestMentions };
 }

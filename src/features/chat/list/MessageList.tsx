@@ -4,21 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 import { disableMaintenanceNotice, GiftedChat, type IMessage } from 'react-native-gifted-chat';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
-import { useAccount } from '@/account/Account';
-import { getMessageChangeQueue } from '@/features/messages/messageChanges';
 import type { PageDirection } from '@/features/messages/messagePaging';
 import type { MessageWindow } from '@/features/messages/messageWindow';
-import { useOutboxEntries } from '@/features/messages/outbox';
-import { useBlockedUserIds } from '@/features/privacy/blocks';
-import { hideBlockedContent } from '@/features/privacy/hideBlockedContent';
 
 import { type ScrollRequest, useChat } from '../ChatContext';
 import { MessageRow } from '../message/MessageRow';
-import { buildChatRows, type ChatRow } from './chatRows';
+import type { ChatRow } from './chatRows';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { PageLoader } from './PageLoader';
+import { useChatRows } from './useChatRows';
 import { useMarkRead } from './useMarkRead';
 import type { Paging } from './useMessageWindow';
 import { useScrollRequest } from './useScrollRequest';
@@ -44,20 +39,10 @@ export function MessageList({
   unreadAfter,
 }: MessageListProps): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
   const insets = useSafeAreaInsets();
   const { scope } = useChat();
-  const { messages, hasOlder, hasNewer } = window;
-  const outboxEntries = useOutboxEntries(scope.id);
-  const changes = useStore(getMessageChangeQueue(account).store).writes;
-  const blockedIds = useBlockedUserIds();
-  const rows = buildChatRows({
-    userId: account.userId,
-    messages: hideBlockedContent(messages, blockedIds),
-    outboxEntries: hasNewer ? [] : outboxEntries,
-    changes,
-    unreadAfter,
-  });
+  const { hasOlder, hasNewer } = window;
+  const rows = useChatRows(scope.id, window, unreadAfter);
 
   const listRef = useRef<FlatList<ListItem>>(null);
   const handleScrollToIndexFailed = useScrollRequest(listRef, rows, scrollRequest);

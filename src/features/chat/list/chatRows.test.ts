@@ -8,7 +8,7 @@ const CREATED_AT = buildMessage(1).createdAt;
 
 function buildRows(messages: Message[], overrides?: Partial<Parameters<typeof buildChatRows>[0]>) {
   const sources = { userId: ALICE_ID, messages, outboxEntries: [], changes: [], unreadAfter: null };
-  return buildChatRows({ ...sources, ...overrides });
+  return buildChatRows({ ...sources, quotableMessages: messages, ...overrides });
 }
 
 function buildWrite<const Payload>(payload: Payload) {
@@ -57,6 +57,21 @@ test('a stored message replaces its outbox entry before the ack arrives', () => 
   });
 
   expect(buildRows([message], { outboxEntries: [entry] })).toMatchObject([{ sendState: 'sent' }]);
+});
+
+test('a queued reply quotes an original outside the window', () => {
+  const original = buildMessage(1);
+  const entry = buildWrite({
+    scopeId: SCOPE_ID,
+    clientMessageId: 'id',
+    body: 'Reply',
+    replyTo: original,
+    createdAt: CREATED_AT,
+  });
+
+  const [row] = buildRows([], { outboxEntries: [entry], quotableMessages: [original] });
+
+  expect(row?.message.replyTo?.body).toBe(original.body);
 });
 
 test('an edit that failed keeps its text on the row', () => {

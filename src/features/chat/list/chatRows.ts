@@ -30,6 +30,8 @@ type ChatRowSources = {
   userId: string;
   messages: Message[];
   outboxEntries: OutboxEntry[];
+  /** Supplies the reply previews of `outboxEntries`. */
+  quotableMessages: Message[];
   changes: QueuedWrite<MessageChange>[];
   /** The read cursor when the chat was opened, or null if nothing was unread. */
   unreadAfter: number | null;
@@ -93,12 +95,15 @@ function getStoredContent(
   return { key: getRowKey(message), message, sendState: 'sent', failure };
 }
 
-function getUnsentContent(entry: OutboxEntry, { userId, messages }: ChatRowSources): RowContent {
+function getUnsentContent(
+  entry: OutboxEntry,
+  { userId, quotableMessages }: ChatRowSources,
+): RowContent {
   const message = createUnsentMessage(entry, userId);
   const code = entry.failureCode;
   return {
     key: getRowKey(message),
-    message: { ...message, replyTo: findReplyPreview(messages, message.replyToId) },
+    message: { ...message, replyTo: findReplyPreview(quotableMessages, message.replyToId) },
     sendState: code ? 'failed' : 'pending',
     failure: code && { writeId: entry.id, code, isEdit: false },
   };
