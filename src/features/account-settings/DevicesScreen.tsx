@@ -8,11 +8,11 @@ import type { SignedInDevice } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { confirmAction } from '@/components/confirmAction';
+import { DestructiveRow } from '@/components/DestructiveRow';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsRow } from '@/components/SettingsRow';
 import { SettingsSkeleton } from '@/components/Skeleton';
-import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { QueryContent } from '@/features/connection/QueryContent';
@@ -110,22 +110,17 @@ function SignOutOthersRow(): ReactNode {
   const { t } = useTranslation();
   const signOutMutation = useSignOutOtherDevicesMutation();
 
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('accountSettings.devices.signOutOthersTitle'),
-      message: t('accountSettings.devices.signOutOthersMessage'),
-      confirmLabel: t('settings.signOut'),
-    });
-    if (isConfirmed) signOutMutation.mutate();
-  }
-
   return (
-    <SettingsRow
+    <DestructiveRow
       icon={SignOutIcon}
       title={t('accountSettings.devices.signOutOthers')}
-      isDestructive
-      trailing={signOutMutation.isPending && <Spinner />}
-      onPress={confirmSignOut}
+      confirmation={{
+        title: t('accountSettings.devices.signOutOthersTitle'),
+        message: t('accountSettings.devices.signOutOthersMessage'),
+        confirmLabel: t('settings.signOut'),
+      }}
+      isPending={signOutMutation.isPending}
+      onConfirm={() => signOutMutation.mutate()}
     />
   );
 }

@@ -8,10 +8,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '@/account/Account';
 import { Card } from '@/components/Card';
-import { confirmAction } from '@/components/confirmAction';
+import { DestructiveRow } from '@/components/DestructiveRow';
 import { SettingsRow } from '@/components/SettingsRow';
 import { Sheet } from '@/components/Sheet';
-import { Spinner } from '@/components/Spinner';
 import {
   type ConversationDetails,
   getConversationTitle,
@@ -37,15 +36,6 @@ export function GroupActions({ group }: { group: ConversationDetails }): ReactNo
     return t('groups.leaveAsOwnerMessage', { name: successor.displayName });
   }
 
-  async function confirmLeaving(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('groups.leaveTitle', { name: getConversationTitle(group, userId) }),
-      message: getLeaveConsequence(),
-      confirmLabel: t('groups.leaveConfirm'),
-    });
-    if (isConfirmed) leaveMutation.mutate(group.id, { onSuccess: () => router.dismissTo('/') });
-  }
-
   return (
     <View style={styles.actions}>
       <Card>
@@ -62,12 +52,18 @@ export function GroupActions({ group }: { group: ConversationDetails }): ReactNo
         />
       </Card>
       <Card>
-        <SettingsRow
+        <DestructiveRow
           icon={SignOutIcon}
           title={t('groups.leave')}
-          isDestructive
-          trailing={leaveMutation.isPending && <Spinner />}
-          onPress={confirmLeaving}
+          confirmation={{
+            title: t('groups.leaveTitle', { name: getConversationTitle(group, userId) }),
+            message: getLeaveConsequence(),
+            confirmLabel: t('groups.leaveConfirm'),
+          }}
+          isPending={leaveMutation.isPending}
+          onConfirm={() =>
+            leaveMutation.mutate(group.id, { onSuccess: () => router.dismissTo('/') })
+          }
         />
       </Card>
       <Sheet title={t('groups.rename')} isOpen={renameSheet.isOpen} onClose={renameSheet.close}>

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Report, ReportAction, ReportActionRequest } from '@/api/generated';
 import { Card } from '@/components/Card';
+import { DestructiveRow } from '@/components/DestructiveRow';
 import { SettingsRow } from '@/components/SettingsRow';
 import { Spinner } from '@/components/Spinner';
 import { SwitchRow } from '@/components/SwitchRow';
 import { showErrorToast, showToast } from '@/components/toast';
-import { DestructiveRow } from '@/features/communities/settings/DestructiveRow';
 import { confirmMessageDeletion } from '@/features/messages/confirmMessageDeletion';
 import { type Sanction, SANCTIONS } from '@/features/moderation/moderationQueries';
 import { SanctionForm } from '@/features/moderation/SanctionForm';

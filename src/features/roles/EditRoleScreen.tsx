@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Community, Role } from '@/api/generated';
 import { Card } from '@/components/Card';
+import { DestructiveRow } from '@/components/DestructiveRow';
 import { SettingsRow } from '@/components/SettingsRow';
 import { useMemberListQuery } from '@/features/communities/memberQueries';
-import { DestructiveRow } from '@/features/communities/settings/DestructiveRow';
 import { EditorScreen } from '@/features/communities/settings/EditorScreen';
 import { formatNumber } from '@/i18n/formatters';
 

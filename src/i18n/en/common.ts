@@ -8,7 +8,6 @@ export const common = {
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',
-  search: 'Search',
   loading: 'Loading',
   online: 'Online',
   you: 'You',

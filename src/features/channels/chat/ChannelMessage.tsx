@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Message } from '@/api/generated';
 import { Text } from '@/components/Text';
 import type { ChatRow } from '@/features/chat/list/chatRows';
+import { AuthorAvatar } from '@/features/chat/message/AuthorAvatar';
 import { MessageAttachments } from '@/features/chat/message/MessageAttachments';
 import { MessageMenu } from '@/features/chat/message/MessageMenu';
 import { PinnedMark } from '@/features/chat/message/PinnedMark';
@@ -16,10 +17,7 @@ import { MentionName } from '@/features/messages/MentionNameContext';
 import { RoleColoredSpan } from '@/features/roles/RoleColoredSpan';
 import { useSyncSelector } from '@/features/sync/syncQueries';
 import { mentionsUser } from '@/features/sync/syncSnapshot';
-import { ProfileLink } from '@/features/users/ProfileLink';
 import { useOpenProfile } from '@/features/users/profileTarget';
-import { UserAvatar } from '@/features/users/UserAvatar';
-import { useUser } from '@/features/users/userQueries';
 import { formatTime } from '@/i18n/formatters';
 import { opacity, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
@@ -37,7 +35,7 @@ export function ChannelMessage({ row }: { row: ChatRow }): ReactNode {
       {message.replyToId !== null && <ReplyReference original={message.replyTo} />}
       <View style={styles.columns}>
         <View style={styles.avatar}>
-          {startsGroup && <AuthorAvatar userId={message.authorId} />}
+          {startsGroup && <AuthorAvatar userId={message.authorId} size={sizes.messageAvatar} />}
         </View>
         <View style={styles.content}>
           <MessageMenu row={row}>
@@ -53,15 +51,6 @@ export function ChannelMessage({ row }: { row: ChatRow }): ReactNode {
         </View>
       </View>
     </View>
-  );
-}
-
-function AuthorAvatar({ userId }: { userId: string }): ReactNode {
-  const user = useUser(userId);
-  return (
-    <ProfileLink userId={userId}>
-      <UserAvatar user={user} size={sizes.messageAvatar} />
-    </ProfileLink>
   );
 }
 

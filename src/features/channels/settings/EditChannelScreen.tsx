@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Channel, Community, Role } from '@/api/generated';
 import { Card } from '@/components/Card';
+import { DestructiveRow } from '@/components/DestructiveRow';
 import { SettingsRow } from '@/components/SettingsRow';
-import { DestructiveRow } from '@/features/communities/settings/DestructiveRow';
 import { EditorScreen } from '@/features/communities/settings/EditorScreen';
 
 import { useDeleteChannelMutation, useUpdateChannelMutation } from '../channelMutations';

@@ -5,15 +5,14 @@ import { useAccount } from '@/account/Account';
 import { Bubble } from '@/components/Bubble';
 import { Text } from '@/components/Text';
 import { ProfileLink } from '@/features/users/ProfileLink';
-import { UserAvatar } from '@/features/users/UserAvatar';
 import { UserName } from '@/features/users/UserName';
-import { useUser } from '@/features/users/userQueries';
 import { formatTime } from '@/i18n/formatters';
 import { spacing } from '@/theme/metrics';
 
 import type { ChatRow } from '../list/chatRows';
 import { ReactionBar } from '../reactions/ReactionBar';
 import { MessageText } from '../text/MessageText';
+import { AuthorAvatar } from './AuthorAvatar';
 import { MessageAttachments } from './MessageAttachments';
 import { MessageMenu } from './MessageMenu';
 import { PinnedMark } from './PinnedMark';
@@ -42,7 +41,7 @@ function BubbleMessage({ row, showsAuthor }: { row: ChatRow; showsAuthor: boolea
     <View style={[styles.row, isOwn && styles.ownRow, startsGroup && styles.groupStart]}>
       {showsAuthor && (
         <View style={styles.avatar}>
-          {startsGroup && <AuthorAvatar userId={message.authorId} />}
+          {startsGroup && <AuthorAvatar userId={message.authorId} size={AVATAR_SIZE} />}
         </View>
       )}
       <View style={[styles.column, isOwn && styles.ownColumn]}>
@@ -91,15 +90,6 @@ function BubbleFooter({ row: { message, sendState, endsGroup } }: { row: ChatRow
       )}
       {isPinned && <PinnedMark />}
     </View>
-  );
-}
-
-function AuthorAvatar({ userId }: { userId: string }): ReactNode {
-  const user = useUser(userId);
-  return (
-    <ProfileLink userId={userId}>
-      <UserAvatar user={user} size={AVATAR_SIZE} />
-    </ProfileLink>
   );
 }
 

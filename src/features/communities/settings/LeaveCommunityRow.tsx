@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Community } from '@/api/generated';
+import { DestructiveRow } from '@/components/DestructiveRow';
 
 import { useLeaveCommunityMutation } from '../communityMutations';
-import { DestructiveRow } from './DestructiveRow';
 
 export function LeaveCommunityRow({ community }: { community: Community }): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { confirmAction } from '@/components/confirmAction';
-import type { IconComponent } from '@/components/Icon';
-import { SettingsRow } from '@/components/SettingsRow';
-import { Spinner } from '@/components/Spinner';
+import { confirmAction } from './confirmAction';
+import type { IconComponent } from './Icon';
+import { SettingsRow } from './SettingsRow';
+import { Spinner } from './Spinner';
 
 type DestructiveRowProps = {
   icon: IconComponent;
