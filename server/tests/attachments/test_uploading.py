@@ -6,6 +6,7 @@ from tests.support.images import encode_image
 from tests.support.transactions import (
     count_held_connections,
     fail_commit_after_file_write,
+    run_interleaved,
 )
 from veranda.storage.uploads import MAX_FILE_BYTES
 
@@ -97,3 +98,16 @@ def test_upload_holds_no_connection_while_it_processes_the_file(alice, dm_id):
     )
 
     assert connection_count == 0
+
+
+def test_concurrent_uploads_do_not_exceed_the_quota(app, alice, dm_id, settings):
+    settings.storage_quota_megabytes = 1
+
+    _, second_response = run_interleaved(
+        app,
+        lambda: upload_file(alice, dm_id, MEGABYTE),
+        lambda: post_upload(alice, dm_id),
+        pause_after="veranda.attachments.uploading.enforce_storage_quota",
+    )
+
+    assert get_error(second_response) == (409, "storage_quota_exceeded")

@@ -1,5 +1,5 @@
 from tests.support.clients import PASSWORD, build_sign_up_body, get_error, get_json
-from tests.support.transactions import count_held_connections
+from tests.support.transactions import count_held_connections, run_interleaved
 from veranda.auth.service import SIGN_IN_EMAIL_LIMIT
 
 
@@ -52,3 +52,16 @@ def test_sign_in_holds_no_connection_while_it_verifies_the_password(alice):
     )
 
     assert connection_count == 0
+
+
+def test_sign_in_fails_when_the_password_changes_during_verification(app, api_client, alice):
+    body = {"currentPassword": PASSWORD, "newPassword": "a new passphrase"}
+
+    response, _ = run_interleaved(
+        app,
+        lambda: sign_in(api_client, alice.email, PASSWORD),
+        lambda: get_json(alice.put("/account/password", body)),
+        pause_after="veranda.auth.service.verify_password",
+    )
+
+    assert get_error(response) == (403, "invalid_credentials")
