@@ -46,6 +46,7 @@ export function ReportForm({ subject, isAboutOwner = false, onSent }: ReportForm
   const user = useUser(userId);
   // The default for the owner is the server admin, because there may be no other moderator.
   const [isForServerAdmin, setIsForServerAdmin] = useState(isAboutOwner || !communityId);
+  const moderatorsKey = isAboutOwner ? 'otherModerators' : 'moderators';
   const form = useForm({
     resolver: valibotResolver(reportSchema),
     mode: 'onChange',
@@ -108,7 +109,7 @@ export function ReportForm({ subject, isAboutOwner = false, onSent }: ReportForm
         name="note"
         label={t('reports.noteLabel')}
         placeholder={t('reports.notePlaceholder')}
-        hint={t(`reports.recipientHints.${isForServerAdmin ? 'serverAdmin' : 'moderators'}`, {
+        hint={t(`reports.recipientHints.${isForServerAdmin ? 'serverAdmin' : moderatorsKey}`, {
           name: user?.displayName ?? t('common.unknownUser'),
         })}
         multiline

@@ -17,6 +17,8 @@ export const reports = {
   recipients: { moderators: 'Other moderators', serverAdmin: 'Server admin' },
   recipientHints: {
     moderators: "Goes to this community's moderators. {{name}} won't see it.",
+    otherModerators:
+      "Goes to the other moderators, or to the server admin if none can review it. {{name}} won't see it.",
     serverAdmin: 'Goes to the server admin, who sees only what you report.',
   },
   send: 'Send report',
