@@ -19,11 +19,11 @@ from veranda.core.error_handling import create_error_response, register_error_ha
 from veranda.core.ids import IdConverter
 from veranda.core.json_provider import JsonProvider
 from veranda.core.settings import Settings
+from veranda.core.urls import API_PREFIX
 from veranda.notifications.devices import init_push_namespace
 from veranda.operations.security_headers import add_security_headers
 from veranda.realtime.setup import init_realtime
 
-API_PREFIX = "/api/v1"
 MAX_JSON_BODY_BYTES = 256 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 

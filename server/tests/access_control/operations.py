@@ -11,7 +11,7 @@ from typing import NamedTuple
 from tests.access_control import tables
 from tests.support.clients import SocketClient
 from tests.support.images import encode_image
-from veranda.app import API_PREFIX
+from veranda.core.urls import API_PREFIX
 
 SUCCESS = "success"
 

@@ -1,7 +1,7 @@
 from io import BytesIO
 
 from tests.support.clients import get_json
-from veranda.app import API_PREFIX
+from veranda.core.urls import API_PREFIX
 
 
 def post_upload(user, scope_id, content=b"notes", name="notes.txt", **fields):

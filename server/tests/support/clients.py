@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from veranda.app import API_PREFIX
+from veranda.core.urls import API_PREFIX
 
 PASSWORD = "correct horse battery"
 

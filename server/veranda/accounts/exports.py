@@ -19,6 +19,7 @@ from veranda.core.database import IdExpression, db
 from veranda.core.errors import NotFoundError
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.core.signing import create_url_token, decode_url_token
+from veranda.core.urls import API_PREFIX
 from veranda.storage.responses import create_file_response
 from veranda.storage.uploads import get_byte_count
 from veranda.users.service import lock_users
@@ -91,7 +92,7 @@ def get_ready_export(user_id: IdExpression) -> DataExport:
 def create_export_link(identity: Identity) -> DataExportLink:
     get_ready_export(identity.user_id)
     token = create_url_token(identity.auth_session_id, purpose=TOKEN_PURPOSE)
-    return DataExportLink(url=f"/api/v1/account/export/archive?token={token}")
+    return DataExportLink(url=f"{API_PREFIX}/account/export/archive?token={token}")
 
 
 def create_export_response(token: str) -> Response:

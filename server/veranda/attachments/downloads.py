@@ -12,6 +12,7 @@ from veranda.auth.tokens import Identity
 from veranda.core.database import db, is_any_of
 from veranda.core.errors import NotFoundError
 from veranda.core.signing import create_url_token, decode_url_token
+from veranda.core.urls import API_PREFIX
 from veranda.storage.responses import create_file_response
 
 SIGNED_URL_LIFETIME_SECONDS = 30 * 60
@@ -42,7 +43,7 @@ def create_signed_urls(identity: Identity, scope_id: str, attachment_ids: list[s
     urls = {}
     for attachment in attachments:
         token = create_url_token([identity.auth_session_id, attachment.id], purpose=TOKEN_PURPOSE)
-        urls[attachment.id] = f"/api/v1/signed-attachment?token={token}"
+        urls[attachment.id] = f"{API_PREFIX}/signed-attachment?token={token}"
     return SignedUrls(urls=urls, expires_in_seconds=SIGNED_URL_LIFETIME_SECONDS)
 
 

@@ -5,6 +5,7 @@ from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from veranda.core.database import Model, foreign_key_column, id_column
+from veranda.core.urls import API_PREFIX
 
 IS_DETACHED = text("(message_id IS NULL OR uploader_id IS NULL)")
 
@@ -65,8 +66,8 @@ class Attachment(Model):
 
     @property
     def url(self) -> str:
-        return f"/api/v1/attachments/{self.id}/content"
+        return f"{API_PREFIX}/attachments/{self.id}/content"
 
     @property
     def thumbnail_url(self) -> str | None:
-        return f"/api/v1/attachments/{self.id}/thumbnail" if self.has_thumbnail else None
+        return f"{API_PREFIX}/attachments/{self.id}/thumbnail" if self.has_thumbnail else None

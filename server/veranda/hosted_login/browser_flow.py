@@ -10,6 +10,7 @@ from flask import redirect, session
 from werkzeug import Response
 
 from veranda.core.settings import get_settings
+from veranda.core.urls import build_public_url
 from veranda.hosted_login.errors import ProviderError
 from veranda.hosted_login.service import create_grant, require_hosted_login
 
@@ -24,7 +25,7 @@ def start_hosted_login(code_challenge: str, client_address: str) -> Response:
 
     session["code_challenge"] = code_challenge
     try:
-        return redirect_to_provider(get_settings().public_url.rstrip("/") + CALLBACK_PATH)
+        return redirect_to_provider(build_public_url(CALLBACK_PATH))
     except ProviderError as error:
         return report_failure(error)
 

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from veranda.core.clock import get_utc_now
 from veranda.core.database import Model, foreign_key_column, id_column
-from veranda.core.settings import get_settings
+from veranda.core.urls import build_public_url
 from veranda.users.models import User
 
 # Omits the characters that look alike: 0, O and o; 1, I and l.
@@ -37,7 +37,7 @@ class Invite(Model):
 
     @property
     def url(self) -> str:
-        return f"{get_settings().public_url.rstrip('/')}/invite/{self.code}"
+        return build_public_url(f"/invite/{self.code}")
 
     def consume_use(self) -> None:
         """The last use also sets `expires_at`, which schedules the row's deletion."""

@@ -7,7 +7,7 @@ from flask import Response, render_template
 
 from veranda.auth.guard import allow_anonymous, get_client_address
 from veranda.core.rate_limits import enforce_rate_limit
-from veranda.core.settings import get_settings
+from veranda.core.urls import build_public_url
 from veranda.invites.redemption import INVITE_LOOKUP_LIMIT, build_preview, find_usable_invite
 
 APP_INVITE_URL = "veranda://invite"
@@ -30,7 +30,7 @@ def show_invite_page(code: str) -> Response:
     invite = find_usable_invite(code)
     if invite is None:
         return Response(render_template("invite.html"), 404, PAGE_HEADERS)
-    server_url = get_settings().public_url.rstrip("/")
+    server_url = build_public_url()
     page = render_template(
         "invite.html",
         preview=build_preview(invite, is_member=False),

@@ -17,6 +17,7 @@ from veranda.core.adapters import get_adapters
 from veranda.core.database import db
 from veranda.core.ids import generate_id
 from veranda.core.settings import get_settings
+from veranda.core.urls import build_public_url
 from veranda.mail.smtp import VerifiedConnection
 from veranda.relay import janus
 from veranda.server_info.schemas import ServerInfo
@@ -112,7 +113,7 @@ def check_relay() -> None:
 
 
 def check_public_url() -> None:
-    public_url = get_settings().public_url.rstrip("/")
+    public_url = build_public_url()
     if not public_url.startswith("https://"):
         raise CheckFailedError("PUBLIC_URL must start with https://, or the app refuses it")
     response = requests.get(f"{public_url}/.well-known", timeout=TIMEOUT_SECONDS)

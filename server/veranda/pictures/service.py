@@ -9,6 +9,7 @@ from veranda.core.adapters import get_adapters
 from veranda.core.database import run_after_commit
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.core.threads import run_in_thread
+from veranda.core.urls import API_PREFIX
 from veranda.pictures.decoding import decode_upright, open_image
 from veranda.pictures.encoding import encode_image
 from veranda.pictures.schemas import PictureUpload
@@ -56,7 +57,7 @@ def get_picture_key(token: str) -> str:
 
 def get_picture_url(token: str | None) -> str | None:
     """Return a path relative to the server's base URL."""
-    return f"/api/v1/pictures/{token}" if token else None
+    return f"{API_PREFIX}/pictures/{token}" if token else None
 
 
 def create_picture_response(token: str) -> Response:
