@@ -1,6 +1,5 @@
 """Builds the content of a scope's notification from what the user may read now."""
 
-import re
 from collections.abc import Collection, Sequence
 
 from sqlalchemy import and_, select, true
@@ -11,7 +10,7 @@ from veranda.channels.models import Channel
 from veranda.communities.models import Membership
 from veranda.conversations.models import Conversation
 from veranda.core.database import db, is_any_of
-from veranda.core.ids import ID_PATTERN
+from veranda.messages.mentions import ANY_MENTION
 from veranda.messages.models import Message
 from veranda.notifications.recipients import (
     build_mention_condition,
@@ -25,7 +24,6 @@ from veranda.users.models import User
 from veranda.users.schemas import UserSummary
 
 MAX_MESSAGE_COUNT = 6
-ANY_MENTION = re.compile(f"<(?:@&?|#)({ID_PATTERN})>")
 
 
 def build_messages_content(user_id: str, scope_id: str) -> MessagesNotificationContent | None:

@@ -9,11 +9,10 @@ import unicodedata
 from dataclasses import dataclass
 from functools import lru_cache
 
-from veranda.core.ids import ID_PATTERN
+from veranda.messages.mentions import ANY_MENTION
 
 MAX_TERM_LENGTH = 64
 
-MENTION = re.compile(f"<(?:@&?|#){ID_PATTERN}>")
 # Combining accents, Hebrew and Arabic vowel points, the soft hyphen and variation selectors.
 IGNORED_MARK = re.compile("[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\xad\ufe00-\ufe0f]")
 # Letters that Unicode does not decompose into a base letter and an accent.
@@ -78,7 +77,7 @@ def split_terms(token: str) -> list[str]:
 
 def fold_characters(text: str) -> list[str]:
     """Return the folded form of each character of `text`. Mentions become spaces."""
-    masked_text = MENTION.sub(lambda mention: " " * len(mention[0]), text)
+    masked_text = ANY_MENTION.sub(lambda mention: " " * len(mention[0]), text)
     return [fold_character(character) for character in masked_text]
 
 
