@@ -142,9 +142,14 @@ def test_community_message_stays_hidden_from_a_blocker(alice, bob, community, de
     assert alice.list_messages(community.general_id) == []
 
 
+def test_deletion_is_requested_until_the_job_runs(alice):
+    request_deletion(alice)
+
+    assert get_deletion_state(alice) == DeletionState.REQUESTED
+
+
 def test_job_completes_the_deletion_request(alice, task_queue):
     request_deletion(alice)
-    assert get_deletion_state(alice) == DeletionState.REQUESTED
 
     task_queue.run_tasks()
 

@@ -38,8 +38,12 @@ def list_export_files(settings):
     return set(settings.storage_directory.glob("exports/*"))
 
 
-def test_export_is_pending_until_the_job_runs(alice, task_queue):
+def test_export_is_pending_until_the_job_runs(alice):
     assert get_json(alice.post("/account/export"))["dataExport"]["state"] == "pending"
+
+
+def test_job_makes_the_export_ready(alice, task_queue):
+    alice.post("/account/export")
 
     task_queue.run_tasks()
 
