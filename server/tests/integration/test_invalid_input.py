@@ -177,13 +177,14 @@ def test_no_socket_event_fails_on_generated_input(server_url, ids, snapshot, ali
 def test_oversized_body_without_a_length_is_not_buffered(stack, path, content_type):
     user = LiveUser(stack.server_urls[0])
     path = path.format(scope_id=LiveCommunity(user).general_id)
+    chunks = repeat(b" " * 2**20, 200)
 
-    def send_200_megabytes():
-        chunks = repeat(b" " * 2**20, 200)
+    def send_chunks():
         with suppress(requests.ConnectionError):
             user.get_response("POST", path, data=chunks, headers={"Content-Type": content_type})
 
-    growth_mib = stack.servers[0].measure_child_memory_growth_mib(send_200_megabytes)
+    growth_mib = stack.servers[0].measure_child_memory_growth_mib(send_chunks)
 
     assert growth_mib < 25
+    assert next(chunks, None), "the server read the whole body"
     assert re.search('"status": (400|413|422)', stack.servers[0].read_log())

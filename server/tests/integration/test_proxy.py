@@ -35,6 +35,12 @@ def test_largest_attachment_downloads_from_its_signed_url(stack, user):
     assert len(requests.get(url, verify=stack.root_certificate_path).content) == MAX_FILE_BYTES
 
 
+def test_refusal_of_an_oversized_upload_reaches_the_client(user):
+    response = user.post_upload(LiveCommunity(user).general_id, bytes(MAX_FILE_BYTES + 2**20))
+
+    assert (response.status_code, response.json()["code"]) == (413, "file_too_large")
+
+
 def test_invite_link_opens_its_page(stack, user):
     invite = LiveCommunity(user).invite
 
