@@ -62,7 +62,7 @@ services:
   worker:
     <<: *veranda
     # Threads share one copy of the app, and a slow export or mail server does not delay a ring.
-    command: celery --app=veranda.wsgi:celery --quiet worker --beat --pool=threads --concurrency=4
+    command: celery --app=veranda.wsgi:celery --quiet worker --pool=threads --concurrency=4
       --without-gossip --without-heartbeat --without-mingle
     stop_grace_period: 30s
 

@@ -43,6 +43,6 @@ init_flask_mail(app, settings)
 init_request_log(app)
 celery = app.extensions["celery"]
 connect_worker_signals()
-# The collector then skips these objects, so Celery's forked scheduler keeps sharing their memory.
+# Full collections block the event loop. They now skip the objects that live as long as the process.
 gc.collect()
 gc.freeze()
