@@ -44,11 +44,11 @@ def stack(shared_stack):
 
 @pytest.fixture
 def create_live_user(stack):
-    """A function that returns a connected user, by default of the first server without Caddy."""
+    """A function that returns a connected user of one server, bypassing Caddy."""
     users = []
 
     def create_live_user(base_url=stack.server_urls[0]):
-        user = LiveUser(base_url, stack.root_certificate_path)
+        user = LiveUser(base_url)
         user.connect_socket()
         users.append(user)
         return user

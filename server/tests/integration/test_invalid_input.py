@@ -100,7 +100,7 @@ def generate_changes(route, ids):
     method, path = route.name.partition("?")[0].split()
     operation = find_operation(method, route.prefix + path)
     for name in re.findall(r"\{(\w+)\}", path):
-        for value in [*invalid_input.STRINGS, invalid_input.UNKNOWN_ID, *existing_ids]:
+        for value in [*invalid_input.INVALID_IDS, *existing_ids]:
             segment = quote(value, safe="", errors="surrogatepass")
             yield {"path": route.prefix + path.format_map(ids | {name: segment})}
     parameters = [item for item in operation["parameters"] if item["in"] == "query"]

@@ -6,6 +6,7 @@ class DatabaseSnapshot:
 
     def __init__(self, connection):
         self.connection = connection
+        connection.execute("SET synchronous_commit = off")
         for table in db.metadata.sorted_tables:
             connection.execute(f"CREATE TEMPORARY TABLE saved_{table} AS TABLE {table}")
 

@@ -8,7 +8,7 @@ from tests.support.compose import SERVER_DIRECTORY
 DOCUMENT = json.loads((SERVER_DIRECTORY / "openapi.json").read_text())
 SCHEMAS = DOCUMENT["components"]["schemas"]
 
-UNKNOWN_ID = "Z" * 26
+INVALID_IDS = ["a\x00", "İ\ud800", "Z" * 26]
 WRONG_TYPES = [None, True, 1.5, "text", [], {}]
 STRINGS = ["", " ", "a\x00", "a\ud800", "a\r\nb", "%_\\'\"(:*&!", "İß²\u202e🏕", "a" * 3000]
 INTEGERS = [-1, 0, 2**31 - 1, 2**31, 10**30]
@@ -51,7 +51,7 @@ def generate_values(schema, valid_value, existing_ids):
             yield from INTEGERS
             yield from (schema[name] for name in ("minimum", "maximum") if name in schema)
         case "string" if "[0-9A-Z]{26}" in schema.get("pattern", ""):
-            yield from ["a\x00", UNKNOWN_ID, *existing_ids]
+            yield from [*INVALID_IDS, *existing_ids]
         case "string":
             yield from STRINGS
             # Lower-casing doubles the length of this character.

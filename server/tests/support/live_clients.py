@@ -1,7 +1,6 @@
 """Clients for a server that runs in another process."""
 
 from collections import defaultdict
-from urllib.parse import urlsplit
 from uuid import uuid4
 
 import requests
@@ -40,13 +39,10 @@ class LiveUser:
         return response.json() if response.content else None
 
     def connect_socket(self):
-        self.socket = socketio.Client(
-            reconnection=False, handle_sigint=False, http_session=self.http
-        )
+        self.socket = socketio.Client(reconnection=False, handle_sigint=False)
         self.socket.on("*", self.receive_event)
         self.socket.connect(
             self.base_url,
-            socketio_path=f"{urlsplit(self.base_url).path}/socket.io",
             auth={"token": self.access_token},
             transports=["websocket"],
             wait_timeout=TIMEOUT_SECONDS,

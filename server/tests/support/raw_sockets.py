@@ -19,9 +19,11 @@ def get_websocket_url(base_url):
     return base_url.replace("http", "ws", 1) + "/socket.io/?EIO=4&transport=websocket"
 
 
-def open_websocket(base_url, access_token):
+def open_websocket(base_url, access_token, **options):
     url = get_websocket_url(base_url)
-    connection = websocket.create_connection(url, TIMEOUT_SECONDS, skip_utf8_validation=True)
+    connection = websocket.create_connection(
+        url, TIMEOUT_SECONDS, skip_utf8_validation=True, **options
+    )
     connection.send(CONNECT_PREFIX + json.dumps({"token": access_token}))
     packet = wait_for_packet(connection, (CONNECT_PREFIX, CONNECT_ERROR_PREFIX))
     if packet.startswith(CONNECT_ERROR_PREFIX):
