@@ -3,6 +3,17 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APP_ID = process.env.APP_ID ?? 'chat.veranda.app';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
+
+// Libraries declare these for features that the app does not use.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_NOTIFICATION_POLICY', // notifee
+  'ACCESS_WIFI_STATE', // netinfo
+  'SCHEDULE_EXACT_ALARM', // notifee
+  'SYSTEM_ALERT_WINDOW', // react-native-webrtc
+  'USE_BIOMETRIC', // expo-secure-store
+  'USE_FINGERPRINT', // expo-secure-store
+];
 
 function getHostedServiceUrl(): string {
   const url = process.env.HOSTED_SERVICE_URL ?? '';
@@ -24,15 +35,20 @@ export default function getConfig(): ExpoConfig {
     icon: './assets/images/icon.png',
     ios: {
       bundleIdentifier: APP_ID,
+      buildNumber: BUILD_NUMBER,
       appleTeamId: process.env.APPLE_TEAM_ID,
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSLocalNetworkUsageDescription:
+          'Veranda uses your local network to reach a server that is hosted on it.',
+      },
     },
     android: {
       package: APP_ID,
+      versionCode: Number(BUILD_NUMBER),
       // Cached messages must not be copied to a cloud backup.
       allowBackup: false,
-      // react-native-webrtc's plugin adds this, but the app never draws over other apps.
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
       adaptiveIcon: {
         foregroundImage: './assets/images/adaptive-icon-foreground.png',
         monochromeImage: './assets/images/adaptive-icon-foreground.png',
@@ -81,6 +97,8 @@ export default function getConfig(): ExpoConfig {
       './plugins/withCalls',
       './plugins/withUserCertificates',
       'expo-background-task',
+      // The text is English, so the layout must not be mirrored on a right-to-left phone.
+      ['expo-localization', { supportsRTL: false }],
       ['expo-audio', { enableBackgroundPlayback: false }],
       ['expo-image-picker', { photosPermission: 'Veranda sends only the photos that you pick.' }],
       '@bacons/apple-targets',

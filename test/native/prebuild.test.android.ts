@@ -1,3 +1,6 @@
+import { difference, uniq } from 'es-toolkit/array';
+
+import { readLibraryManifests } from './libraryManifests';
 import { PrebuiltProject } from './PrebuiltProject';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
@@ -7,24 +10,42 @@ const manifest = project.readFile(`${MAIN_DIRECTORY}/AndroidManifest.xml`);
 
 afterAll(() => project.delete());
 
-test.each([
-  'BLUETOOTH_CONNECT',
-  'CAMERA',
-  'FOREGROUND_SERVICE',
-  'FOREGROUND_SERVICE_CAMERA',
-  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
-  'FOREGROUND_SERVICE_MEDIA_PROJECTION',
-  'FOREGROUND_SERVICE_MICROPHONE',
-  'MODIFY_AUDIO_SETTINGS',
-  'RECORD_AUDIO',
-  'VIBRATE',
-  'WAKE_LOCK',
-])('the manifest requests %s', (permission) => {
-  expect(manifest).toContain(`<uses-permission android:name="android.permission.${permission}"/>`);
-});
+/** Returns the names in the `uses-permission` elements of `xml` that contain `attribute`. */
+function listPermissions(xml: string, attribute = '') {
+  return [...xml.matchAll(/<uses-permission[^>]*android:name="[\w.]*\.(\w+)"[^>]*>/g)]
+    .filter(([element]) => element.includes(attribute))
+    .map(([, name]) => name);
+}
 
-test('the manifest removes the permission to draw over other apps', () => {
-  expect(manifest).toContain('SYSTEM_ALERT_WINDOW" tools:node="remove"');
+test('the merged manifest requests exactly the permissions that the app uses', () => {
+  const declared = listPermissions([manifest, ...readLibraryManifests()].join(''));
+  const removed = listPermissions(manifest, 'tools:node="remove"');
+
+  const requested = uniq(difference(declared, removed)).sort();
+
+  // docs/mobile.md gives the purpose of each.
+  expect(requested).toEqual([
+    'ACCESS_NETWORK_STATE',
+    'BLUETOOTH',
+    'BLUETOOTH_CONNECT',
+    'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+    'CAMERA',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_CAMERA',
+    'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+    'FOREGROUND_SERVICE_MEDIA_PROJECTION',
+    'FOREGROUND_SERVICE_MICROPHONE',
+    'FOREGROUND_SERVICE_REMOTE_MESSAGING',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'POST_NOTIFICATIONS',
+    'READ_EXTERNAL_STORAGE',
+    'RECEIVE_BOOT_COMPLETED',
+    'RECORD_AUDIO',
+    'VIBRATE',
+    'WAKE_LOCK',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
 });
 
 test.each(['mediaPlayback', 'microphone', 'camera'])("notifee's service has type %s", (type) => {

@@ -21,6 +21,14 @@ test.each(['NSCameraUsageDescription', 'NSMicrophoneUsageDescription'])(
   },
 );
 
+test('Info.plist describes exactly the permissions that the app uses', () => {
+  const infoPlist = project.readFile('ios/Veranda/Info.plist');
+
+  const permissions = infoPlist.match(/(?<=<key>NS)\w+(?=UsageDescription)/g);
+
+  expect(permissions).toEqual(['Camera', 'LocalNetwork', 'Microphone', 'PhotoLibrary']);
+});
+
 test('audio continues in the background', () => {
   expect(readInfoValue('UIBackgroundModes')).toContain('<string>audio</string>');
 });
