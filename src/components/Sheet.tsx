@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -84,6 +84,7 @@ function SheetModal({
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      containerComponent={Platform.OS === 'ios' ? VoiceOverContainer : undefined}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={hasFloatingHandle ? FloatingHandle : Handle}
@@ -121,6 +122,15 @@ export function SheetBottomSpacer(): ReactNode {
   return <View style={{ height: Math.max(keyboardHeight, insets.bottom) }} />;
 }
 
+/** iOS hides only the siblings of a modal view, so `aria-modal` inside the sheet is not enough. */
+function VoiceOverContainer({ children }: { children?: ReactNode }): ReactNode {
+  return (
+    <View accessibilityViewIsModal style={useStyles(themedStyles).container}>
+      {children}
+    </View>
+  );
+}
+
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(themedStyles);
@@ -155,6 +165,7 @@ function FloatingHandle(): ReactNode {
 }
 
 const themedStyles = createThemedStyles((colors) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   sheet: { overflow: 'hidden', borderTopLeftRadius: 24, borderTopRightRadius: 24 },
   backdrop: { backgroundColor: colors.scrim },
   background: { position: 'absolute', inset: 0, backgroundColor: colors.surfaceBase },
