@@ -11,6 +11,7 @@ import { Linking } from 'react-native';
 import { sessionStore } from './account/sessionStore';
 import { saveTokens } from './account/TokenManager';
 import { createApp } from './createApp';
+import { routeContext } from './routeContext';
 import { createNativeServices } from './services/native/createNativeServices';
 
 jest.mock('./routeContext', () => ({
@@ -36,12 +37,17 @@ jest.mock('expo-secure-store', () => {
   };
 });
 jest.mock('expo-splash-screen');
+// Importing it logs React Native's deprecation warning for InteractionManager.
+jest.mock('react-native-drawer-layout', () => ({}));
 jest.mock('react-native-incall-manager', () => ({}));
 jest.mock('react-native-webrtc', () => ({}));
 jest.mock('socket.io-client', () => require('@test/FakeSocket'));
 jest.useFakeTimers();
 
 axios.defaults.adapter = () => Promise.reject(new AxiosError('the device is offline'));
+
+// Finds an import-time error in any route, and keeps transpiling outside the first test's timeout.
+routeContext.keys().forEach((routePath) => routeContext(routePath));
 
 const services = createNativeServices();
 const App = createApp(services);
