@@ -1,20 +1,22 @@
 """The life cycle of an auth session."""
 
 from blinker import Signal
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import ColumnElement, bindparam, delete, exists, select
 
 from veranda.auth.errors import AccountSuspendedError, InvalidCredentialsError
 from veranda.auth.models import AuthSession
 from veranda.auth.schemas import SignInResult, TokenPair
 from veranda.auth.tokens import Identity, decode_claims, issue_tokens
 from veranda.core.clock import get_utc_now
-from veranda.core.database import db
+from veranda.core.database import db, execute_prebuilt
 from veranda.core.errors import UnauthorizedError
 from veranda.realtime.connections import disconnect_auth_sessions
 from veranda.users.models import User
 from veranda.users.schemas import CurrentUser
 from veranda.users.service import lock_user
 from veranda.users.signals import user_access_changed
+
+SELECT_SESSION_EXISTS = select(exists().where(AuthSession.id == bindparam("auth_session_id")))
 
 auth_sessions_ending = Signal("Sent with the ids of auth sessions before they are deleted.")
 
@@ -34,7 +36,7 @@ def start_auth_session(user: User, device_name: str) -> SignInResult:
 
 def authenticate_access_token(token: str) -> Identity:
     claims = decode_claims(token, "access")
-    if not db.session.scalar(select(exists().where(AuthSession.id == claims["sid"]))):
+    if not execute_prebuilt(SELECT_SESSION_EXISTS, auth_session_id=claims["sid"]).scalar():
         raise UnauthorizedError("auth session has ended")
     return Identity(claims["sub"], claims["sid"], claims["exp"])
 
@@ -56,7 +58,10 @@ def refresh_auth_session(refresh_token: str) -> TokenPair:
 
 def end_auth_sessions(*conditions: ColumnElement[bool]) -> None:
     """Revoke the tokens and close the sockets of the auth sessions that match `conditions`."""
-    auth_session_ids = db.session.scalars(select(AuthSession.id).where(*conditions)).all()
+    # Without the lock, a socket that connects during this transaction would stay open.
+    auth_session_ids = db.session.scalars(
+        select(AuthSession.id).where(*conditions).order_by(AuthSession.id).with_for_update()
+    ).all()
     disconnect_auth_sessions(auth_session_ids)
     auth_sessions_ending.send(auth_session_ids)
     user_ids = db.session.scalars(

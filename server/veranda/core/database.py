@@ -15,13 +15,17 @@ from sqlalchemy import (
     ARRAY,
     URL,
     ColumnElement,
+    CursorResult,
     DateTime,
     Enum,
+    Executable,
     ForeignKey,
     MetaData,
+    Row,
     SQLColumnExpression,
     Text,
     any_,
+    bindparam,
     literal,
     make_url,
 )
@@ -34,6 +38,7 @@ logger = logging.getLogger(__name__)
 # The "C" collation compares bytes, which is faster than a locale and keeps ULIDs in time order.
 IdType = Text(collation="C")
 IdExpression = str | SQLColumnExpression[str]
+AnyRow = Row[*tuple[Any, ...]]
 
 
 def create_enum_type(enum_class: type[StrEnum]) -> Enum:
@@ -79,6 +84,22 @@ def foreign_key_column(
 def is_any_of(column: SQLColumnExpression[Any], values: Collection[str]) -> ColumnElement[bool]:
     """Like `column.in_(values)`, but with one array parameter however many values there are."""
     return column == any_(literal(list(values), ARRAY(Text)))
+
+
+def is_any_of_parameter(column: SQLColumnExpression[Any], name: str) -> ColumnElement[bool]:
+    """The form of `is_any_of` for a prebuilt statement. The parameter `name` takes a list."""
+    return column == any_(bindparam(name, type_=ARRAY(Text)))
+
+
+def execute_prebuilt(statement: Executable, **parameters: object) -> CursorResult[*tuple[Any, ...]]:
+    """Execute a statement that was built once with `bindparam`. Rows hold no ORM objects.
+
+    Building a statement and loading ORM objects take longer than a simple query does, so the
+    queries that run for every request or message avoid both.
+    """
+    session = db.session()
+    session.flush()
+    return session.connection().execute(statement, parameters)
 
 
 def parse_database_url(database_url: str) -> URL:

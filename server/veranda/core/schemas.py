@@ -10,6 +10,7 @@ from veranda.core.ids import ID_PATTERN
 
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 100
+MAX_COUNTER = 2**31 - 1
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 
 Id = Annotated[str, StringConstraints(pattern=f"^{ID_PATTERN}$")]
@@ -17,7 +18,7 @@ CommaSeparatedIds = Annotated[
     str, StringConstraints(pattern=f"^{ID_PATTERN}(,{ID_PATTERN}){{0,{MAX_PAGE_SIZE - 1}}}$")
 ]
 PageSize = Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)]
-Counter = Annotated[int, Field(ge=0, le=2**31 - 1)]
+Counter = Annotated[int, Field(ge=0, le=MAX_COUNTER)]
 
 
 class Schema(BaseModel):

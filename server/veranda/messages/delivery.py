@@ -10,7 +10,13 @@ from veranda.messages.events import (
 )
 from veranda.messages.models import Message
 from veranda.messages.schemas import MessageSchema
-from veranda.messages.serialization import apply_blocks, get_involved_user_ids, serialize_messages
+from veranda.messages.serialization import (
+    MessageRow,
+    apply_blocks,
+    convert_to_row,
+    get_involved_user_ids,
+    serialize_rows,
+)
 from veranda.privacy.policy import get_hidden_user_ids_by_viewer
 from veranda.realtime.events import publish_event
 
@@ -33,8 +39,14 @@ class PublishedMessage:
 def publish_message(
     event_class: MessageEventClass, message: Message, recipient_ids: Collection[str]
 ) -> PublishedMessage:
-    """Send `message` to each recipient as that recipient's blocks let them see it."""
-    (serialized,) = serialize_messages([message])
+    return publish_message_row(event_class, convert_to_row(message), recipient_ids)
+
+
+def publish_message_row(
+    event_class: MessageEventClass, row: MessageRow, recipient_ids: Collection[str]
+) -> PublishedMessage:
+    """Send the message to each recipient as that recipient's blocks let them see it."""
+    (serialized,) = serialize_rows([row])
     published = PublishedMessage(
         serialized, get_hidden_user_ids_by_viewer(get_involved_user_ids(serialized))
     )
@@ -45,6 +57,6 @@ def publish_message(
         if visible:
             publish_event(event_class(message=visible), [viewer_id])
         else:
-            event = ScopeRevisionEvent(scope_id=message.scope_id, revision=message.revision)
+            event = ScopeRevisionEvent(scope_id=serialized.scope_id, revision=serialized.revision)
             publish_event(event, [viewer_id])
     return published

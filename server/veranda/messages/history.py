@@ -1,38 +1,63 @@
 from collections.abc import Collection
 
-from sqlalchemy import Select, select, true
+from sqlalchemy import Executable, bindparam, select, true
 from sqlalchemy.orm import aliased
 
 from veranda.core.database import db, is_any_of
+from veranda.core.schemas import MAX_COUNTER
 from veranda.messages.lookup import build_unblocked_condition
 from veranda.messages.models import Message
 from veranda.messages.schemas import HistoryQuery, MessageChanges, MessagePage, MessageSchema
-from veranda.messages.serialization import serialize_for_viewer
-from veranda.scopes.access import get_scope_access
+from veranda.messages.serialization import (
+    SERIALIZED_COLUMNS,
+    MessageRow,
+    fetch_message_rows,
+    serialize_for_viewer,
+    serialize_rows_for_viewer,
+)
+from veranda.scopes.access import ScopeAccess, get_scope_access
 from veranda.scopes.models import Scope
 from veranda.scopes.service import get_revision
 from veranda.users.service import list_user_summaries
 
 MAX_CHANGE_COUNT = 200
 
+SELECT_VISIBLE = (
+    select(*SERIALIZED_COLUMNS)
+    .where(Message.scope_id == bindparam("scope_id"))
+    .where(build_unblocked_condition(bindparam("viewer_id")))
+    .limit(bindparam("limit"))
+)
+SELECT_OLDER = SELECT_VISIBLE.where(Message.sequence_number < bindparam("anchor")).order_by(
+    Message.sequence_number.desc()
+)
+SELECT_NEWER = SELECT_VISIBLE.where(Message.sequence_number > bindparam("anchor")).order_by(
+    Message.sequence_number
+)
+SELECT_CHANGED = SELECT_VISIBLE.where(Message.revision > bindparam("anchor")).order_by(
+    Message.revision
+)
+
 
 def list_messages(user_id: str, scope_id: str, query: HistoryQuery) -> MessagePage:
-    visible = select_visible_messages(user_id, scope_id)
+    access = get_scope_access(user_id, scope_id)
     # Read the revision first: a change that commits later is then repeated by sync, not missed.
     revision = get_revision(scope_id)
     if query.around is not None:
-        older, has_older = fetch_older(visible, query.around, query.limit // 2)
-        newer, has_newer = fetch_newer(visible, query.around - 1, query.limit - len(older))
-        messages = older + newer
+        older, has_older = fetch_older(access, query.around, query.limit // 2)
+        newer_limit = query.limit - len(older)
+        newer, has_newer = fetch_page(SELECT_NEWER, access, query.around - 1, newer_limit)
+        rows = older + newer
     elif query.after is not None:
-        messages, has_newer = fetch_newer(visible, query.after, query.limit)
+        rows, has_newer = fetch_page(SELECT_NEWER, access, query.after, query.limit)
         has_older = query.after > 0
     else:
-        messages, has_older = fetch_older(visible, query.before, query.limit)
+        before = MAX_COUNTER if query.before is None else query.before
+        rows, has_older = fetch_older(access, before, query.limit)
         has_newer = query.before is not None
     return MessagePage(
-        messages=serialize_for_viewer(messages, user_id),
-        authors=list_user_summaries({message.author_id for message in messages}),
+        messages=serialize_rows_for_viewer(rows, user_id),
+        authors=list_user_summaries({row["author_id"] for row in rows}),
         revision=revision,
         has_older=has_older,
         has_newer=has_newer,
@@ -40,15 +65,12 @@ def list_messages(user_id: str, scope_id: str, query: HistoryQuery) -> MessagePa
 
 
 def list_changes(user_id: str, scope_id: str, since_revision: int) -> MessageChanges:
-    visible = select_visible_messages(user_id, scope_id)
+    access = get_scope_access(user_id, scope_id)
     revision = get_revision(scope_id)
-    messages, has_more = fetch_messages(
-        visible.where(Message.revision > since_revision).order_by(Message.revision),
-        MAX_CHANGE_COUNT,
-    )
+    rows, has_more = fetch_page(SELECT_CHANGED, access, since_revision, MAX_CHANGE_COUNT)
     return MessageChanges(
-        messages=serialize_for_viewer(messages, user_id),
-        revision=messages[-1].revision if has_more else revision,
+        messages=serialize_rows_for_viewer(rows, user_id),
+        revision=rows[-1]["revision"] if has_more else revision,
         has_more=has_more,
     )
 
@@ -71,29 +93,20 @@ def get_last_messages(scope_ids: Collection[str], viewer_id: str) -> dict[str, M
     return {message.scope_id: message for message in serialize_for_viewer(messages, viewer_id)}
 
 
-def select_visible_messages(user_id: str, scope_id: str) -> Select[Message]:
-    access = get_scope_access(user_id, scope_id)
-    return select(Message).where(
-        Message.scope_id == access.scope_id, build_unblocked_condition(user_id)
+def fetch_older(access: ScopeAccess, before: int, limit: int) -> tuple[list[MessageRow], bool]:
+    rows, has_more = fetch_page(SELECT_OLDER, access, before, limit)
+    return rows[::-1], has_more
+
+
+def fetch_page(
+    statement: Executable, access: ScopeAccess, anchor: int, limit: int
+) -> tuple[list[MessageRow], bool]:
+    """Return up to `limit` messages beyond `anchor`, and whether there are more."""
+    rows = fetch_message_rows(
+        statement,
+        scope_id=access.scope_id,
+        viewer_id=access.user_id,
+        anchor=anchor,
+        limit=limit + 1,
     )
-
-
-def fetch_older(
-    statement: Select[Message], before: int | None, limit: int
-) -> tuple[list[Message], bool]:
-    if before is not None:
-        statement = statement.where(Message.sequence_number < before)
-    messages, has_more = fetch_messages(statement.order_by(Message.sequence_number.desc()), limit)
-    return messages[::-1], has_more
-
-
-def fetch_newer(statement: Select[Message], after: int, limit: int) -> tuple[list[Message], bool]:
-    return fetch_messages(
-        statement.where(Message.sequence_number > after).order_by(Message.sequence_number), limit
-    )
-
-
-def fetch_messages(statement: Select[Message], limit: int) -> tuple[list[Message], bool]:
-    """Return up to `limit` messages, and whether more match."""
-    messages = list(db.session.scalars(statement.limit(limit + 1)))
-    return messages[:limit], len(messages) > limit
+    return rows[:limit], len(rows) > limit

@@ -1,6 +1,6 @@
 from sqlalchemy import ColumnElement, select
 
-from veranda.core.database import db
+from veranda.core.database import IdExpression, db
 from veranda.core.errors import NotFoundError
 from veranda.messages.models import Message
 from veranda.messages.schemas import MessageSchema
@@ -10,7 +10,7 @@ from veranda.scopes.access import ScopeAccess, get_scope_access
 from veranda.scopes.service import lock_scope
 
 
-def build_unblocked_condition(viewer_id: str) -> ColumnElement[bool]:
+def build_unblocked_condition(viewer_id: IdExpression) -> ColumnElement[bool]:
     return Message.author_id.not_in(select_hidden_user_ids(viewer_id))
 
 

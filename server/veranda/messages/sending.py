@@ -1,26 +1,26 @@
 import math
 from collections.abc import Collection
 from datetime import timedelta
-from typing import Any
 
 from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import insert
 
 from veranda.attachments.linking import attach_uploads
 from veranda.channels.access import ChannelAccess
 from veranda.channels.models import ChannelKind
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db, rollback_transaction
-from veranda.core.errors import ForbiddenError, NotFoundError
+from veranda.core.errors import ApiError, ForbiddenError, NotFoundError
 from veranda.core.ids import generate_id
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
-from veranda.messages.delivery import publish_message
+from veranda.messages.delivery import publish_message_row
 from veranda.messages.errors import SlowModeError
 from veranda.messages.events import MessageNewEvent
+from veranda.messages.insertion import insert_message
 from veranda.messages.lookup import get_message
 from veranda.messages.mentions import find_mentioned_ids
 from veranda.messages.models import Message
 from veranda.messages.schemas import MessageSchema, SendMessageRequest
+from veranda.messages.serialization import convert_to_row
 from veranda.messages.system_events import SystemEvent
 from veranda.roles.permissions import Permission
 from veranda.scopes.access import (
@@ -30,7 +30,7 @@ from veranda.scopes.access import (
     require_participation,
     require_permission,
 )
-from veranda.scopes.service import increment_revision, lock_scope
+from veranda.scopes.service import lock_scope
 from veranda.search.terms import build_search_vector
 
 SEND_LIMIT = RateLimit("send_message", count=120, minutes=1)
@@ -39,12 +39,26 @@ SEND_LIMIT = RateLimit("send_message", count=120, minutes=1)
 def send_message(author_id: str, request: SendMessageRequest) -> MessageSchema:
     """Store and deliver a message. Repeating a `client_message_id` returns the stored message."""
     access = get_scope_access(author_id, request.scope_id)
-    stored_message = db.session.scalar(
-        select(Message).filter_by(author_id=author_id, client_message_id=request.client_message_id)
-    )
-    if stored_message:
-        return get_message(author_id, stored_message.id)
+    try:
+        return send_new_message(access, request)
+    except ApiError:
+        # A repeat fails at the insert, or at a check that has changed since the first attempt.
+        # The rollback releases any revision that it reserved.
+        rollback_transaction()
+        stored_id = find_stored_message_id(author_id, request.client_message_id)
+        if stored_id is None:
+            raise
+        return get_message(author_id, stored_id)
 
+
+def find_stored_message_id(author_id: str, client_message_id: str) -> str | None:
+    return db.session.scalar(
+        select(Message.id).filter_by(author_id=author_id, client_message_id=client_message_id)
+    )
+
+
+def send_new_message(access: ScopeAccess, request: SendMessageRequest) -> MessageSchema:
+    author_id = access.user_id
     enforce_rate_limit(SEND_LIMIT, author_id)
     require_send_access(access)
     if request.attachment_ids:
@@ -52,7 +66,7 @@ def send_message(author_id: str, request: SendMessageRequest) -> MessageSchema:
     if isinstance(access, ChannelAccess):
         enforce_slow_mode(access)
     reply_to = get_reply_target(request)
-    message = insert_message(
+    row = insert_message(
         request.scope_id,
         author_id=author_id,
         client_message_id=request.client_message_id,
@@ -61,13 +75,11 @@ def send_message(author_id: str, request: SendMessageRequest) -> MessageSchema:
         reply_to_id=request.reply_to_id,
         mentioned_ids=find_mentioned_ids(access, request.body, reply_to),
     )
-    if message is None:
-        # A concurrent repeat committed first. The rollback releases the reserved revision.
-        rollback_transaction()
-        return send_message(author_id, request)
     if request.attachment_ids:
+        message = db.session.get_one(Message, row["id"])
         attach_uploads(message, request.attachment_ids)
-    return publish_message(MessageNewEvent, message, get_recipient_ids(access)).get_view(author_id)
+        row = convert_to_row(message)
+    return publish_message_row(MessageNewEvent, row, get_recipient_ids(access)).get_view(author_id)
 
 
 def post_system_message(
@@ -76,31 +88,16 @@ def post_system_message(
     event: SystemEvent,
     recipient_ids: Collection[str],
     mentioned_ids: Collection[str] = (),
-) -> Message:
-    message = insert_message(
+) -> MessageSchema:
+    row = insert_message(
         scope_id,
         author_id=actor_id,
         client_message_id=generate_id(),
+        body="",
         system_event=event.model_dump(mode="json"),
         mentioned_ids=sorted(mentioned_ids),
     )
-    assert message, "a generated client_message_id cannot conflict"
-    publish_message(MessageNewEvent, message, recipient_ids)
-    return message
-
-
-def insert_message(scope_id: str, **columns: Any) -> Message | None:
-    """Append a message to the scope. Return None if its `client_message_id` is already stored."""
-    message_id = generate_id()
-    revision = increment_revision(scope_id, activity_id=message_id)
-    return db.session.scalar(
-        insert(Message)
-        .values(
-            id=message_id, scope_id=scope_id, sequence_number=revision, revision=revision, **columns
-        )
-        .on_conflict_do_nothing(index_elements=["author_id", "client_message_id"])
-        .returning(Message)
-    )
+    return publish_message_row(MessageNewEvent, row, recipient_ids).message
 
 
 def require_send_access(access: ScopeAccess) -> None:

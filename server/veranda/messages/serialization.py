@@ -2,67 +2,81 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
+from typing import Any
 
-from pydantic import TypeAdapter
-from sqlalchemy import func, select
+from sqlalchemy import Executable, func, inspect, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from veranda.attachments.linking import get_attachments
-from veranda.core.database import db, is_any_of
+from veranda.core.database import db, execute_prebuilt, is_any_of, is_any_of_parameter
 from veranda.messages.models import Message, Reaction
 from veranda.messages.schemas import MessageSchema, ReactionSchema, ReplyPreview
-from veranda.messages.system_events import SystemEvent
 from veranda.privacy.policy import get_hidden_user_ids
 
-system_event_adapter: TypeAdapter[SystemEvent | None] = TypeAdapter(SystemEvent | None)
+# The columns that a `MessageSchema` is built from.
+SERIALIZED_COLUMNS = [
+    column for column in inspect(Message).columns if column.key in MessageSchema.model_fields
+] + [Message.attachment_kind]
+SELECT_REACTIONS = (
+    select(
+        Reaction.message_id,
+        Reaction.emoji,
+        func.array_agg(aggregate_order_by(Reaction.user_id, Reaction.created_at)),
+    )
+    .where(is_any_of_parameter(Reaction.message_id, "message_ids"))
+    .group_by(Reaction.message_id, Reaction.emoji)
+    .order_by(func.min(Reaction.created_at))
+)
+
+# The values of `SERIALIZED_COLUMNS`, by column name.
+MessageRow = dict[str, Any]
+
+
+def convert_to_row(message: Message) -> MessageRow:
+    return {column.key: getattr(message, column.key) for column in SERIALIZED_COLUMNS}
+
+
+def fetch_message_rows(statement: Executable, **parameters: object) -> list[MessageRow]:
+    """Execute a prebuilt `statement` that returns `SERIALIZED_COLUMNS`."""
+    result = execute_prebuilt(statement, **parameters)
+    names = list(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
 
 
 def serialize_for_viewer(messages: Sequence[Message], viewer_id: str) -> list[MessageSchema]:
+    return serialize_rows_for_viewer([convert_to_row(message) for message in messages], viewer_id)
+
+
+def serialize_rows_for_viewer(rows: Sequence[MessageRow], viewer_id: str) -> list[MessageSchema]:
     hidden_user_ids = get_hidden_user_ids(viewer_id)
-    filtered = [apply_blocks(item, hidden_user_ids) for item in serialize_messages(messages)]
+    filtered = [apply_blocks(message, hidden_user_ids) for message in serialize_rows(rows)]
     return [message for message in filtered if message]
 
 
-def serialize_messages(messages: Sequence[Message]) -> list[MessageSchema]:
+def serialize_rows(rows: Sequence[MessageRow]) -> list[MessageSchema]:
     """Serialize without regard to blocks. Pass each result through `apply_blocks`."""
-    reactions = get_reactions([message.id for message in messages])
-    attachments = get_attachments([item.id for item in messages if item.attachment_kind])
-    previews = get_reply_previews({item.reply_to_id for item in messages if item.reply_to_id})
+    # A reaction gives its message a new revision, so an unchanged message has none.
+    changed_ids = [row["id"] for row in rows if row["revision"] > row["sequence_number"]]
+    reactions = get_reactions(changed_ids)
+    attachments = get_attachments([row["id"] for row in rows if row["attachment_kind"]])
+    previews = get_reply_previews({row["reply_to_id"] for row in rows if row["reply_to_id"]})
     return [
-        MessageSchema(
-            id=message.id,
-            scope_id=message.scope_id,
-            author_id=message.author_id,
-            client_message_id=message.client_message_id,
-            sequence_number=message.sequence_number,
-            revision=message.revision,
-            body=message.body,
-            attachments=attachments.get(message.id, []),
-            system_event=system_event_adapter.validate_python(message.system_event),
-            reply_to_id=message.reply_to_id,
-            reply_to=previews.get(message.reply_to_id) if message.reply_to_id else None,
-            mentioned_ids=message.mentioned_ids,
-            reactions=reactions.get(message.id, []),
-            created_at=message.created_at,
-            edited_at=message.edited_at,
-            pinned_at=message.pinned_at,
-            deleted_at=message.deleted_at,
+        MessageSchema.model_validate(
+            {
+                **row,
+                "attachments": attachments.get(row["id"], []),
+                "reply_to": previews.get(row["reply_to_id"]),
+                "reactions": reactions.get(row["id"], []),
+            },
         )
-        for message in messages
+        for row in rows
     ]
 
 
-def get_reactions(message_ids: Collection[str]) -> dict[str, list[ReactionSchema]]:
-    rows = db.session.execute(
-        select(
-            Reaction.message_id,
-            Reaction.emoji,
-            func.array_agg(aggregate_order_by(Reaction.user_id, Reaction.created_at)),
-        )
-        .where(is_any_of(Reaction.message_id, message_ids))
-        .group_by(Reaction.message_id, Reaction.emoji)
-        .order_by(func.min(Reaction.created_at))
-    )
+def get_reactions(message_ids: list[str]) -> dict[str, list[ReactionSchema]]:
+    if not message_ids:
+        return {}
+    rows = execute_prebuilt(SELECT_REACTIONS, message_ids=message_ids)
     reactions = defaultdict(list)
     for message_id, emoji, user_ids in rows:
         reactions[message_id].append(ReactionSchema(emoji=emoji, user_ids=list(user_ids)))

@@ -2,12 +2,24 @@
 
 from collections import defaultdict
 from collections.abc import Collection
+from functools import cache
 
-from sqlalchemy import ColumnElement, CompoundSelect, Exists, and_, exists, or_, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Exists,
+    Select,
+    and_,
+    bindparam,
+    exists,
+    or_,
+    select,
+    union_all,
+)
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from veranda.communities.models import Membership
-from veranda.core.database import IdExpression, db, is_any_of
+from veranda.core.database import IdExpression, db, execute_prebuilt, is_any_of, is_any_of_parameter
 from veranda.friends.models import Friendship, FriendshipStatus, build_pair_condition
 from veranda.privacy.errors import PrivacyRefusedError
 from veranda.privacy.models import Block
@@ -75,12 +87,18 @@ def filter_admitting_user_ids(
     )
 
 
+@cache
+def select_admission(setting: PrivacySetting) -> Select[bool]:
+    is_admitted = build_admission_condition(setting, bindparam("actor_id"))
+    return select(is_admitted).where(User.id == bindparam("user_id"))
+
+
 def require_admission(setting: PrivacySetting, user_id: str, actor_id: str) -> None:
-    if not filter_admitting_user_ids(setting, [user_id], actor_id):
+    if not execute_prebuilt(select_admission(setting), user_id=user_id, actor_id=actor_id).scalar():
         raise PrivacyRefusedError(f"{setting.key} of user {user_id} does not admit {actor_id}")
 
 
-def select_hidden_user_ids(viewer_id: str) -> CompoundSelect[str]:
+def select_hidden_user_ids(viewer_id: IdExpression) -> CompoundSelect[str]:
     """Select the users whom a block, in either direction, hides from `viewer_id`."""
     return union_all(
         select(Block.blocked_id).where(Block.blocker_id == viewer_id),
@@ -88,19 +106,21 @@ def select_hidden_user_ids(viewer_id: str) -> CompoundSelect[str]:
     )
 
 
+SELECT_HIDDEN_USER_IDS = select_hidden_user_ids(bindparam("viewer_id"))
+SELECT_BLOCKS = select(Block.blocker_id, Block.blocked_id).where(
+    is_any_of_parameter(Block.blocker_id, "user_ids")
+    | is_any_of_parameter(Block.blocked_id, "user_ids")
+)
+
+
 def get_hidden_user_ids(viewer_id: str) -> set[str]:
-    return set(db.session.scalars(select_hidden_user_ids(viewer_id)))
+    return set(execute_prebuilt(SELECT_HIDDEN_USER_IDS, viewer_id=viewer_id).scalars())
 
 
 def get_hidden_user_ids_by_viewer(user_ids: Collection[str]) -> dict[str, set[str]]:
     """Map each viewer who has a block with any of `user_ids` to the users hidden from them."""
-    blocks = db.session.execute(
-        select(Block.blocker_id, Block.blocked_id).where(
-            is_any_of(Block.blocker_id, user_ids) | is_any_of(Block.blocked_id, user_ids)
-        )
-    )
     hidden_ids_by_viewer = defaultdict(set)
-    for blocker_id, blocked_id in blocks:
+    for blocker_id, blocked_id in execute_prebuilt(SELECT_BLOCKS, user_ids=list(user_ids)):
         hidden_ids_by_viewer[blocker_id].add(blocked_id)
         hidden_ids_by_viewer[blocked_id].add(blocker_id)
     return dict(hidden_ids_by_viewer)

@@ -2,15 +2,16 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, select
 
-from veranda.channels.access import ChannelAccess, list_channel_access, list_viewer_ids
-from veranda.channels.models import Channel
-from veranda.communities.models import Membership
+from veranda.channels.access import (
+    ChannelAccess,
+    find_channel_access,
+    list_online_viewer_ids,
+)
 from veranda.conversations.models import Conversation, ConversationKind, ConversationMember
-from veranda.core.database import db
+from veranda.core.database import execute_prebuilt
 from veranda.core.errors import NotFoundError
-from veranda.presence.service import build_online_condition
 from veranda.privacy.policy import require_admission
 from veranda.roles.permissions import Permission
 from veranda.scopes.errors import MissingPermissionError, TimedOutError
@@ -26,6 +27,11 @@ CONVERSATION_PERMISSIONS = frozenset(
         Permission.VIDEO,
         Permission.SHARE_SCREEN,
     }
+)
+SELECT_CONVERSATION_MEMBERS = (
+    select(Conversation.kind, ConversationMember.user_id)
+    .join(ConversationMember)
+    .where(Conversation.id == bindparam("scope_id"))
 )
 
 
@@ -51,18 +57,14 @@ ScopeAccess = ConversationAccess | ChannelAccess
 
 def get_scope_access(user_id: str, scope_id: str) -> ScopeAccess:
     """Raise `NotFoundError` unless `user_id` may view the scope."""
-    conversation = db.session.execute(
-        select(Conversation.kind, func.array_agg(ConversationMember.user_id).label("member_ids"))
-        .join(ConversationMember)
-        .where(Conversation.id == scope_id)
-        .group_by(Conversation.id)
-    ).one_or_none()
-    if conversation and user_id in conversation.member_ids:
-        return ConversationAccess(scope_id, user_id, conversation.kind, conversation.member_ids)
-    channels = list_channel_access(user_id, Channel.id == scope_id)
-    if not channels:
+    members = execute_prebuilt(SELECT_CONVERSATION_MEMBERS, scope_id=scope_id).all()
+    member_ids = [member.user_id for member in members]
+    if user_id in member_ids:
+        return ConversationAccess(scope_id, user_id, members[0].kind, member_ids)
+    access = find_channel_access(user_id, scope_id)
+    if access is None:
         raise NotFoundError(f"scope {scope_id} not found")
-    return channels[0]
+    return access
 
 
 def require_permission(access: ScopeAccess, permission: Permission) -> None:
@@ -82,5 +84,5 @@ def require_participation(access: ScopeAccess) -> None:
 def get_recipient_ids(access: ScopeAccess) -> list[str]:
     """Return the users who receive the scope's live events, from their current permissions."""
     if isinstance(access, ChannelAccess):
-        return list_viewer_ids(access.rules, build_online_condition(Membership.user_id))
+        return list_online_viewer_ids(access.rules)
     return access.member_ids

@@ -1,9 +1,19 @@
 from blinker import Signal
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 
-from veranda.core.database import db
+from veranda.core.database import db, execute_prebuilt
 from veranda.core.errors import NotFoundError
 from veranda.scopes.models import Scope
+
+IS_SCOPE = Scope.id == bindparam("scope_id")
+SELECT_REVISION = select(Scope.revision).where(IS_SCOPE)
+# Holds the scope's row lock until commit, so revisions commit in ascending order.
+INCREMENT_REVISION = (
+    update(Scope)
+    .where(IS_SCOPE)
+    .values(revision=Scope.revision + bindparam("count", 1))
+    .returning(Scope.id, Scope.revision)
+)
 
 scope_revised = Signal("Sent with a scope id when any of its messages is added or changed.")
 
@@ -15,25 +25,17 @@ def create_scope() -> str:
     return scope.id
 
 
-def increment_revision(scope_id: str, *, count: int = 1, activity_id: str | None = None) -> int:
-    """Reserve `count` revisions and return the highest.
-
-    The update holds the scope's row lock until commit, so revisions commit in ascending order.
-    """
-    revision = db.session.scalar(
-        update(Scope)
-        .where(Scope.id == scope_id)
-        .values(revision=Scope.revision + count, activity_id=activity_id or Scope.activity_id)
-        .returning(Scope.revision)
-    )
-    if revision is None:
+def increment_revision(scope_id: str, *, count: int = 1) -> int:
+    """Reserve `count` revisions and return the highest."""
+    scope = execute_prebuilt(INCREMENT_REVISION, scope_id=scope_id, count=count).first()
+    if scope is None:
         raise NotFoundError(f"scope {scope_id} not found")
     scope_revised.send(scope_id)
-    return revision
+    return int(scope.revision)
 
 
 def get_revision(scope_id: str) -> int:
-    return db.session.scalar(select(Scope.revision).where(Scope.id == scope_id)) or 0
+    return execute_prebuilt(SELECT_REVISION, scope_id=scope_id).scalar() or 0
 
 
 def lock_scope(scope_id: str) -> None:

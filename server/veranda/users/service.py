@@ -2,10 +2,12 @@ from collections.abc import Collection
 
 from sqlalchemy import select
 
-from veranda.core.database import db
+from veranda.core.database import db, is_any_of_parameter
 from veranda.core.errors import NotFoundError
 from veranda.users.models import IS_ACTIVE_USER, User
 from veranda.users.schemas import UserSummary
+
+SELECT_USERS = select(User).where(is_any_of_parameter(User.id, "user_ids")).order_by(User.id)
 
 
 def get_user(user_id: str) -> User:
@@ -16,7 +18,7 @@ def get_user(user_id: str) -> User:
 
 
 def list_user_summaries(user_ids: Collection[str]) -> list[UserSummary]:
-    users = db.session.scalars(select(User).where(User.id.in_(user_ids)).order_by(User.id))
+    users = db.session.scalars(SELECT_USERS, {"user_ids": list(user_ids)})
     return [UserSummary.model_validate(user) for user in users]
 
 
