@@ -10,6 +10,13 @@ textarea,
   scrollbar-width: none;
 }
 
+/* Without this face, Chromium on Linux draws many emoji from a monochrome font. */
+@font-face {
+  font-family: Inter_400Regular;
+  src: local('Noto Color Emoji');
+  unicode-range: U+2600-27BF, U+1F300-1FAFF, U+200D, U+FE0F;
+}
+
 /* A multiline field grows with its text, as it does on a phone. */
 textarea {
   field-sizing: content;

@@ -9,6 +9,12 @@ import { fonts, textStyles } from '@/theme/typography';
 type SpanProps = NativeTextProps & { color?: ColorName; font?: keyof typeof fonts };
 type TextProps = SpanProps & { variant?: keyof typeof textStyles; isCentered?: boolean };
 
+// Beyond these scales, a heading's words are wider than the screen.
+const MAX_FONT_SCALES: Partial<Record<keyof typeof textStyles, number>> = {
+  display: 1.4,
+  title: 1.7,
+};
+
 export function Text({
   variant = 'body',
   color = 'textPrimary',
@@ -19,6 +25,7 @@ export function Text({
   return (
     <Span
       color={color}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[textStyles[variant], isCentered && { textAlign: 'center' }, style]}
       {...props}
     />

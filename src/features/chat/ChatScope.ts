@@ -27,6 +27,8 @@ export type ChatScope = {
   canPinMessages: boolean;
   /** Shown above the first message. */
   introduction: ReactElement;
+  /** Shown while the messages load, in the shape of `MessageLayout`. */
+  skeleton: ReactElement;
   MessageLayout: ComponentType<{ row: ChatRow }>;
   suggestMentions: (query: MentionQuery) => Promise<MentionSuggestion[]>;
   /** Returns the label of a mention in a message that is on screen, for editing it. */

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import type { Account } from '@/account/Account';
 import type { ChatScope } from '@/features/chat/ChatScope';
 import { ChatIntroduction } from '@/features/chat/list/ChatIntroduction';
+import { BubbleSkeleton } from '@/features/chat/list/ChatSkeleton';
 import { DmMessage, GroupMessage } from '@/features/chat/message/BubbleMessage';
 import { createUserSuggestion, getUserMentionLabel } from '@/features/chat/userMentions';
 import { matchesUser } from '@/features/users/matchesUser';
@@ -35,6 +36,7 @@ export function createConversationChatScope(
         description={t(`conversations.${conversation.kind}Introduction`, { name })}
       />
     ),
+    skeleton: <BubbleSkeleton />,
     MessageLayout: conversation.kind === 'dm' ? DmMessage : GroupMessage,
     suggestMentions: async ({ trigger, text }) =>
       trigger === '@'

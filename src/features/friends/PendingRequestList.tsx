@@ -10,7 +10,7 @@ import { IconButton } from '@/components/IconButton';
 import { SectionedList } from '@/components/SectionedList';
 import { StateView } from '@/components/StateView';
 import { useProfileQuery } from '@/features/users/profileQueries';
-import { UserRow } from '@/features/users/UserRow';
+import { ROW_BUTTON_STYLE, UserRow } from '@/features/users/UserRow';
 import { formatTimeAgo } from '@/i18n/formatters';
 
 import { AddFriendButton } from './AddFriendButton';
@@ -77,6 +77,7 @@ function PendingRequestRow({ request }: { request: Friendship }): ReactNode {
             accessibilityLabel={t('friends.cancelRequest', { name })}
             variant="neutral"
             isCompact
+            style={ROW_BUTTON_STYLE}
             onPress={() => deleteMutation.mutate(request)}
           />
         )

@@ -25,9 +25,12 @@ export function LogEntry({ user, summary, reason, footnote, trailing }: LogEntry
     <View style={styles.row}>
       {user ? <ProfileLink userId={user.id}>{avatar}</ProfileLink> : avatar}
       <View style={styles.text}>
-        <Text>
-          <Span font="semibold">{user?.displayName ?? t('common.unknownUser')}</Span> {summary}
-        </Text>
+        <View style={styles.heading}>
+          <Text style={styles.summary}>
+            <Span font="semibold">{user?.displayName ?? t('common.unknownUser')}</Span> {summary}
+          </Text>
+          {trailing}
+        </View>
         {reason !== '' && (
           <Text variant="footnote">{t('moderation.quotedText', { text: reason })}</Text>
         )}
@@ -35,12 +38,13 @@ export function LogEntry({ user, summary, reason, footnote, trailing }: LogEntry
           {footnote}
         </Text>
       </View>
-      {trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  summary: { flex: 1 },
   text: { flex: 1, gap: spacing.xxs },
 });

@@ -10,7 +10,7 @@ import { SectionedList } from '@/components/SectionedList';
 import { StateView } from '@/components/StateView';
 import { QueryContent } from '@/features/connection/QueryContent';
 import { compareUserNames } from '@/features/users/compareUserNames';
-import { UserRow } from '@/features/users/UserRow';
+import { ROW_BUTTON_STYLE, UserRow } from '@/features/users/UserRow';
 
 import {
   confirmBlockChange,
@@ -62,6 +62,7 @@ function BlockedUserRow({ user }: { user: UserSummary }): ReactNode {
           accessibilityLabel={t('privacy.unblockUser', { name: user.displayName })}
           variant="neutral"
           isCompact
+          style={ROW_BUTTON_STYLE}
           onPress={() => confirmBlockChange(account, { type: 'unblock', user })}
         />
       }

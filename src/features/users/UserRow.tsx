@@ -12,6 +12,9 @@ import { useOpenProfile } from './profileTarget';
 import { UserAvatar } from './UserAvatar';
 import { cacheUsers } from './userQueries';
 
+/** Aligns a `Button` in `actions` with the circles of `IconButton`s, which are inset. */
+export const ROW_BUTTON_STYLE = { marginRight: spacing.xs };
+
 type UserRowProps = Pick<PressableProps, 'onPress' | 'role' | 'aria-checked' | 'disabled'> & {
   user: UserSummary;
   /** Follows the username. */

@@ -7,6 +7,7 @@ import type { Channel, Community } from '@/api/generated';
 import { IconTile } from '@/components/Icon';
 import type { ChatScope } from '@/features/chat/ChatScope';
 import { ChatIntroduction } from '@/features/chat/list/ChatIntroduction';
+import { ChatSkeleton } from '@/features/chat/list/ChatSkeleton';
 import { useIsBefore } from '@/hooks/useDeadline';
 import { formatDate, formatTime } from '@/i18n/formatters';
 
@@ -39,6 +40,7 @@ export function useChannelChatScope(community: Community, channel: Channel): Cha
           description={channel.topic || t('channels.introduction')}
         />
       ),
+      skeleton: <ChatSkeleton />,
       MessageLayout: ChannelMessage,
       suggestMentions: (query) => suggestChannelMentions(sources, query),
       getMentionLabel: (mention) => getChannelMentionLabel(sources, mention),

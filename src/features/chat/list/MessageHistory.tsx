@@ -5,7 +5,6 @@ import type { MessageWindow } from '@/features/messages/messageWindow';
 import { useOutboxEntries } from '@/features/messages/outbox';
 
 import { useChat } from '../ChatContext';
-import { ChatSkeleton } from './ChatSkeleton';
 import { MessageList } from './MessageList';
 import { type Paging, useMessageWindow } from './useMessageWindow';
 import { useUnreadBoundary } from './useUnreadBoundary';
@@ -20,8 +19,9 @@ const UNLOADED_WINDOW: MessageWindow = {
 export function MessageHistory(): ReactNode {
   const { query, paging, listKey, scrollRequest } = useMessageWindow();
   const { data, error, refetch } = query;
+  const { scope } = useChat();
   const unreadAfter = useUnreadBoundary();
-  const hasUnsentMessages = useOutboxEntries(useChat().scope.id).length > 0;
+  const hasUnsentMessages = useOutboxEntries(scope.id).length > 0;
 
   // Unsent messages stay visible without any history, which then loads like an older page.
   const fallbackWindow = hasUnsentMessages ? UNLOADED_WINDOW : undefined;
@@ -33,7 +33,7 @@ export function MessageHistory(): ReactNode {
   return (
     <QueryContent
       query={{ data: data ?? fallbackWindow, error, refetch }}
-      skeleton={<ChatSkeleton />}
+      skeleton={scope.skeleton}
     >
       {(window) => (
         <MessageList

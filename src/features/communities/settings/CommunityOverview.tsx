@@ -29,22 +29,24 @@ export function CommunityOverview({ community, isOwner }: CommunityOverviewProps
       ) : (
         <CommunityAvatar community={community} size={ICON_SIZE} />
       )}
-      <View style={styles.text}>
-        <Text variant="headline" numberOfLines={3}>
-          {community.name}
-        </Text>
-        <Text variant="footnote" color="textMuted">
-          {t('communities.memberCount', { count: community.memberCount })}
-        </Text>
+      <View style={styles.details}>
+        <View style={styles.text}>
+          <Text variant="headline" numberOfLines={3}>
+            {community.name}
+          </Text>
+          <Text variant="footnote" color="textMuted">
+            {t('communities.memberCount', { count: community.memberCount })}
+          </Text>
+        </View>
+        {isOwner && (
+          <Button
+            label={t('communities.settings.rename')}
+            variant="neutral"
+            isCompact
+            onPress={sheet.open}
+          />
+        )}
       </View>
-      {isOwner && (
-        <Button
-          label={t('communities.settings.rename')}
-          variant="neutral"
-          isCompact
-          onPress={sheet.open}
-        />
-      )}
       <Sheet
         title={t('communities.settings.renameTitle')}
         isOpen={sheet.isOpen}
@@ -62,5 +64,12 @@ export function CommunityOverview({ community, isOwner }: CommunityOverviewProps
 
 const styles = StyleSheet.create({
   overview: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1 },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
