@@ -17,6 +17,9 @@ import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 
 import { Text } from './Text';
 
+// The library's spring on iOS. Its default on Android is a timing curve.
+const SPRING_CONFIG = { damping: 500, stiffness: 1000, mass: 3, overshootClamping: true };
+
 export type SheetControlProps = { isOpen: boolean; onClose: () => void };
 
 type SheetFrameProps = SheetControlProps & {
@@ -79,6 +82,7 @@ function SheetModal({
       snapPoints={height && [height]}
       enableDynamicSizing={!height}
       stackBehavior="push"
+      animationConfigs={SPRING_CONFIG}
       topInset={insets.top + spacing.sm}
       // By default a screen reader treats the whole sheet as one element.
       accessible={false}

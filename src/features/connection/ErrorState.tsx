@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/account/Account';
-import { isConnectionError } from '@/api/ApiError';
+import { getErrorCode, isConnectionError } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { Button } from '@/components/Button';
 import { StateView } from '@/components/StateView';
@@ -21,7 +21,11 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
       icon={isOffline ? CloudSlashIcon : WarningIcon}
       tone="warning"
       title={isOffline ? t('common.unreachableTitle', { serverName }) : t('common.loadFailedTitle')}
-      description={getErrorMessage(error)}
+      description={
+        getErrorCode(error) === 'network'
+          ? t('common.unreachableDescription')
+          : getErrorMessage(error)
+      }
     >
       <Button
         label={t('common.retry')}

@@ -65,6 +65,8 @@ const themedStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.sm,
     borderRadius: radius.md,
     borderCurve: 'continuous',
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surfaceCard,
   },
   fileName: { flexShrink: 1 },

@@ -19,6 +19,7 @@ export const common = {
   noMatchesTitle: 'No matches',
   noMatchesDescription: 'Check the spelling or try another name.',
   unreachableTitle: "Can't reach {{serverName}}",
+  unreachableDescription: 'Check your connection and try again.',
   loadFailedTitle: "Couldn't load this",
   crashTitle: 'Something went wrong',
   crashDescription: 'Your messages and drafts are safe. Try opening this screen again.',
