@@ -1,4 +1,5 @@
 from tests.support.clients import ApiClient, get_error, get_json
+from tests.support.transactions import run_interleaved
 from veranda.auth.tasks import delete_expired_auth_sessions
 from veranda.auth.tokens import ACCESS_TOKEN_LIFETIME, REFRESH_TOKEN_LIFETIME
 
@@ -73,3 +74,15 @@ def test_cleanup_ends_an_auth_session_whose_refresh_token_expired(alice, time_ma
     time_machine.shift(-REFRESH_TOKEN_LIFETIME)
 
     assert alice.get("/users/me").status_code == 401
+
+
+def test_socket_that_connects_during_sign_out_is_refused(app, alice, caplog):
+    _, socket = run_interleaved(
+        app,
+        lambda: alice.post("/auth/sign-out"),
+        alice.connect_socket,
+        pause_after="veranda.auth.sessions.disconnect_auth_sessions",
+    )
+
+    assert not socket.is_connected()
+    assert "unhandled exception" not in caplog.text

@@ -6,10 +6,12 @@ from functools import partial
 
 from flask import request
 from sqlalchemy import delete, select, update
+from sqlalchemy.exc import IntegrityError
 
 from veranda.auth.tokens import Identity
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db, is_any_of, run_after_commit
+from veranda.core.errors import UnauthorizedError
 from veranda.presence.service import is_user_online, publish_presence
 from veranda.realtime.models import Connection
 from veranda.realtime.server import get_socket_server, get_user_room
@@ -47,6 +49,10 @@ def open_connection(identity: Identity) -> None:
             expires_at=get_utc_now() + CONNECTION_LIFETIME,
         )
     )
+    try:
+        db.session.flush()
+    except IntegrityError:
+        raise UnauthorizedError("auth session ended during the handshake") from None
     get_socket_server().enter_room(get_socket_id(), get_user_room(identity.user_id))
     run_after_commit(partial(set_socket_identity, identity))
 
