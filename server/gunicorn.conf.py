@@ -26,6 +26,8 @@ wsgi_app = "veranda.wsgi:app"
 worker_class = "gevent"
 # Each socket occupies one connection for as long as it is open.
 worker_connections = 20_000
+# Holds the clients of a mass reconnect. The kernel limits it to net.core.somaxconn.
+backlog = 8192
 # The app must be imported after gevent patches the worker, or psycopg blocks the event loop.
 preload_app = False
 # Longer than the Caddyfile's, so that the proxy never reuses a connection as it closes.

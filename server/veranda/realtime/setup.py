@@ -14,7 +14,7 @@ from veranda.auth.sessions import authenticate_access_token
 from veranda.core.database import commit_transaction
 from veranda.core.domains import import_domain_modules
 from veranda.core.error_handling import convert_exception
-from veranda.realtime import connections
+from veranda.realtime import admission, connections
 from veranda.realtime.dispatch import client_events, dispatch_event
 from veranda.realtime.flow_control import enable_flow_control
 
@@ -44,6 +44,7 @@ def init_realtime(app: Flask, socket_manager: Manager) -> None:
         engineio_logger=logging.getLogger("engineio"),
     )
     enable_flow_control(socketio.server.eio)
+    admission.detach_queued_handshakes(socketio.server)
     socketio.on_event("connect", partial(handle_handshake, accept_access_token))
     socketio.on_event("disconnect", handle_disconnect)
     import_domain_modules("socket_handlers")
@@ -59,7 +60,8 @@ def accept_access_token(token: str) -> None:
 def handle_handshake(accept_token: Callable[[str], None], auth: object = None) -> None:
     """Run `accept_token` in one transaction, and refuse the connection if it raises."""
     try:
-        accept_token(AccessTokenRequest.model_validate(auth).token)
+        with admission.handshake_semaphore:
+            accept_token(AccessTokenRequest.model_validate(auth).token)
         commit_transaction()
     except Exception as exception:
         error = convert_exception(exception)
@@ -68,7 +70,9 @@ def handle_handshake(accept_token: Callable[[str], None], auth: object = None) -
 
 def handle_disconnect(_reason: str) -> None:
     try:
-        connections.close_connection()
+        with admission.disconnect_semaphore:
+            connections.close_connection()
+        # Outside the semaphore: an emit can close a timed-out socket, which runs this handler.
         commit_transaction()
     except Exception:
         # Socket.IO would never free the socket if this raised. Its row expires by itself.

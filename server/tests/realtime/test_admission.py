@@ -1,0 +1,43 @@
+from contextlib import ExitStack
+
+import gevent
+import pytest
+
+from veranda.realtime import admission
+from veranda.realtime.connections import local_identities
+
+TIMEOUT_SECONDS = 30
+
+
+@pytest.fixture
+def release_handshakes(monkeypatch):
+    """Fills the handshake semaphore until the returned function is called."""
+    monkeypatch.setattr(admission, "MAX_INLINE_HANDSHAKE_SECONDS", 0)
+    with ExitStack() as stack:
+        while not admission.handshake_semaphore.locked():
+            stack.enter_context(admission.handshake_semaphore)
+
+        def release_handshakes():
+            stack.close()
+            gevent.wait(timeout=TIMEOUT_SECONDS)
+
+        yield release_handshakes
+        release_handshakes()
+
+
+def list_connected_user_ids():
+    return [identity.user_id for identity in local_identities.values()]
+
+
+def test_reader_returns_while_the_handshake_is_queued(alice, release_handshakes):
+    alice.connect_socket()
+
+    assert list_connected_user_ids() == []
+
+
+def test_queued_handshake_completes_after_release(alice, release_handshakes):
+    alice.connect_socket()
+
+    release_handshakes()
+
+    assert list_connected_user_ids() == [alice.id]
