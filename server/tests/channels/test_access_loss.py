@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.clients import get_json
 from tests.support.factories import set_reaction
-from veranda.communities.changes import access_changed, channel_deleting
+from veranda.communities.changes import access_changed, channels_deleting
 
 
 @pytest.fixture(params=["leave", "unassign_role", "delete_role", "remove_override"])
@@ -61,7 +61,7 @@ def test_leaving_sends_the_access_changed_signal(bob, community):
 def test_community_deletion_signals_each_channel(alice, community):
     received = []
 
-    with channel_deleting.connected_to(received.append):
+    with channels_deleting.connected_to(received.extend):
         alice.delete(community.path, {"name": community.name})
 
     assert received == [community.general_id, community.voice_id]

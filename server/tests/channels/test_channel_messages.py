@@ -121,3 +121,21 @@ def test_messages_from_before_joining_are_not_unread(alice, carol, community):
     community.add_member(carol)
 
     assert get_counts(carol, community.general_id) == {"unread": 0, "mentions": 0}
+
+
+def test_unread_count_of_a_channel_stops_at_one(alice, bob, community):
+    for _ in range(2):
+        alice.send_message(community.general_id, f"<@{bob.id}>")
+
+    assert get_counts(bob, community.general_id) == {"unread": 1, "mentions": 2}
+
+
+def test_mention_at_the_read_cursor_does_not_count(alice, bob, community):
+    mention = alice.send_message(community.general_id, f"<@{bob.id}>")
+    alice.send_message(community.general_id)
+
+    bob.put(
+        f"/scopes/{community.general_id}/read-state", {"sequenceNumber": mention["sequenceNumber"]}
+    )
+
+    assert get_counts(bob, community.general_id) == {"unread": 1, "mentions": 0}

@@ -119,3 +119,19 @@ def test_null_clears_the_nickname(bob, community):
     set_nickname(bob, community, None)
 
     assert community.get_view(bob)["nickname"] is None
+
+
+def test_join_sends_the_member_count(alice, carol, community):
+    socket = alice.connect_socket()
+
+    community.add_member(carol)
+
+    assert socket.get_events("member.count") == [{"communityId": community.id, "memberCount": 3}]
+
+
+def test_departure_sends_the_member_count(alice, bob, community):
+    socket = alice.connect_socket()
+
+    get_json(bob.delete(f"{community.path}/members/me"))
+
+    assert socket.get_events("member.count") == [{"communityId": community.id, "memberCount": 1}]

@@ -90,7 +90,11 @@ def test_attachment_filter_matches_any_attachment_of_a_message(alice, dm_id):
     assert search_bodies(alice, "/conversations", attachmentKind="image") == ["file and photo"]
 
 
-@pytest.mark.parametrize("recent_row_count", [1, 100], ids=["from the index", "from recent rows"])
+@pytest.mark.parametrize(
+    "recent_row_count",
+    [1, 4, 100],
+    ids=["from the index", "from recent rows", "from a small scope"],
+)
 def test_results_are_paged_newest_first(alice, dm_id, monkeypatch, recent_row_count):
     monkeypatch.setattr(matching, "RECENT_ROW_COUNT", recent_row_count)
     for index in range(5):

@@ -2,7 +2,7 @@
 
 from veranda.calls.enforcement import enforce_calls
 from veranda.calls.models import Call
-from veranda.communities.changes import access_changed, channel_deleting
+from veranda.communities.changes import access_changed, channels_deleting
 from veranda.core.database import run_after_commit
 from veranda.users.signals import user_access_changed
 
@@ -21,6 +21,6 @@ def enforce_community_calls(community_id: str, user_id: str | None) -> None:
         run_after_commit(lambda: enforce_calls(Call.community_id == community_id))
 
 
-@channel_deleting.connect
-def enforce_channel_call(channel_id: str) -> None:
-    run_after_commit(lambda: enforce_calls(Call.scope_id == channel_id))
+@channels_deleting.connect
+def enforce_channel_calls(channel_ids: list[str]) -> None:
+    run_after_commit(lambda: enforce_calls(Call.scope_id.in_(channel_ids)))

@@ -22,7 +22,7 @@ class ChannelOverride(Model):
 
 
 class Channel(Model):
-    """Deleting the channel's scope deletes the channel with its messages."""
+    """A deleted channel's scope remains until `delete_scope_batch` has deleted its messages."""
 
     __tablename__ = "channels"
 

@@ -3,16 +3,16 @@
 from collections.abc import Iterable, Sequence
 from itertools import chain
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from veranda.channels.models import Channel
 from veranda.core.database import db
 
 
-def list_channels(community_id: str) -> Sequence[Channel]:
-    """Return every channel in display order, whoever may view it."""
-    statement = select(Channel).filter_by(community_id=community_id).order_by(Channel.position)
-    return db.session.scalars(statement).unique().all()
+def list_channels(community_id: str, *conditions: ColumnElement[bool]) -> Sequence[Channel]:
+    """Return the channels that match `conditions` in display order, whoever may view them."""
+    statement = select(Channel).where(Channel.community_id == community_id, *conditions)
+    return db.session.scalars(statement.order_by(Channel.position)).unique().all()
 
 
 def renumber_channels(channels: Iterable[Channel]) -> None:

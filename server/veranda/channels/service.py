@@ -22,7 +22,7 @@ from veranda.communities.access import (
     require_community_permission,
 )
 from veranda.communities.changes import (
-    channel_deleting,
+    channels_deleting,
     publish_access_change,
     publish_community_update,
 )
@@ -32,6 +32,7 @@ from veranda.roles.permissions import Override, Permission
 from veranda.scopes.errors import MissingPermissionError
 from veranda.scopes.models import Scope
 from veranda.scopes.service import create_scope
+from veranda.scopes.tasks import delete_scope_batch, lock_scopes_for_deletion
 
 
 def list_visible_channels(access: CommunityAccess) -> list[ChannelSchema]:
@@ -123,9 +124,10 @@ def delete_channel(user_id: str, community_id: str, channel_id: str) -> None:
 def erase_channels(channels: Sequence[Channel]) -> None:
     """Delete `channels` with their messages. The caller authorizes this and tells clients."""
     channel_ids = [channel.id for channel in channels]
-    for channel_id in channel_ids:
-        channel_deleting.send(channel_id)
-    db.session.execute(delete(Scope).where(is_any_of(Scope.id, channel_ids)))
+    lock_scopes_for_deletion(is_any_of(Scope.id, channel_ids))
+    channels_deleting.send(channel_ids)
+    db.session.execute(delete(Channel).where(is_any_of(Channel.id, channel_ids)))
+    delete_scope_batch(channel_ids)
 
 
 def lock_managed_channel(

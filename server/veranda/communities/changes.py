@@ -1,16 +1,17 @@
 """Tells connected members, and other domains, that a community has changed.
 
-Events carry ids only. Each device refetches what its user may see.
+Events carry only ids and counts. Each device refetches what its user may see.
 """
 
 from collections.abc import Sequence
 
 from blinker import Signal
-from sqlalchemy import select
+from sqlalchemy import func, select
 
-from veranda.communities.events import CommunityUpdateEvent, MemberUpdateEvent
+from veranda.communities.events import CommunityUpdateEvent, MemberCountEvent, MemberUpdateEvent
 from veranda.communities.models import Membership
 from veranda.core.database import db
+from veranda.core.pagination import count_rows
 from veranda.presence.service import build_online_condition
 from veranda.realtime.events import publish_event
 from veranda.sync.schemas import SyncRequiredEvent
@@ -18,7 +19,7 @@ from veranda.sync.schemas import SyncRequiredEvent
 access_changed = Signal(
     "Sent with a community id after permissions change. `user_id` is None for all members."
 )
-channel_deleting = Signal("Sent with a channel id before the channel's scope is deleted.")
+channels_deleting = Signal("Sent with the ids of channels before they are deleted.")
 
 
 def publish_access_change(community_id: str, user_id: str | None = None) -> None:
@@ -43,9 +44,18 @@ def publish_member_update(community_id: str, user_id: str) -> None:
     publish_event(event, list_connected_member_ids(community_id))
 
 
+def publish_member_count(community_id: str) -> None:
+    event = MemberCountEvent(community_id=community_id, member_count=count_members(community_id))
+    publish_event(event, list_connected_member_ids(community_id))
+
+
+def count_members(community_id: str) -> int:
+    return count_rows(select(Membership.user_id).filter_by(community_id=community_id))
+
+
 def list_connected_member_ids(community_id: str) -> Sequence[str]:
-    return db.session.scalars(
-        select(Membership.user_id).where(
-            Membership.community_id == community_id, build_online_condition(Membership.user_id)
-        )
-    ).all()
+    # One array loads several times faster than a row for each member.
+    statement = select(func.array_agg(Membership.user_id)).where(
+        Membership.community_id == community_id, build_online_condition(Membership.user_id)
+    )
+    return db.session.scalar(statement) or []

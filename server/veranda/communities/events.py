@@ -24,3 +24,12 @@ class MemberUpdateEvent(ServerEvent):
 
     community_id: str
     user_id: str
+
+
+class MemberCountEvent(ServerEvent):
+    """A member joined or left. Carrying the count saves every member a request."""
+
+    event_name = "member.count"
+
+    community_id: str
+    member_count: int

@@ -1,14 +1,28 @@
 """Reads a community's members as one viewer sees them."""
 
-from collections.abc import Collection
+from collections import Counter
+from collections.abc import Collection, Sequence
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, Select, and_, case, func, or_, select, tuple_
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Row,
+    Select,
+    Text,
+    and_,
+    case,
+    func,
+    literal,
+    or_,
+    select,
+    true,
+    tuple_,
+)
 
 from veranda.channels.access import (
     build_active_timeout_condition,
     list_channel_access,
-    list_viewer_ids,
 )
 from veranda.channels.models import Channel
 from veranda.communities.access import CommunityAccess, get_community_access
@@ -16,10 +30,10 @@ from veranda.communities.models import Membership, Timeout
 from veranda.communities.schemas import MemberGroup, MemberListQuery, MemberPage, MemberSchema
 from veranda.core.database import db, is_any_of
 from veranda.core.errors import NotFoundError
-from veranda.core.pagination import split_page
+from veranda.core.pagination import count_rows, split_page
 from veranda.presence.service import build_online_condition
 from veranda.privacy.policy import build_admission_condition
-from veranda.roles.models import Role
+from veranda.roles.permissions import Permission, PermissionRules, compute_permissions
 from veranda.search.names import build_name_condition
 from veranda.users.models import User
 from veranda.users.schemas import UserSummary
@@ -33,25 +47,25 @@ sort_name = func.lower(func.coalesce(Membership.nickname, User.display_name)).la
 def list_members(viewer_id: str, community_id: str, query: MemberListQuery) -> MemberPage:
     """Return a page ordered by group and then by name."""
     access = get_community_access(viewer_id, community_id)
-    rank = build_group_rank(viewer_id).label("rank")
-    matches = select_members(access).where(*build_filters(access, query))
-    statement = matches.add_columns(rank, sort_name).order_by(rank, sort_name, User.id)
-    if query.cursor:
-        last_rank, last_id, last_name = query.cursor.split(":", maxsplit=2)
-        statement = statement.where(
-            tuple_(rank, sort_name, User.id) > (int(last_rank), last_name, last_id)
+    matches = select_member_ids(access).where(*build_filters(access, query))
+    online_keys = db.session.execute(
+        select_sort_keys(matches, build_online_rank(access), query.cursor).where(
+            build_visibly_online_condition(viewer_id)
         )
-    rows, next_cursor = split_page(
-        db.session.execute(statement.limit(query.limit + 1)).all(),
-        query.limit,
-        lambda row: f"{row.rank}:{row.User.id}:{row.sort_name}",
+    ).all()
+    keys = [key for key in online_keys if key.is_after_cursor]
+    # Most members are offline, and are sorted only for a page that reaches them.
+    if len(keys) <= query.limit:
+        keys += fetch_offline_keys(matches, [key.user_id for key in online_keys], query)
+    page, next_cursor = split_page(
+        keys, query.limit, lambda key: f"{key.rank}:{key.user_id}:{key.sort_name}"
     )
+    match_count = count_rows(matches) if query.cursor or next_cursor else len(page)
+    counts_by_rank = Counter(key.rank for key in online_keys)
+    counts_by_rank[OFFLINE_RANK] = match_count - len(online_keys)
     return MemberPage(
-        items=[
-            serialize_member(access, row.Membership, row.User, row.ends_at, row.is_online)
-            for row in rows
-        ],
-        groups=count_groups(access, matches.with_only_columns(rank)),
+        items=fetch_members(access, [key.user_id for key in page]),
+        groups=serialize_groups(access, counts_by_rank),
         next_cursor=next_cursor,
     )
 
@@ -60,45 +74,72 @@ def list_members_by_ids(
     viewer_id: str, community_id: str, user_ids: Collection[str]
 ) -> list[MemberSchema]:
     """Users who are not members are omitted."""
-    access = get_community_access(viewer_id, community_id)
-    rows = db.session.execute(
-        select_members(access).where(is_any_of(User.id, user_ids)).order_by(User.id)
+    return fetch_members(get_community_access(viewer_id, community_id), sorted(set(user_ids)))
+
+
+def count_online_members(access: CommunityAccess) -> int:
+    return count_rows(
+        select_member_ids(access).where(build_visibly_online_condition(access.user_id))
     )
-    return [serialize_member(access, *row) for row in rows]
 
 
-def count_members(access: CommunityAccess) -> tuple[int, int]:
-    """Return the number of members, and of those whom the viewer sees as online."""
-    online_count = func.count().filter(build_visibly_online_condition(access.user_id))
-    statement = select_members(access).with_only_columns(func.count(), online_count)
-    return db.session.execute(statement).one()
-
-
-def select_members(access: CommunityAccess) -> Select[Membership, User, datetime, bool]:
-    is_online = build_visibly_online_condition(access.user_id).label("is_online")
+def select_member_ids(access: CommunityAccess) -> Select[str]:
+    # PostgreSQL omits an outer join from a query that does not use its columns.
     return (
-        select(Membership, User, Timeout.ends_at, is_online)
+        select(Membership.user_id)
         .select_from(Membership)
-        .join(User, User.id == Membership.user_id)
-        .outerjoin(Timeout, build_active_timeout_condition())
+        .outerjoin(User, User.id == Membership.user_id)
         .where(Membership.community_id == access.community.id)
     )
 
 
+def select_sort_keys(
+    member_ids: Select[str], rank: ColumnElement[int], cursor: str | None
+) -> Select[int, str, str, bool]:
+    key = (rank.label("rank"), sort_name, Membership.user_id)
+    is_after_cursor: ColumnElement[bool] = true()
+    if cursor:
+        last_rank, last_id, last_name = cursor.split(":", maxsplit=2)
+        is_after_cursor = tuple_(*key) > (int(last_rank), last_name, last_id)
+    return member_ids.with_only_columns(*key, is_after_cursor.label("is_after_cursor")).order_by(
+        *key
+    )
+
+
+def fetch_offline_keys(
+    member_ids: Select[str], online_ids: list[str], query: MemberListQuery
+) -> Sequence[Row[int, str, str, bool]]:
+    keys = select_sort_keys(member_ids, literal(OFFLINE_RANK), query.cursor)
+    # PostgreSQL hashes a subquery, but would search an array parameter once for each row.
+    is_offline = Membership.user_id.not_in(select(func.unnest(literal(online_ids, ARRAY(Text)))))
+    statement = keys.where(is_offline, keys.selected_columns.is_after_cursor)
+    return db.session.execute(statement.limit(query.limit + 1)).all()
+
+
+def build_online_rank(access: CommunityAccess) -> ColumnElement[int]:
+    return case(
+        *((Membership.role_ids.any_() == role.id, -role.position) for role in access.roles), else_=0
+    )
+
+
+def fetch_members(access: CommunityAccess, user_ids: list[str]) -> list[MemberSchema]:
+    """Return the members among `user_ids`, in that order."""
+    rows = db.session.execute(
+        select(Membership, User, Timeout.ends_at, build_visibly_online_condition(access.user_id))
+        .select_from(Membership)
+        .join(User, User.id == Membership.user_id)
+        .outerjoin(Timeout, build_active_timeout_condition())
+        .where(Membership.community_id == access.community.id, is_any_of(User.id, user_ids))
+    ).all()
+    members = {row.User.id: serialize_member(access, *row) for row in rows}
+    return [members[user_id] for user_id in user_ids if user_id in members]
+
+
 def build_visibly_online_condition(viewer_id: str) -> ColumnElement[bool]:
-    return and_(
-        build_online_condition(User.id),
-        or_(User.id == viewer_id, build_admission_condition(User.profile_visible_to, viewer_id)),
+    is_admitted = build_admission_condition(
+        User.profile_visible_to, viewer_id, is_fellow_member=True
     )
-
-
-def build_group_rank(viewer_id: str) -> ColumnElement[int]:
-    highest_position = (
-        select(func.coalesce(func.max(Role.position), 0))
-        .where(Role.id == Membership.role_ids.any_())
-        .scalar_subquery()
-    )
-    return case((build_visibly_online_condition(viewer_id), -highest_position), else_=OFFLINE_RANK)
+    return and_(build_online_condition(User.id), or_(User.id == viewer_id, is_admitted))
 
 
 def build_filters(access: CommunityAccess, query: MemberListQuery) -> list[ColumnElement[bool]]:
@@ -116,21 +157,33 @@ def build_filters(access: CommunityAccess, query: MemberListQuery) -> list[Colum
         )
         if not channels:
             raise NotFoundError(f"channel {query.channel_id} not found")
-        filters.append(is_any_of(User.id, list_viewer_ids(channels[0].rules)))
+        filters.append(build_viewer_condition(channels[0].rules))
     return filters
 
 
-def count_groups(access: CommunityAccess, member_ranks: Select[int]) -> list[MemberGroup]:
-    rank = member_ranks.subquery().c.rank
+def build_viewer_condition(rules: PermissionRules) -> ColumnElement[bool]:
+    """Match the members who may view the channel that has `rules`."""
+    role_sets = db.session.scalars(
+        select(Membership.role_ids).filter_by(community_id=rules.community_id).distinct()
+    )
+    denied_role_sets = [
+        role_ids
+        for role_ids in role_sets
+        if Permission.VIEW_CHANNEL not in compute_permissions(rules, role_ids)
+    ]
+    return or_(Membership.user_id == rules.owner_id, Membership.role_ids.not_in(denied_role_sets))
+
+
+def serialize_groups(access: CommunityAccess, counts_by_rank: Counter[int]) -> list[MemberGroup]:
     role_ids_by_rank = {-role.position: role.id for role in access.roles if not role.is_everyone}
-    rows = db.session.execute(select(rank, func.count()).group_by(rank).order_by(rank))
     return [
         MemberGroup(
-            role_id=role_ids_by_rank.get(group_rank),
-            is_online=group_rank != OFFLINE_RANK,
+            role_id=role_ids_by_rank.get(rank),
+            is_online=rank != OFFLINE_RANK,
             member_count=member_count,
         )
-        for group_rank, member_count in rows
+        for rank, member_count in sorted(counts_by_rank.items())
+        if member_count > 0
     ]
 
 

@@ -5,7 +5,12 @@ from veranda.communities.access import (
     lock_community,
     lock_community_access,
 )
-from veranda.communities.changes import access_changed, publish_access_change, publish_member_update
+from veranda.communities.changes import (
+    access_changed,
+    publish_access_change,
+    publish_member_count,
+    publish_member_update,
+)
 from veranda.communities.errors import OwnerCannotLeaveError, TooManyCommunitiesError
 from veranda.communities.events import CommunityRemoveEvent, CommunityUpdateEvent
 from veranda.communities.models import Membership
@@ -32,6 +37,7 @@ def add_member(community_id: str, user_id: str) -> bool:
         raise TooManyCommunitiesError(f"user {user_id} is in {community_count} communities")
     db.session.add(Membership(community_id=community_id, user_id=user_id))
     publish_access_change(community_id, user_id)
+    publish_member_count(community_id)
     return True
 
 
@@ -44,6 +50,7 @@ def remove_member(community_id: str, user_id: str) -> None:
     publish_event(CommunityRemoveEvent(community_id=community_id), [user_id])
     publish_event(SyncRequiredEvent(), [user_id])
     publish_member_update(community_id, user_id)
+    publish_member_count(community_id)
 
 
 def leave_community(user_id: str, community_id: str) -> None:

@@ -12,13 +12,15 @@ from veranda.communities.access import (
     require_owner,
 )
 from veranda.communities.changes import (
+    access_changed,
+    count_members,
     list_connected_member_ids,
     publish_access_change,
     publish_community_update,
 )
 from veranda.communities.errors import CommunityNameMismatchError
 from veranda.communities.events import CommunityRemoveEvent
-from veranda.communities.member_list import count_members
+from veranda.communities.member_list import count_online_members
 from veranda.communities.membership import add_member
 from veranda.communities.models import Community, Membership
 from veranda.communities.schemas import CommunitySchema, CommunitySummary
@@ -73,11 +75,10 @@ def list_communities(user_id: str) -> list[CommunitySummary]:
 
 def get_community(user_id: str, community_id: str) -> CommunitySchema:
     access = get_community_access(user_id, community_id)
-    member_count, online_count = count_members(access)
     return CommunitySchema(
         **dict(CommunitySummary.model_validate(access.community)),
-        member_count=member_count,
-        online_count=online_count,
+        member_count=count_members(community_id),
+        online_count=count_online_members(access),
         roles=[serialize_role(access, role) for role in access.roles],
         channels=list_visible_channels(access),
         permissions=sorted(access.permissions),
@@ -126,5 +127,6 @@ def delete_community(owner_id: str, community_id: str, typed_name: str) -> None:
     delete_picture(access.community.icon_token)
     db.session.delete(access.community)
     db.session.flush()
+    access_changed.send(community_id, user_id=None)
     publish_event(CommunityRemoveEvent(community_id=community_id), recipient_ids)
     publish_event(SyncRequiredEvent(), recipient_ids)

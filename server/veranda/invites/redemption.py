@@ -1,8 +1,9 @@
 """What the holder of an invite code can do with it."""
 
-from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy import ColumnElement, and_, or_, select
 
 from veranda.communities.access import lock_community
+from veranda.communities.changes import count_members
 from veranda.communities.membership import add_member
 from veranda.communities.models import Community, Membership
 from veranda.core.clock import get_utc_now
@@ -69,14 +70,11 @@ def redeem_invite(user_id: str, code: str) -> InvitePreview:
 
 def build_preview(invite: Invite, *, is_member: bool) -> InvitePreview:
     community = db.session.get_one(Community, invite.community_id)
-    member_count = db.session.execute(
-        select(func.count()).where(Membership.community_id == community.id)
-    ).scalar_one()
     return InvitePreview(
         community_id=community.id,
         name=community.name,
         icon_url=community.icon_url,
-        member_count=member_count,
+        member_count=count_members(community.id),
         inviter=UserSummary.model_validate(invite.creator),
         is_member=is_member,
     )

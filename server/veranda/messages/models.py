@@ -21,6 +21,7 @@ class Message(Model):
         UniqueConstraint("author_id", "client_message_id"),
         UniqueConstraint("scope_id", "sequence_number"),
         Index(None, "scope_id", "revision"),
+        Index(None, "author_id", "created_at"),
         Index("ix_messages_mentions", "scope_id", "sequence_number", postgresql_where=HAS_MENTIONS),
         Index(None, "reply_to_id", postgresql_where=text("reply_to_id IS NOT NULL")),
         Index("ix_messages_pins", "scope_id", postgresql_where=text("pinned_at IS NOT NULL")),

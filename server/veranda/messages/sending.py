@@ -113,11 +113,11 @@ def enforce_slow_mode(access: ChannelAccess) -> None:
         return
     lock_scope(access.scope_id)
     last_sent_at = db.session.scalar(
-        select(func.max(Message.created_at)).filter_by(
-            scope_id=access.scope_id, author_id=access.user_id
-        )
+        select(func.max(Message.created_at))
+        .filter_by(scope_id=access.scope_id, author_id=access.user_id)
+        .where(Message.created_at > get_utc_now() - interval)
     )
-    if last_sent_at and last_sent_at + interval > get_utc_now():
+    if last_sent_at:
         remaining = last_sent_at + interval - get_utc_now()
         raise SlowModeError(
             f"slow_mode_seconds is {access.channel.slow_mode_seconds}",

@@ -7,8 +7,8 @@ from sqlalchemy import exists, select
 
 from veranda.audit.models import AuditAction, AuditEntry
 from veranda.audit.service import record_audit_entry
-from veranda.channels.access import list_channel_access
 from veranda.channels.models import Channel
+from veranda.channels.visibility import list_visible_channel_ids
 from veranda.communities.access import CommunityAccess, get_community_access, get_membership
 from veranda.communities.changes import list_connected_member_ids
 from veranda.core.clock import get_utc_now
@@ -35,14 +35,13 @@ def list_member_messages(viewer_id: str, community_id: str, user_id: str) -> lis
     access = get_community_access(viewer_id, community_id)
     require_moderator(access)
     record_review(access, get_membership(community_id, user_id).user_id)
-    channels = list_channel_access(viewer_id, Channel.community_id == community_id)
     messages = db.session.scalars(
         select(Message)
         .where(
             Message.author_id == user_id,
             Message.deleted_at.is_(None),
             Message.system_event.is_(None),
-            is_any_of(Message.scope_id, [channel.scope_id for channel in channels]),
+            is_any_of(Message.scope_id, list_visible_channel_ids(viewer_id, community_id)),
         )
         .order_by(Message.created_at.desc())
         .limit(RECENT_MESSAGE_COUNT)

@@ -5,7 +5,7 @@ from functools import partial
 
 from veranda.auth.sessions import auth_sessions_ending
 from veranda.calls.ringing import ringing_started, ringing_stopped
-from veranda.communities.changes import access_changed, channel_deleting
+from veranda.communities.changes import access_changed, channels_deleting
 from veranda.core.database import is_any_of, run_after_commit
 from veranda.friends.service import friend_request_created, friend_request_resolved
 from veranda.notifications.devices import disconnect_devices
@@ -55,9 +55,13 @@ def notify_addressee(friendship_id: str, addressee_id: str) -> None:
 
 @friend_request_resolved.connect
 @report_closed.connect
-@channel_deleting.connect
 def withdraw_subject(subject_id: str) -> None:
     withdraw_notifications(Notification.subject_id == subject_id)
+
+
+@channels_deleting.connect
+def withdraw_channels(channel_ids: list[str]) -> None:
+    withdraw_notifications(is_any_of(Notification.subject_id, channel_ids))
 
 
 @report_opened.connect

@@ -7,13 +7,13 @@ from functools import cache
 from sqlalchemy import (
     ColumnElement,
     CompoundSelect,
-    Exists,
     Select,
     and_,
     bindparam,
     exists,
     or_,
     select,
+    true,
     union_all,
 )
 from sqlalchemy.orm import InstrumentedAttribute, aliased
@@ -29,24 +29,23 @@ from veranda.users.models import IS_ACTIVE_USER, PrivacyLevel, User
 PrivacySetting = InstrumentedAttribute[PrivacyLevel]
 
 
-def build_block_condition(first_id: IdExpression, second_id: IdExpression) -> Exists:
+def build_block_condition(first_id: IdExpression, second_id: IdExpression) -> ColumnElement[bool]:
     """True when either user has blocked the other."""
-    return (
-        exists()
-        .where(
-            or_(
-                and_(Block.blocker_id == first_id, Block.blocked_id == second_id),
-                and_(Block.blocker_id == second_id, Block.blocked_id == first_id),
-            )
-        )
-        .correlate_except(Block)
+    # A subquery for each direction lets the planner hash it. An OR inside one would not.
+    block_exists = exists().correlate_except(Block)
+    return or_(
+        block_exists.where(Block.blocker_id == first_id, Block.blocked_id == second_id),
+        block_exists.where(Block.blocker_id == second_id, Block.blocked_id == first_id),
     )
 
 
 def build_admission_condition(
-    setting: PrivacySetting, actor_id: IdExpression
+    setting: PrivacySetting, actor_id: IdExpression, *, is_fellow_member: bool = False
 ) -> ColumnElement[bool]:
-    """True for each active `User` row whose `setting` and blocks admit `actor_id`."""
+    """True for each active `User` row whose `setting` and blocks admit `actor_id`.
+
+    Pass `is_fellow_member` if every row is known to share a community with the actor.
+    """
     is_friend = (
         exists()
         .where(
@@ -69,8 +68,11 @@ def build_admission_condition(
         ~build_block_condition(User.id, actor_id),
         or_(
             setting == PrivacyLevel.EVERYONE,
+            and_(
+                setting == PrivacyLevel.FRIENDS_MEMBERS,
+                true() if is_fellow_member else shares_community,
+            ),
             and_(setting != PrivacyLevel.NOBODY, is_friend),
-            and_(setting == PrivacyLevel.FRIENDS_MEMBERS, shares_community),
         ),
     )
 

@@ -5,8 +5,7 @@ from dataclasses import dataclass
 
 from sqlalchemy import ColumnElement, and_, or_, select
 
-from veranda.channels.access import list_channel_access
-from veranda.channels.models import Channel
+from veranda.channels.visibility import get_visible_channel_permissions
 from veranda.communities.access import CommunityAccess, get_community_access
 from veranda.communities.models import Membership
 from veranda.core.database import db, is_any_of
@@ -102,10 +101,7 @@ def get_reviewer(user_id: str, community_id: str | None) -> Reviewer:
         return ServerAdminReviewer(user_id)
     access = get_community_access(user_id, community_id)
     require_moderator(access)
-    channels = list_channel_access(user_id, Channel.community_id == community_id)
-    return CommunityReviewer(
-        access, {channel.scope_id: channel.permissions for channel in channels}
-    )
+    return CommunityReviewer(access, get_visible_channel_permissions(user_id, community_id))
 
 
 def get_visible_report(user_id: str, report_id: str) -> tuple[Report, Reviewer]:

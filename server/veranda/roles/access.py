@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 
-from veranda.channels.models import ChannelOverride
+from veranda.channels.models import Channel, ChannelOverride
 from veranda.channels.ordering import list_channels
 from veranda.communities.access import (
     CommunityAccess,
@@ -51,7 +51,7 @@ def iterate_overrides(
     access: CommunityAccess, role: Role
 ) -> Iterator[tuple[ChannelOverride, frozenset[Permission]]]:
     """Yield each override of `role`, with the actor's permissions in that override's channel."""
-    for channel in list_channels(access.community.id):
+    for channel in list_channels(access.community.id, Channel.overrides.any(role_id=role.id)):
         for override in channel.overrides:
             if override.role_id == role.id:
                 yield override, access.compute_channel_permissions(channel)

@@ -5,35 +5,60 @@ cannot estimate how many rows a word prefix matches, and its wrong choice reads 
 so the first plan is tried on a bounded number of rows before the second.
 """
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 
-from sqlalchemy import ColumnElement, ColumnExpressionArgument, and_, select, true
+from sqlalchemy import ColumnElement, ColumnExpressionArgument, and_, func, select, true
 
-from veranda.core.database import db, is_any_of
+from veranda.core.database import db, disable_generic_plans, hide_from_indexes, is_any_of
 from veranda.core.pagination import PageQuery, split_page
 from veranda.messages.lookup import build_unblocked_condition
 from veranda.messages.models import Message
 from veranda.messages.schemas import MessageSchema
 from veranda.messages.serialization import serialize_for_viewer
+from veranda.scopes.models import Scope
 
 RECENT_ROW_COUNT = 10_000
 
 
 def fetch_matching_page(
-    viewer_id: str, query: PageQuery, *conditions: ColumnExpressionArgument[bool]
+    viewer_id: str,
+    scope_ids: Collection[str],
+    query: PageQuery,
+    *conditions: ColumnExpressionArgument[bool],
 ) -> tuple[list[MessageSchema], str | None]:
-    """Return a page and the next cursor. `conditions` must limit it to authorized scopes."""
+    """Return a page and the next cursor. The caller authorizes `scope_ids`."""
     is_match = and_(*conditions, Message.deleted_at.is_(None), build_unblocked_condition(viewer_id))
-    is_before_cursor = Message.id < query.cursor if query.cursor else true()
-    row_count = query.limit + 1
-    message_ids = scan_recent_rows(is_match, is_before_cursor, row_count)
-    if len(message_ids) < row_count:
-        message_ids = sort_all_matches(is_match & is_before_cursor, row_count)
+    message_ids = find_matching_ids(scope_ids, is_match, query)
     page_ids, next_cursor = split_page(message_ids, query.limit, get_cursor=str)
     messages = db.session.scalars(
         select(Message).where(is_any_of(Message.id, page_ids)).order_by(Message.id.desc())
     ).all()
     return serialize_for_viewer(messages, viewer_id), next_cursor
+
+
+def find_matching_ids(
+    scope_ids: Collection[str], is_match: ColumnElement[bool], query: PageQuery
+) -> Sequence[str]:
+    is_in_scopes = is_any_of(Message.scope_id, scope_ids)
+    is_before_cursor = Message.id < query.cursor if query.cursor else true()
+    row_count = query.limit + 1
+    disable_generic_plans()
+    if estimate_message_count(scope_ids) <= RECENT_ROW_COUNT:
+        # Reading every row of small scopes is faster than reading a common word's index entries.
+        is_match = hide_from_indexes(is_match)
+    else:
+        message_ids = scan_recent_rows(is_in_scopes & is_match, is_before_cursor, row_count)
+        if len(message_ids) == row_count:
+            return message_ids
+    return sort_all_matches(is_in_scopes & is_match & is_before_cursor, row_count)
+
+
+def estimate_message_count(scope_ids: Collection[str]) -> int:
+    """Return an upper bound: each message takes at least one revision."""
+    return (
+        db.session.scalar(select(func.sum(Scope.revision)).where(is_any_of(Scope.id, scope_ids)))
+        or 0
+    )
 
 
 def scan_recent_rows(

@@ -4,10 +4,8 @@ from sqlalchemy import ColumnElement, cast, exists, false
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from veranda.attachments.models import Attachment
-from veranda.channels.access import list_channel_access
-from veranda.channels.models import Channel
+from veranda.channels.visibility import list_visible_channel_ids
 from veranda.communities.access import get_community_access
-from veranda.core.database import is_any_of
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.messages.models import Message
 from veranda.scopes.access import get_scope_access
@@ -27,8 +25,7 @@ def search_scope(user_id: str, scope_id: str, query: SearchQuery) -> SearchResul
 
 def search_community(user_id: str, community_id: str, query: SearchQuery) -> SearchResultPage:
     access = get_community_access(user_id, community_id)
-    channels = list_channel_access(user_id, Channel.community_id == access.community.id)
-    return search_messages(user_id, [channel.scope_id for channel in channels], query)
+    return search_messages(user_id, list_visible_channel_ids(user_id, access.community.id), query)
 
 
 def search_conversations(user_id: str, query: SearchQuery) -> SearchResultPage:
@@ -40,7 +37,7 @@ def search_messages(
 ) -> SearchResultPage:
     """The caller authorizes `scope_ids`."""
     enforce_rate_limit(SEARCH_LIMIT, user_id)
-    conditions = [is_any_of(Message.scope_id, scope_ids), Message.system_event.is_(None)]
+    conditions: list[ColumnElement[bool]] = [Message.system_event.is_(None)]
     if query.text:
         conditions.append(build_text_condition(query.text))
     if query.author_id:
@@ -50,7 +47,7 @@ def search_messages(
             Attachment.message_id == Message.id, Attachment.kind == query.attachment_kind
         )
         conditions += [Message.attachment_kind.is_not(None), has_kind]
-    messages, next_cursor = fetch_matching_page(user_id, query, *conditions)
+    messages, next_cursor = fetch_matching_page(user_id, scope_ids, query, *conditions)
     results = [
         SearchResult(message=message, highlights=find_highlights(message.body, query.text))
         for message in messages

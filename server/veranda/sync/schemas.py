@@ -7,7 +7,10 @@ class MarkReadRequest(RequestSchema):
 
 
 class ScopeState(Schema):
-    """A user's state in a scope at `revision`. Both counts stop at 100."""
+    """A user's state in a scope at `revision`.
+
+    Both counts stop at 100, except that a channel's `unread_count` stops at 1.
+    """
 
     scope_id: str
     community_id: str | None

@@ -1,72 +1,87 @@
-"""Counts a user's unread messages and mentions, in one query for any number of scopes."""
+"""Counts a user's unread messages and mentions, in two queries for any number of scopes."""
 
 from collections.abc import Collection
+from typing import TypeVarTuple
 
-from sqlalchemy import ColumnExpressionArgument, ScalarSelect, and_, func, select
+from sqlalchemy import (
+    ColumnElement,
+    ScalarSelect,
+    Select,
+    Text,
+    and_,
+    bindparam,
+    case,
+    cast,
+    func,
+    select,
+)
 from sqlalchemy.dialects.postgresql import array
 
 from veranda.channels.models import Channel
 from veranda.communities.models import Membership
 from veranda.conversations.models import ConversationMember
-from veranda.core.database import db, is_any_of
+from veranda.core.database import (
+    IdExpression,
+    IdType,
+    disable_generic_plans,
+    execute_prebuilt,
+    hide_from_indexes,
+    is_any_of_parameter,
+)
 from veranda.messages.lookup import build_unblocked_condition
 from veranda.messages.models import HAS_MENTIONS, Message
 from veranda.scopes.models import Scope
 from veranda.sync.models import ReadState
 from veranda.sync.schemas import ScopeState
 
+ColumnsT = TypeVarTuple("ColumnsT")
+
 MAX_UNREAD_COUNT = 100
+# The app shows only whether a channel is unread, and a member may never read most channels.
+MAX_CHANNEL_UNREAD_COUNT = 1
 
-last_read_sequence_number = func.coalesce(ReadState.last_read_sequence_number, 0)
-joined_at = func.coalesce(Membership.joined_at, ConversationMember.joined_at)
+USER_ID = bindparam("user_id", type_=IdType)
+LAST_READ = func.coalesce(ReadState.last_read_sequence_number, 0)
+JOINED_AT = func.coalesce(Membership.joined_at, ConversationMember.joined_at)
+# The id of @everyone is the community's id.
+HELD_ROLE_IDS = func.array_prepend(Membership.community_id, Membership.role_ids)
+IS_COUNTED = and_(
+    Message.author_id != USER_ID, Message.deleted_at.is_(None), build_unblocked_condition(USER_ID)
+)
 
 
-def list_scope_states(user_id: str, scope_ids: Collection[str]) -> list[ScopeState]:
-    """The caller authorizes `scope_ids`."""
-    own_mention_ids = func.array_cat(array([Channel.community_id, user_id]), Membership.role_ids)
-    mentions_user = and_(HAS_MENTIONS, Message.mentioned_ids.overlap(own_mention_ids))
-    rows = db.session.execute(
-        select(
-            Scope.id.label("scope_id"),
-            Channel.community_id,
-            Scope.revision,
-            last_read_sequence_number.label("last_read_sequence_number"),
-            count_unread(user_id).label("unread_count"),
-            count_unread(user_id, mentions_user).label("mention_count"),
-        )
-        .select_from(Scope)
-        .outerjoin(ReadState, and_(ReadState.scope_id == Scope.id, ReadState.user_id == user_id))
-        .outerjoin(Channel, Channel.id == Scope.id)
+def build_own_mention_ids(user_id: IdExpression) -> ColumnElement[list[str]]:
+    """Build an array of the user's id and the ids of their roles, including each @everyone."""
+    role_ids = select(func.unnest(HELD_ROLE_IDS)).where(Membership.user_id == user_id)
+    return func.array_prepend(
+        cast(user_id, Text), func.array(role_ids.correlate(None).scalar_subquery())
+    )
+
+
+def join_own_membership(statement: Select[*ColumnsT], scope_id: IdExpression) -> Select[*ColumnsT]:
+    """Join the rows that `JOINED_AT` and `HELD_ROLE_IDS` read."""
+    return (
+        statement.outerjoin(Channel, Channel.id == scope_id)
         .outerjoin(
             Membership,
-            and_(Membership.community_id == Channel.community_id, Membership.user_id == user_id),
+            and_(Membership.community_id == Channel.community_id, Membership.user_id == USER_ID),
         )
         .outerjoin(
             ConversationMember,
             and_(
-                ConversationMember.conversation_id == Scope.id,
-                ConversationMember.user_id == user_id,
+                ConversationMember.conversation_id == scope_id,
+                ConversationMember.user_id == USER_ID,
             ),
         )
-        .where(is_any_of(Scope.id, scope_ids))
-        .order_by(Scope.id)
     )
-    return [ScopeState.model_validate(row) for row in rows]
 
 
-def count_unread(user_id: str, *conditions: ColumnExpressionArgument[bool]) -> ScalarSelect[int]:
+def count_unread(max_count: int | ColumnElement[int]) -> ScalarSelect[int]:
     newest_unread = (
         select(Message.created_at)
-        .where(
-            Message.scope_id == Scope.id,
-            Message.sequence_number > last_read_sequence_number,
-            Message.author_id != user_id,
-            Message.deleted_at.is_(None),
-            build_unblocked_condition(user_id),
-            *conditions,
-        )
+        .where(Message.scope_id == Scope.id, Message.sequence_number > LAST_READ, IS_COUNTED)
         .order_by(Message.sequence_number.desc())
-        .limit(MAX_UNREAD_COUNT)
+        .limit(max_count)
         .correlate_except(Message)
         .subquery()
     )
@@ -74,7 +89,67 @@ def count_unread(user_id: str, *conditions: ColumnExpressionArgument[bool]) -> S
     return (
         select(func.count())
         .select_from(newest_unread)
-        .where(newest_unread.c.created_at >= joined_at)
+        .where(newest_unread.c.created_at >= JOINED_AT)
         .correlate_except(newest_unread)
         .scalar_subquery()
     )
+
+
+UNREAD_COUNT = case(
+    (Scope.revision <= LAST_READ, 0),
+    (Channel.id.is_(None), count_unread(bindparam("max_count"))),
+    else_=count_unread(MAX_CHANNEL_UNREAD_COUNT),
+)
+SELECT_SCOPE_STATES = (
+    join_own_membership(select(Scope.id), Scope.id)
+    .add_columns(Channel.community_id, Scope.revision, LAST_READ, UNREAD_COUNT)
+    .outerjoin(ReadState, and_(ReadState.scope_id == Scope.id, ReadState.user_id == USER_ID))
+    .where(is_any_of_parameter(Scope.id, "scope_ids"))
+    .order_by(Scope.id)
+)
+# Reads the index of mentions once, however many scopes there are.
+SELECT_MENTIONS = (
+    join_own_membership(select(Message.scope_id), Message.scope_id)
+    .add_columns(func.array_agg(Message.sequence_number))
+    .where(
+        HAS_MENTIONS,
+        Message.mentioned_ids.overlap(build_own_mention_ids(USER_ID)),
+        hide_from_indexes(is_any_of_parameter(Message.scope_id, "scope_ids")),
+        # A role counts only in its own community.
+        Message.mentioned_ids.overlap(func.array_cat(array([cast(USER_ID, Text)]), HELD_ROLE_IDS)),
+        Message.created_at >= JOINED_AT,
+        IS_COUNTED,
+    )
+    .group_by(Message.scope_id)
+)
+
+
+def list_scope_states(user_id: str, scope_ids: Collection[str]) -> list[ScopeState]:
+    """The caller authorizes `scope_ids`."""
+    disable_generic_plans()
+    rows = execute_prebuilt(
+        SELECT_SCOPE_STATES, user_id=user_id, scope_ids=list(scope_ids), max_count=MAX_UNREAD_COUNT
+    ).all()
+    states = [
+        ScopeState(
+            scope_id=scope_id,
+            community_id=community_id,
+            revision=revision,
+            last_read_sequence_number=last_read,
+            unread_count=unread_count,
+            mention_count=0,
+        )
+        for scope_id, community_id, revision, last_read, unread_count in rows
+    ]
+    if unread_states := {state.scope_id: state for state in states if state.unread_count}:
+        set_mention_counts(user_id, unread_states)
+    return states
+
+
+def set_mention_counts(user_id: str, states_by_scope_id: dict[str, ScopeState]) -> None:
+    rows = execute_prebuilt(SELECT_MENTIONS, user_id=user_id, scope_ids=list(states_by_scope_id))
+    for scope_id, sequence_numbers in rows.all():
+        state = states_by_scope_id[scope_id]
+        unread_range = range(state.last_read_sequence_number + 1, state.revision + 1)
+        mention_count = sum(number in unread_range for number in sequence_numbers)
+        state.mention_count = min(mention_count, MAX_UNREAD_COUNT)

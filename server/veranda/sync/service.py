@@ -2,47 +2,42 @@ from blinker import Signal
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from veranda.channels.access import list_channel_access
-from veranda.communities.models import Membership
+from veranda.channels.visibility import list_visible_channel_ids
 from veranda.conversations.models import ConversationMember
-from veranda.core.database import db
+from veranda.core.database import db, execute_prebuilt
 from veranda.presence.service import list_online_contact_ids
 from veranda.realtime.events import publish_event
 from veranda.scopes.access import get_scope_access
 from veranda.scopes.service import get_revision
 from veranda.sync.models import ReadState
 from veranda.sync.schemas import ReadStateEvent, ScopeState, SyncState
-from veranda.sync.scope_states import list_scope_states
-from veranda.users.service import get_user
+from veranda.sync.scope_states import USER_ID, build_own_mention_ids, list_scope_states
+from veranda.users.models import User
+
+SELECT_USER_STATE = select(User.cache_version, build_own_mention_ids(USER_ID)).where(
+    User.id == USER_ID
+)
+SELECT_CONVERSATION_IDS = select(ConversationMember.conversation_id).filter_by(user_id=USER_ID)
 
 scope_read = Signal("Sent with a scope id, `user_id` and the `cursor` that they read up to.")
 
 
 def get_sync_state(user_id: str) -> SyncState:
+    cache_version, own_mention_ids = execute_prebuilt(SELECT_USER_STATE, user_id=user_id).one()
     return SyncState(
-        cache_version=get_user(user_id).cache_version,
+        cache_version=cache_version,
         scopes=list_scope_states(user_id, list_visible_scope_ids(user_id)),
         online_user_ids=list(list_online_contact_ids(user_id)),
-        own_mention_ids=list_own_mention_ids(user_id),
+        own_mention_ids=own_mention_ids,
     )
 
 
-def list_own_mention_ids(user_id: str) -> list[str]:
-    """Return the user's id and the ids of their roles, including each @everyone."""
-    mention_ids = [user_id]
-    for membership in db.session.scalars(select(Membership).filter_by(user_id=user_id)):
-        mention_ids += [membership.community_id, *membership.role_ids]
-    return mention_ids
-
-
 def list_visible_scope_ids(user_id: str) -> list[str]:
-    channel_ids = [access.scope_id for access in list_channel_access(user_id)]
-    return list_conversation_ids(user_id) + channel_ids
+    return list_conversation_ids(user_id) + list_visible_channel_ids(user_id)
 
 
 def list_conversation_ids(user_id: str) -> list[str]:
-    statement = select(ConversationMember.conversation_id).filter_by(user_id=user_id)
-    return list(db.session.scalars(statement))
+    return list(execute_prebuilt(SELECT_CONVERSATION_IDS, user_id=user_id).scalars().all())
 
 
 def mark_read(user_id: str, scope_id: str, sequence_number: int) -> ScopeState:

@@ -3,7 +3,7 @@ import { compact, uniq } from 'es-toolkit/array';
 import type { Account } from '@/account/Account';
 import { subscribeToSyncResponses } from '@/features/sync/syncQueries';
 import type { SyncSnapshot } from '@/features/sync/syncSnapshot';
-import { refreshQueries } from '@/lib/queryUpdates';
+import { updateQuery } from '@/lib/queryUpdates';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
 
 import { discardCommunity, getCommunityQuery, refreshCommunity } from './communityQueries';
@@ -20,7 +20,10 @@ export function subscribeToCommunityEvents(account: Account): Unsubscribe {
     ),
     connection.subscribe('member.update', ({ communityId, userId }) => {
       void refreshMember(account, communityId, userId);
-      void refreshQueries(queryClient, getCommunityQuery(account, communityId).queryKey);
+    }),
+    connection.subscribe('member.count', ({ communityId, memberCount }) => {
+      const { queryKey } = getCommunityQuery(account, communityId);
+      updateQuery(queryClient, queryKey, (community) => ({ ...community, memberCount }));
     }),
     subscribeToSyncResponses(account, (snapshot, previous) => {
       if (previous) discardLostCommunities(account, snapshot, previous);

@@ -1,0 +1,47 @@
+"""Deletes the messages of deleted channels in batches, so that no request takes long."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+
+from celery import shared_task
+from sqlalchemy import ColumnElement, delete, exists, select
+
+from veranda.channels.models import Channel
+from veranda.conversations.models import Conversation
+from veranda.core.background import enqueue_task
+from veranda.core.database import db, is_any_of
+from veranda.messages.models import Message
+from veranda.scopes.models import Scope
+
+MESSAGE_BATCH_SIZE = 1000
+
+
+@shared_task
+def delete_orphaned_scopes() -> None:
+    has_channel = exists().where(Channel.id == Scope.id)
+    has_conversation = exists().where(Conversation.id == Scope.id)
+    delete_scope_batch(lock_scopes_for_deletion(~has_channel, ~has_conversation))
+
+
+def lock_scopes_for_deletion(*conditions: ColumnElement[bool]) -> Sequence[str]:
+    return db.session.scalars(
+        select(Scope.id).where(*conditions).order_by(Scope.id).with_for_update()
+    ).all()
+
+
+def delete_scope_batch(scope_ids: Sequence[str]) -> None:
+    """Delete the locked `scope_ids`, or one batch of their messages and enqueue the rest."""
+    message_ids = db.session.scalars(
+        select(Message.id)
+        .where(is_any_of(Message.scope_id, scope_ids))
+        .order_by(Message.scope_id.desc(), Message.sequence_number.desc())
+        .limit(MESSAGE_BATCH_SIZE)
+    ).all()
+    if len(message_ids) < MESSAGE_BATCH_SIZE:
+        db.session.execute(delete(Scope).where(is_any_of(Scope.id, scope_ids)))
+    else:
+        db.session.execute(delete(Message).where(is_any_of(Message.id, message_ids)))
+        enqueue_task(delete_orphaned_scopes.s())
+
+
+SCHEDULE = [(delete_orphaned_scopes, timedelta(minutes=10))]
