@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 import requests
 
+from tests.support.compose import SERVER_DIRECTORY
 from tests.support.processes import wait_until
 
 
@@ -42,6 +43,11 @@ def test_scheduled_task_reaches_sockets_through_redis(stack, create_live_user):
 
     expected_event = {"userId": vanished_user.id, "isOnline": False}
     assert wait_until(lambda: expected_event in observer.events["presence"])
+
+
+@pytest.mark.usefixtures("stack")
+def test_scheduler_writes_no_file_to_the_working_directory():
+    assert list(SERVER_DIRECTORY.glob("celerybeat-schedule*")) == []
 
 
 @pytest.mark.parametrize("service_name", ["postgres", "redis"])

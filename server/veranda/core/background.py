@@ -40,8 +40,6 @@ def create_celery(app: Flask, broker_url: str) -> Celery:
         broker_transport_options={"max_retries": 0},
         task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
         broker_connection_max_retries=None,
-        # Keeps no state on disk. Instead, a worker that starts runs every periodic task.
-        beat_scheduler="celery.beat:Scheduler",
         beat_schedule={
             task.name: {"task": task.name, "schedule": interval}
             for module in import_domain_modules("tasks")

@@ -5,7 +5,7 @@ from threading import Thread
 from typing import Any
 
 from celery import current_app, signals
-from celery.beat import Service
+from celery.beat import Scheduler, Service
 
 logger = logging.getLogger(__name__)
 
@@ -32,7 +32,9 @@ def start_scheduler(**_details: object) -> None:
 
     With several workers each runs the schedule, which is safe because every task may repeat.
     """
-    Thread(target=Service(current_app).start, name="beat", daemon=True).start()
+    # The default scheduler writes to the working directory, which is read-only in the image.
+    service = Service(current_app, scheduler_cls=Scheduler)
+    Thread(target=service.start, name="beat", daemon=True).start()
 
 
 def log_retry(sender: Any, reason: Any, **_details: object) -> None:
