@@ -22,13 +22,14 @@ def build_insert_statement() -> Executable:
         Message.system_event,
         Message.reply_to_id,
         Message.mentioned_ids,
-        Message.created_at,
     ]
     values = {
         "id": bindparam("message_id"),
         "scope_id": scope.c.id,
         "sequence_number": scope.c.revision,
         "revision": scope.c.revision,
+        # Evaluated after the flush, so never earlier than the `joined_at` of a new member.
+        "created_at": bindparam(None, callable_=get_utc_now, type_=Message.created_at.type),
         **{column.key: bindparam(column.key, None, column.type) for column in parameter_columns},
     }
     return (
@@ -45,11 +46,7 @@ INSERT_MESSAGE = build_insert_statement()
 def insert_message(scope_id: str, **columns: Any) -> MessageRow:
     """Append a message to the scope. A column that is left out is NULL."""
     rows = fetch_message_rows(
-        INSERT_MESSAGE,
-        message_id=generate_id(),
-        scope_id=scope_id,
-        created_at=get_utc_now(),
-        **columns,
+        INSERT_MESSAGE, message_id=generate_id(), scope_id=scope_id, **columns
     )
     if not rows:
         raise NotFoundError(f"scope {scope_id} was deleted, or client_message_id is already stored")
