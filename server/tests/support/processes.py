@@ -1,15 +1,19 @@
 """Starts real programs on loopback for integration tests."""
 
 import os
+import random
 import shutil
 import socket
 import subprocess
 import time
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 
 import pytest
 
 POLL_INTERVAL_SECONDS = 0.05
+
+# Below the ephemeral range, so that no outgoing connection takes a port before its server starts.
+candidate_ports = iter(random.sample(range(21_000, 32_000), k=2000))
 
 
 def wait_until(predicate, timeout_seconds=30):
@@ -30,8 +34,10 @@ def require_program(name):
 
 
 def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
+    while True:
+        port = next(candidate_ports)
+        with suppress(OSError), socket.create_server(("127.0.0.1", port)):
+            return port
 
 
 def is_port_open(port):
