@@ -6,13 +6,14 @@ from redis import Redis, RedisError
 from socketio import RedisManager
 
 from veranda.realtime.events import EventsMissedEvent
+from veranda.realtime.room_manager import IndexedRoomManager
 
 logger = logging.getLogger(__name__)
 
 RESUBSCRIBE_DELAY_SECONDS = 1
 
 
-class RecoveringRedisManager(RedisManager):  # type: ignore[misc]  # Socket.IO has no types.
+class RecoveringRedisManager(RedisManager, IndexedRoomManager):  # type: ignore[misc]  # Socket.IO has no types.
     """Tells this worker's clients when it may have missed events from other processes."""
 
     def _listen(self) -> Iterator[bytes]:

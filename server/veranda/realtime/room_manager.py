@@ -1,0 +1,25 @@
+from collections import defaultdict
+
+from socketio import Manager
+
+
+class IndexedRoomManager(Manager):  # type: ignore[misc]  # Socket.IO has no types.
+    """Records each socket's rooms. `Manager` searches every room for each disconnect."""
+
+    def __init__(self) -> None:
+        super().__init__()
+        self.rooms_by_socket_id: dict[str, list[str | None]] = defaultdict(list)
+
+    def basic_enter_room(
+        self, sid: str, namespace: str, room: str | None, eio_sid: str | None = None
+    ) -> None:
+        super().basic_enter_room(sid, namespace, room, eio_sid)
+        self.rooms_by_socket_id[sid].append(room)
+
+    def basic_disconnect(self, sid: str, namespace: str, **_options: object) -> None:
+        for room in self.rooms_by_socket_id.pop(sid, []):
+            self.basic_leave_room(sid, namespace, room)
+        self.callbacks.pop(sid, None)
+        for pending_ids_by_namespace in (self.pending_connect, self.pending_disconnect):
+            if sid in pending_ids_by_namespace.get(namespace, []):
+                pending_ids_by_namespace[namespace].remove(sid)
