@@ -1,4 +1,5 @@
 from collections import defaultdict
+from functools import cached_property
 
 from socketio import Manager
 
@@ -6,9 +7,9 @@ from socketio import Manager
 class IndexedRoomManager(Manager):  # type: ignore[misc]  # Socket.IO has no types.
     """Records each socket's rooms. `Manager` searches every room for each disconnect."""
 
-    def __init__(self) -> None:
-        super().__init__()
-        self.rooms_by_socket_id: dict[str, list[str | None]] = defaultdict(list)
+    @cached_property
+    def rooms_by_socket_id(self) -> dict[str, list[str | None]]:
+        return defaultdict(list)
 
     def basic_enter_room(
         self, sid: str, namespace: str, room: str | None, eio_sid: str | None = None
