@@ -1,9 +1,10 @@
 import json
 from pathlib import Path
+from wsgiref.types import WSGIEnvironment
 
 import click
 import gevent
-from gevent.pywsgi import WSGIServer
+from gevent.pywsgi import WSGIHandler, WSGIServer
 from sqlalchemy.exc import OperationalError
 
 from dev.app import create_app, load_settings
@@ -13,10 +14,18 @@ from dev.task_worker import start_schedule
 from veranda.core.database import parse_database_url
 from veranda.openapi import build_document
 from veranda.realtime.setup import run_heartbeat
+from veranda.realtime.websocket import SOCKET_ENVIRON_KEY
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
 cli = click.Group()
+
+
+class SocketExposingHandler(WSGIHandler):
+    """Passes the client's TCP socket to the app, as gunicorn does."""
+
+    def get_environ(self) -> WSGIEnvironment:
+        return super().get_environ() | {SOCKET_ENVIRON_KEY: self.socket}
 
 
 @cli.command()
@@ -48,7 +57,7 @@ def run_server(host: str, port: int) -> None:
     app = create_app()
     gevent.spawn(run_heartbeat, app)
     start_schedule(app.extensions["celery"])
-    WSGIServer((host, port), app, log=None).serve_forever()
+    WSGIServer((host, port), app, log=None, handler_class=SocketExposingHandler).serve_forever()
 
 
 @cli.command()

@@ -5,15 +5,18 @@ import sys
 from contextlib import closing, suppress
 
 import pytest
+import requests
 import websocket
 
 from tests.support.live_clients import LiveCommunity, LiveUser
 from tests.support.processes import wait_until
 from tests.support.raw_sockets import (
+    ACK_PREFIX,
     CONNECT_PREFIX,
     encode_event,
     get_websocket_url,
     open_websocket,
+    wait_for_packet,
 )
 from veranda.realtime.setup import MAX_FRAME_BYTES
 
@@ -98,6 +101,35 @@ def test_websocket_compression_is_declined(stack):
 
     with closing(websocket.create_connection(url, header=header)) as connection:
         assert "sec-websocket-extensions" not in connection.getheaders()
+
+
+def test_upgrade_without_a_key_is_a_bad_request(stack):
+    url = f"{stack.server_urls[0]}/socket.io/?EIO=4&transport=websocket"
+
+    response = requests.get(url, headers={"Connection": "Upgrade", "Upgrade": "websocket"})
+
+    assert response.status_code == 400
+
+
+def test_ping_frame_is_answered_with_its_payload(connection):
+    connection.ping("payload")
+
+    while (frame := connection.recv_frame()).opcode != websocket.ABNF.OPCODE_PONG:
+        pass
+
+    assert frame.data == b"payload"
+
+
+def test_fragmented_event_is_reassembled(user, connection):
+    payload = {"scopeId": LiveCommunity(user).general_id, "clientMessageId": "1", "body": "Hi"}
+    packet = encode_event("message.send", payload)
+
+    connection.send_frame(
+        websocket.ABNF.create_frame(packet[:9], websocket.ABNF.OPCODE_TEXT, fin=0)
+    )
+    connection.send_frame(websocket.ABNF.create_frame(packet[9:], websocket.ABNF.OPCODE_CONT))
+
+    assert '"body":"Hi"' in wait_for_packet(connection, ACK_PREFIX)
 
 
 @pytest.mark.parametrize(

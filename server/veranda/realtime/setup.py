@@ -1,7 +1,6 @@
 import logging
-from collections.abc import Callable, Iterable
+from collections.abc import Callable
 from functools import partial
-from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 import gevent
 from flask import Flask
@@ -45,12 +44,13 @@ def init_realtime(app: Flask, socket_manager: Manager) -> None:
     )
     enable_flow_control(socketio.server.eio)
     admission.detach_queued_handshakes(socketio.server)
+    # A debugging aid that keeps the spawning stack of each socket's greenlets in memory.
+    gevent.config.track_greenlet_tree = False
     socketio.on_event("connect", partial(handle_handshake, accept_access_token))
     socketio.on_event("disconnect", handle_disconnect)
     import_domain_modules("socket_handlers")
     for name, event in client_events.items():
         socketio.on_event(name, partial(dispatch_event, event))
-    app.wsgi_app = disable_websocket_compression(app.wsgi_app)  # type: ignore[assignment, method-assign]
 
 
 def accept_access_token(token: str) -> None:
@@ -77,16 +77,6 @@ def handle_disconnect(_reason: str) -> None:
     except Exception:
         # Socket.IO would never free the socket if this raised. Its row expires by itself.
         logger.exception("connection was not deleted")
-
-
-def disable_websocket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
-    """Hide the client's permessage-deflate offer. Its buffers double the memory per socket."""
-
-    def call_app(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
-        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
-        return wsgi_app(environ, start_response)
-
-    return call_app
 
 
 def run_heartbeat(app: Flask) -> None:
