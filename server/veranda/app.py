@@ -45,6 +45,8 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
         SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_size": 10,
+            # The last used connection already has the frequent statements prepared.
+            "pool_use_lifo": True,
             # Keeps message text out of logged database errors.
             "hide_parameters": True,
             # JIT-compiling the privacy subqueries takes several times longer than running them.

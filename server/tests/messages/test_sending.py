@@ -37,10 +37,23 @@ def test_ack_equals_the_stored_message(alice, bob, dm_id):
     assert bob.list_messages(dm_id) == [message]
 
 
+def test_send_to_a_dm_runs_three_statements(alice, dm_id, count_queries):
+    alice.send_message(dm_id)
+
+    assert count_queries(lambda: alice.send_message(dm_id)) == 3
+
+
 def test_repeated_send_returns_the_stored_message(alice, dm_id):
     message = alice.send_message(dm_id, clientMessageId="repeated")
 
     assert alice.send_message(dm_id, clientMessageId="repeated") == message
+
+
+def test_repeated_send_succeeds_after_sending_is_denied(bob, community):
+    message = bob.send_message(community.general_id, clientMessageId="repeated")
+    community.set_override(community.general_id, community.id, deny=["send_messages"])
+
+    assert bob.send_message(community.general_id, clientMessageId="repeated") == message
 
 
 def test_concurrent_repeats_take_one_revision(alice, dm_id):

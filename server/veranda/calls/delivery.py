@@ -10,14 +10,12 @@ from veranda.calls.schemas import CallList, CallRingEvent, CallStateEvent
 from veranda.calls.serialization import describe_scopes, serialize_call, serialize_calls
 from veranda.channels.access import (
     list_channel_access,
-    list_viewer_ids,
+    list_online_viewer_ids,
 )
 from veranda.channels.models import Channel
 from veranda.channels.rules import find_channel_rules
-from veranda.communities.models import Membership
 from veranda.conversations.models import ConversationMember
 from veranda.core.database import db, is_any_of
-from veranda.presence.service import build_online_condition
 from veranda.privacy.policy import get_hidden_user_ids_by_viewer
 from veranda.realtime.events import publish_event
 
@@ -65,4 +63,4 @@ def get_call_recipient_ids(call: Call) -> list[str]:
         members = select(ConversationMember.user_id).filter_by(conversation_id=call.scope_id)
         return list(db.session.scalars(members))
     rules = find_channel_rules(call.scope_id)
-    return list_viewer_ids(rules, build_online_condition(Membership.user_id)) if rules else []
+    return list_online_viewer_ids(rules) if rules else []

@@ -43,12 +43,17 @@ def publish_message(
 
 
 def publish_message_row(
-    event_class: MessageEventClass, row: MessageRow, recipient_ids: Collection[str]
+    event_class: MessageEventClass,
+    row: MessageRow,
+    recipient_ids: Collection[str],
+    *,
+    may_have_blocks: bool = True,
 ) -> PublishedMessage:
     """Send the message to each recipient as that recipient's blocks let them see it."""
     (serialized,) = serialize_rows([row])
+    involved_ids = get_involved_user_ids(serialized)
     published = PublishedMessage(
-        serialized, get_hidden_user_ids_by_viewer(get_involved_user_ids(serialized))
+        serialized, get_hidden_user_ids_by_viewer(involved_ids) if may_have_blocks else {}
     )
     filtered_ids = published.hidden_ids_by_viewer.keys() & recipient_ids
     publish_event(event_class(message=serialized), set(recipient_ids) - filtered_ids)

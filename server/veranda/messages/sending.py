@@ -24,6 +24,7 @@ from veranda.messages.serialization import convert_to_row
 from veranda.messages.system_events import SystemEvent
 from veranda.roles.permissions import Permission
 from veranda.scopes.access import (
+    ConversationAccess,
     ScopeAccess,
     get_recipient_ids,
     get_scope_access,
@@ -79,7 +80,12 @@ def send_new_message(access: ScopeAccess, request: SendMessageRequest) -> Messag
         message = db.session.get_one(Message, row["id"])
         attach_uploads(message, request.attachment_ids)
         row = convert_to_row(message)
-    return publish_message_row(MessageNewEvent, row, get_recipient_ids(access)).get_view(author_id)
+    # `require_send_access` has refused a DM whose members have a block.
+    is_dm = isinstance(access, ConversationAccess) and access.dm_partner_id is not None
+    published = publish_message_row(
+        MessageNewEvent, row, get_recipient_ids(access), may_have_blocks=not is_dm
+    )
+    return published.get_view(author_id)
 
 
 def post_system_message(
