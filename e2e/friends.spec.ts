@@ -2,6 +2,14 @@ import { fillField, getButton, tapButton, tapDialogButton, tapTab } from './supp
 import { expect, test } from './support/fixtures';
 import { createDm, createUser } from './support/users';
 
+test('the sheet for adding a friend focuses its field', async ({ openApp }) => {
+  const page = await openApp(await createUser('Alice'));
+
+  await tapButton(page, 'Add a friend');
+
+  await expect(page.getByRole('textbox', { name: 'Username' })).toBeFocused();
+});
+
 test('an unknown username is reported beside the field', async ({ openApp }) => {
   const page = await openApp(await createUser('Alice'));
 
