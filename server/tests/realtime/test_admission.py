@@ -41,3 +41,11 @@ def test_queued_handshake_completes_after_release(alice, release_handshakes):
     release_handshakes()
 
     assert list_connected_user_ids() == [alice.id]
+
+
+def test_handshake_of_a_closed_socket_runs_no_query(alice, release_handshakes, count_queries):
+    socket = alice.connect_socket()
+    manager = alice.app.extensions["socketio"].server.manager
+    manager.pre_disconnect(manager.sid_from_eio_sid(socket.client.eio_sid, "/"), "/")
+
+    assert count_queries(release_handshakes) == 0

@@ -29,6 +29,11 @@ def get_socket_id() -> str:
     return socket_id
 
 
+def is_socket_closed() -> bool:
+    namespace: str = request.namespace  # type: ignore[attr-defined]  # Set by Flask-SocketIO.
+    return bool(get_socket_server().manager.is_pre_disconnected(get_socket_id(), namespace))
+
+
 def get_socket_identity() -> Identity | None:
     return local_identities.get(get_socket_id())
 

@@ -13,6 +13,7 @@ from veranda.auth.sessions import authenticate_access_token
 from veranda.core.database import commit_transaction
 from veranda.core.domains import import_domain_modules
 from veranda.core.error_handling import convert_exception
+from veranda.core.errors import UnauthorizedError
 from veranda.realtime import admission, connections
 from veranda.realtime.dispatch import client_events, dispatch_event
 from veranda.realtime.flow_control import enable_flow_control
@@ -61,6 +62,8 @@ def handle_handshake(accept_token: Callable[[str], None], auth: object = None) -
     """Run `accept_token` in one transaction, and refuse the connection if it raises."""
     try:
         with admission.handshake_semaphore:
+            if connections.is_socket_closed():
+                raise UnauthorizedError("socket closed while its handshake was queued")
             accept_token(AccessTokenRequest.model_validate(auth).token)
         commit_transaction()
     except Exception as exception:
