@@ -107,7 +107,8 @@ async function emulateSafeArea(page: Page, insets: { top: number; bottom: number
 }
 
 async function lengthenNames(page: Page): Promise<void> {
-  await page.route('**/api/v1/**', async (route) => {
+  // A read mark that matched this route would be sent when the route is removed.
+  await page.route(/\/api\/v1\/(?!.*read-state)/, async (route) => {
     if (route.request().method() !== 'GET') return route.fallback();
     const response = await route.fetch();
     if (!response.headers()['content-type']?.includes('json')) return route.fulfill({ response });

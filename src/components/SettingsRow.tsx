@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
   },
   label: { flex: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -45,6 +45,6 @@ export function LogEntry({ user, summary, reason, footnote, trailing }: LogEntry
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  summary: { flex: 1 },
+  summary: { flex: 1, minWidth: 0, alignSelf: 'center' },
   text: { flex: 1, gap: spacing.xxs },
 });

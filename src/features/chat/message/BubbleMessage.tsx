@@ -46,11 +46,19 @@ function BubbleMessage({ row, showsAuthor }: { row: ChatRow; showsAuthor: boolea
       )}
       <View style={[styles.column, isOwn && styles.ownColumn]}>
         {showsAuthor && startsGroup && (
-          <ProfileLink userId={message.authorId}>
-            <Text variant="footnote" font="semibold" color="textMuted" style={styles.caption}>
-              <UserName userId={message.authorId} />
-            </Text>
-          </ProfileLink>
+          <View style={styles.content}>
+            <ProfileLink userId={message.authorId}>
+              <Text
+                variant="footnote"
+                font="semibold"
+                color="textMuted"
+                numberOfLines={1}
+                style={styles.caption}
+              >
+                <UserName userId={message.authorId} />
+              </Text>
+            </ProfileLink>
+          </View>
         )}
         <MessageAttachments row={row} isOutgoing={isOwn} />
         {(hasText || message.replyToId !== null) && (
