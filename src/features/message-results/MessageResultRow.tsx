@@ -59,7 +59,7 @@ export function MessageResultRow(props: MessageResultRowProps): ReactNode {
             </Span>
             {authorAction && ` ${authorAction}`}
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" style={styles.time}>
             {formatListTimestamp(message.createdAt)}
           </Text>
         </View>
@@ -84,4 +84,5 @@ const styles = StyleSheet.create({
   avatar: { marginTop: spacing.xxs },
   content: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  time: { flexShrink: 0 },
 });
