@@ -26,7 +26,7 @@ const RELAY_SERVER = {
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 15_000 },
@@ -55,6 +55,7 @@ export default defineConfig({
       command: `${DEV_COMMAND} prepare-database --reset && ${DEV_COMMAND} run-server --port ${SERVER_PORT}`,
       cwd: 'server',
       url: `${SERVER_URL}/.well-known`,
+      timeout: 180_000,
       env: {
         DATABASE_URL: getDatabaseUrl(`veranda_e2e_${SERVER_PORT}`),
         PUBLIC_URL: SERVER_URL,
