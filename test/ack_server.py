@@ -12,13 +12,13 @@ socketio = SocketIO(app, async_mode="gevent", path="chat/socket.io")
 
 
 @socketio.on("connect")
-def authenticate_socket(auth):
+def authenticate_socket(auth: dict[str, str]) -> None:
     if auth["token"] != "valid":
         raise ConnectionRefusedError("unauthorized")
 
 
 @socketio.on("message.send")
-def echo_message(payload):
+def echo_message(payload: dict[str, str]) -> object:
     if payload["body"] == "refuse":
         return {"error": {"code": "privacy_refused", "message": "refused"}}
     if payload["body"] == "disconnect":
