@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { getButton, goOffline, goOnline, tapButton } from './support/actions';
 import { expectAudio, test as callTest } from './support/calls';
 import { getMessageRow, openConversation } from './support/chat';
-import { createCommunity } from './support/communities';
+import { addMember, createCommunity, createRole } from './support/communities';
 import { test as base, expect } from './support/fixtures';
 import {
   getBanner,
@@ -15,6 +15,7 @@ import {
   tapToOpenApp,
   waitForPushRegistration,
 } from './support/notifications';
+import { reportLastMessage } from './support/reports';
 import {
   createDm,
   createUser,
@@ -83,6 +84,22 @@ test.describe('notifications', { tag: '@push' }, () => {
     await page.goto(String(await getSystemNotifications(page).getAttribute('href')));
 
     await expect(getMessageRow(page, 'Lunch?')).toBeInViewport();
+  });
+
+  test('a report notification opens the queue', async ({ openApp }) => {
+    const community = await createCommunity();
+    const moderator = await createUser('Carol');
+    await addMember(community, moderator);
+    await createRole(community, moderator, ['manage_messages']);
+    await sendMessages(community.bob, community.generalId, ['Gear sale']);
+    const page = await openApp(moderator);
+    await waitForPushRegistration(page);
+    await moveToBackground(page);
+
+    await reportLastMessage(community);
+    await tapToOpenApp(getSystemNotifications(page).filter({ hasText: 'New report to review' }));
+
+    await expect(page.getByRole('article')).toHaveText(/Spam.*Gear sale.*Reported by Alice/);
   });
 
   test('a message sent while the phone was offline notifies later', async ({ phone }) => {

@@ -1,4 +1,4 @@
-import { getButton, tapButton } from '../support/actions';
+import { getButton, pinchOut, tapButton } from '../support/actions';
 import {
   connectCall,
   countAudibleStreams,
@@ -72,6 +72,21 @@ test('a shared screen opens full screen until sharing stops', async ({ dm }) => 
   await tapButton(dm.alicePage, 'Stop sharing');
 
   await expect(getTile(dm.bobPage, 'Alice')).toBeVisible();
+});
+
+test('a pinch zooms a shared screen in full screen', async ({ dm }) => {
+  await connectCall(dm);
+  await tapButton(dm.alicePage, 'Share screen');
+  await tapButton(dm.bobPage, "Alice's screen");
+  await expect(getButton(dm.bobPage, 'Close full screen')).toBeVisible();
+  const video = dm.bobPage.locator('video');
+  const readDisplayedWidth = () =>
+    video.evaluate((element) => element.getBoundingClientRect().width);
+  const initialWidth = await readDisplayedWidth();
+
+  await pinchOut(video);
+
+  await expect.poll(readDisplayedWidth).toBeGreaterThan(initialWidth * 1.5);
 });
 
 test('a smaller tile receives a lower simulcast layer', async ({ dm }) => {

@@ -11,14 +11,13 @@ import {
   signInAtProvider,
 } from '../support/configuredServer';
 import { SERVER_URL } from '../support/environment';
-import { buildUserDetails, createUser } from '../support/users';
+import { buildUserDetails, createUser, SAM } from '../support/users';
 import {
   test as base,
   captureMovingScreen,
   captureQueryStates,
   captureScreen,
   expect,
-  SAM,
 } from './support';
 
 const test = base.extend<{ server: ConfiguredServer }>({ server: provideConfiguredServer });

@@ -7,7 +7,7 @@ import {
   sendFromComposer,
 } from '../support/chat';
 import { createDm, createUser, sendMessages } from '../support/users';
-import { captureQueryStates, captureScreen, expect, test } from './support';
+import { captureMovingScreen, captureQueryStates, captureScreen, expect, test } from './support';
 
 test('direct message', async ({ signInAs }) => {
   const page = await signInAs();
@@ -18,6 +18,17 @@ test('direct message', async ({ signInAs }) => {
   await selectMessageAction(page, 'Found the perfect campsite', 'Reply');
   await getComposer(page).fill('How many nights?');
   await captureScreen(page, 'chat-dm-offline');
+});
+
+test('typing indicator', async ({ signInAs, openApp }) => {
+  const { alice, bob, dmId } = await createDm();
+  await sendMessages(alice, dmId, ['Does Thursday work for you?']);
+  const [alicePage, bobPage] = await Promise.all([signInAs(alice), openApp(bob)]);
+  await openConversation(alicePage, 'Bob');
+  await openConversation(bobPage, 'Alice');
+  await getComposer(bobPage).fill('It does');
+  await expect(alicePage.getByText(/is typing…/)).toBeVisible();
+  await captureMovingScreen(alicePage, 'chat-typing');
 });
 
 test('message actions', async ({ signInAs }) => {

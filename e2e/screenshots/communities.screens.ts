@@ -3,6 +3,7 @@ import { io, type Socket } from 'socket.io-client';
 import { createAnonymousApi } from '@/api/httpClient';
 
 import { fillField, getButton, tapButton, tapDialogButton } from '../support/actions';
+import { PHOTO } from '../support/attachments';
 import { getComposer } from '../support/chat';
 import {
   createCommunity,
@@ -11,8 +12,8 @@ import {
   openCommunitySettings,
 } from '../support/communities';
 import { SERVER_URL } from '../support/environment';
-import { sendMessages } from '../support/users';
-import { captureQueryStates, captureScreen, expect, SAM, test } from './support';
+import { SAM, sendMessages } from '../support/users';
+import { captureQueryStates, captureScreen, expect, test } from './support';
 
 const CLUB_NAME = 'Ridge Trail Club';
 const ONLINE_USERNAMES = ['maya', 'noor', 'priya', 'theo', 'kenji', 'amara'];
@@ -90,6 +91,18 @@ test('community settings', async ({ signInAs }) => {
   await page.reload();
   await tapButton(page, 'Rename');
   await captureScreen(page, 'community-rename-sheet');
+});
+
+test('community icon', async ({ signInAs }) => {
+  const { alice, communityId } = await createCommunity();
+  await alice.api.setCommunityIcon({
+    path: { communityId },
+    body: { file: new Blob([PHOTO.buffer]) },
+  });
+  const page = await signInAs(alice);
+  await openCommunitySettings(page);
+  await tapButton(page, 'Change icon');
+  await captureScreen(page, 'community-icon-sheet');
 });
 
 test('channel management', async ({ signInAs }) => {

@@ -1,6 +1,6 @@
 import { connectToCustomServer, fillField, signIn, tapButton, tapTab } from '../support/actions';
-import { createUser } from '../support/users';
-import { captureScreen, expect, SAM, test } from './support';
+import { createUser, SAM } from '../support/users';
+import { captureScreen, expect, test } from './support';
 
 test('server picker', async ({ phone }) => {
   await expect(phone.getByText('Hosted service')).toBeVisible();

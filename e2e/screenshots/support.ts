@@ -4,11 +4,9 @@ import { noop } from 'es-toolkit/function';
 
 import { getButton, getHomeTitle, signIn, tapButton } from '../support/actions';
 import { test as base, expect } from '../support/fixtures';
-import type { UserDetails } from '../support/users';
+import { SAM, type UserDetails } from '../support/users';
 
 type Credentials = Pick<UserDetails, 'email' | 'password'>;
-
-export const SAM: Credentials = { email: 'sam.hikes@example.org', password: 'veranda-demo' };
 
 const LONG_NAME_SUFFIX = ' Wolfeschlegelsteinhausen-Bergerdorff';
 const MAX_NAME_LENGTH = 32;

@@ -73,6 +73,25 @@ export async function swipeHorizontally(target: Locator, distance: number): Prom
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+/** Moves two fingers apart from the center of `target`. */
+export async function pinchOut(target: Locator): Promise<void> {
+  const session = await target.page().context().newCDPSession(target.page());
+  const { x, y } = await getCenter(target);
+  const getTouchPoints = (offset: number) => [
+    { id: 0, x: x - offset, y },
+    { id: 1, x: x + offset, y },
+  ];
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: getTouchPoints(20),
+  });
+  for (let offset = 30; offset <= 150; offset += 10) {
+    const touchPoints = getTouchPoints(offset);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 /** Cuts the network. The app's own files stay available, as they are on a phone. */
 export async function goOffline(page: Page): Promise<void> {
   await page.route(`${PREVIEW_URL}/**`, async (route) =>

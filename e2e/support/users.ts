@@ -18,6 +18,9 @@ export type UserDetails = {
 /** A registered user, with an API client for arranging a test. */
 export type TestUser = UserDetails & Pick<CurrentUser, 'id'> & { api: Api; accessToken: string };
 
+/** The server admin of the seed data. */
+export const SAM = { email: 'sam.hikes@example.org', password: 'veranda-demo' };
+
 export function buildUserDetails(displayName: string): UserDetails {
   const prefix = displayName
     .toLowerCase()
