@@ -60,9 +60,8 @@ def list_members(viewer_id: str, community_id: str, query: MemberListQuery) -> M
     page, next_cursor = split_page(
         keys, query.limit, lambda key: f"{key.rank}:{key.user_id}:{key.sort_name}"
     )
-    match_count = count_rows(matches) if query.cursor or next_cursor else len(page)
     counts_by_rank = Counter(key.rank for key in online_keys)
-    counts_by_rank[OFFLINE_RANK] = match_count - len(online_keys)
+    counts_by_rank[OFFLINE_RANK] = count_rows(matches) - len(online_keys)
     return MemberPage(
         items=fetch_members(access, [key.user_id for key in page]),
         groups=serialize_groups(access, counts_by_rank),
