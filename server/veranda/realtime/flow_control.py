@@ -1,4 +1,4 @@
-"""Bounds the memory of one socket. Engine.IO and simple-websocket buffer without a limit."""
+"""Bounds the memory of one socket. By default, Engine.IO buffers without a limit."""
 
 from engineio import Server
 from engineio.packet import Packet
