@@ -21,7 +21,7 @@ class SyncingUser(LiveUser):
     """Sends continually, and recovers as the app does, but without the app's periodic sync.
 
     It reconnects, repeats an unacknowledged send with the same id, and fetches the changes after
-    each connection and each `events.missed`.
+    each connection, each gap in the revisions and each `events.missed`.
     """
 
     def start(self, scope_id):
@@ -76,6 +76,9 @@ class SyncingUser(LiveUser):
     def receive_event(self, event_name, payload):
         if event_name == "message.new":
             self.store_message(payload["message"])
+            # A worker that is killed between commit and emit leaves a gap.
+            if len(self.bodies_by_revision) < max(self.bodies_by_revision):
+                self.fetch_changes()
         elif event_name == "events.missed":
             self.fetch_changes()
 
