@@ -45,7 +45,7 @@ export function MessageList({
   const rows = useChatRows(scope.id, window, unreadAfter);
 
   const listRef = useRef<FlatList<ListItem>>(null);
-  const handleScrollToIndexFailed = useScrollRequest(listRef, rows, scrollRequest);
+  const scrolling = useScrollRequest(listRef, rows, scrollRequest);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const isAtLatest = !isScrolledUp && !hasNewer;
   useMarkRead(window, isAtLatest);
@@ -82,10 +82,12 @@ export function MessageList({
           ListHeaderComponent: hasNewer ? <PageLoader direction="newer" paging={paging} /> : null,
           onEndReached: () => hasOlder && loadPageUnlessFailed('older'),
           onEndReachedThreshold: 1,
-          onStartReached: () => hasNewer && loadPageUnlessFailed('newer'),
+          // A new list opens at its start. A page added there during a jump would move the target.
+          onStartReached:
+            hasNewer && !scrolling.isInProgress ? () => loadPageUnlessFailed('newer') : null,
           onStartReachedThreshold: 0.5,
           onScroll: ({ contentOffset }) => setIsScrolledUp(contentOffset.y > FOLLOW_DISTANCE),
-          onScrollToIndexFailed: handleScrollToIndexFailed,
+          onScrollToIndexFailed: scrolling.onScrollToIndexFailed,
           maintainVisibleContentPosition: {
             minIndexForVisible: 0,
             autoscrollToTopThreshold: hasNewer ? undefined : FOLLOW_DISTANCE,

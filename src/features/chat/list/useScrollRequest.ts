@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
 
 import { type ScrollRequest, useChat } from '../ChatContext';
@@ -8,17 +8,21 @@ import type { ChatRow } from './chatRows';
 const LAYOUT_DELAY_MS = 60;
 const MAX_SCROLL_STEPS = 40;
 
-type ScrollFailureHandler = FlatListProps<unknown>['onScrollToIndexFailed'];
+type Scrolling = {
+  isInProgress: boolean;
+  onScrollToIndexFailed: FlatListProps<unknown>['onScrollToIndexFailed'];
+};
 type ScrollableList = Pick<FlatList, 'scrollToIndex' | 'scrollToOffset'>;
 
-/** Scrolls the inverted list of `rows` for each new `request`. Returns its failure handler. */
+/** Scrolls the inverted list of `rows` for each new `request`. */
 export function useScrollRequest(
   listRef: RefObject<ScrollableList | null>,
   rows: ChatRow[],
   request: ScrollRequest | null,
-): ScrollFailureHandler {
+): Scrolling {
   const { store } = useChat();
   const isTargetUnmeasuredRef = useRef(false);
+  const [finishedRequest, setFinishedRequest] = useState<ScrollRequest | null>(null);
 
   /** Returns whether the target has been reached. */
   const scrollTowardsTarget = useEffectEvent((activeRequest: ScrollRequest): boolean => {
@@ -45,14 +49,20 @@ export function useScrollRequest(
     let stepCount = 0;
     const timer = setInterval(() => {
       stepCount += 1;
-      if (scrollTowardsTarget(request) || stepCount >= MAX_SCROLL_STEPS) clearInterval(timer);
+      if (scrollTowardsTarget(request) || stepCount >= MAX_SCROLL_STEPS) {
+        clearInterval(timer);
+        setFinishedRequest(request);
+      }
     }, LAYOUT_DELAY_MS);
     return () => clearInterval(timer);
   }, [request]);
 
-  // `scrollToIndex` calls this synchronously for a row that has not been measured yet.
-  return ({ index, averageItemLength }) => {
-    isTargetUnmeasuredRef.current = true;
-    listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+  return {
+    isInProgress: request !== finishedRequest,
+    // `scrollToIndex` calls this synchronously for a row that has not been measured yet.
+    onScrollToIndexFailed: ({ index, averageItemLength }) => {
+      isTargetUnmeasuredRef.current = true;
+      listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+    },
   };
 }
