@@ -1,10 +1,11 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { isString } from 'es-toolkit/predicate';
 import { t } from 'i18next';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 
 import type { Permission, Role, RoleColor } from '@/api/generated';
+import { useEditorForm } from '@/features/communities/settings/useEditorForm';
 import { createTextSchema } from '@/lib/createTextSchema';
 
 const roleSchema = v.object({
@@ -15,15 +16,10 @@ const roleSchema = v.object({
 
 export type RoleValues = v.InferOutput<typeof roleSchema>;
 
-/** Fields that the user has not edited follow later changes to `role`. */
 export function useRoleForm(role?: Role): UseFormReturn<RoleValues> {
-  return useForm({
-    resolver: valibotResolver(roleSchema),
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
-    values: {
-      name: role?.name ?? '',
-      color: role?.color ?? 'blue',
-      permissions: role?.permissions ?? [],
-    },
+  return useEditorForm<RoleValues>(valibotResolver(roleSchema), {
+    name: role?.name ?? '',
+    color: role?.color ?? 'blue',
+    permissions: role?.permissions ?? [],
   });
 }

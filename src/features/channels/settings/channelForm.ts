@@ -1,9 +1,10 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { t } from 'i18next';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 
 import type { Channel, CreateChannelRequest } from '@/api/generated';
+import { useEditorForm } from '@/features/communities/settings/useEditorForm';
 import { createTextSchema } from '@/lib/createTextSchema';
 
 import { listCategories } from '../channelCategories';
@@ -19,19 +20,14 @@ const channelSchema = v.object({
 
 export type ChannelValues = v.InferOutput<typeof channelSchema>;
 
-/** Fields that the user has not edited follow later changes to `channel`. */
 export function useChannelForm(channel?: Channel): UseFormReturn<ChannelValues> {
-  return useForm({
-    resolver: valibotResolver(channelSchema),
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
-    values: {
-      kind: channel?.kind ?? 'text',
-      name: channel?.name ?? '',
-      topic: channel?.topic ?? '',
-      category: channel?.category ?? '',
-      slowModeSeconds: channel?.slowModeSeconds ?? 0,
-      isPrivate: channel?.isPrivate ?? false,
-    },
+  return useEditorForm<ChannelValues>(valibotResolver(channelSchema), {
+    kind: channel?.kind ?? 'text',
+    name: channel?.name ?? '',
+    topic: channel?.topic ?? '',
+    category: channel?.category ?? '',
+    slowModeSeconds: channel?.slowModeSeconds ?? 0,
+    isPrivate: channel?.isPrivate ?? false,
   });
 }
 
