@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { range } from 'es-toolkit/math';
 
 import type { Community } from '@/api/generated';
@@ -24,15 +24,25 @@ async function openSettingsSection(page: Page, section: 'Channels' | 'Roles'): P
   await tapButton(page, new RegExp(`^${section}`));
 }
 
+function getHandle(page: Page, name: string): Locator {
+  return page.getByRole('img', { name: `Reorder ${name}` });
+}
+
 function getHandleBounds(page: Page, name: string): Promise<DOMRect> {
-  const handle = page.getByRole('img', { name: `Reorder ${name}` });
-  return handle.evaluate((element) => element.getBoundingClientRect().toJSON());
+  return getHandle(page, name).evaluate((element) => element.getBoundingClientRect().toJSON());
+}
+
+/** react-native-sortables ignores touches until it has positioned its items absolutely. */
+async function waitUntilDraggable(page: Page, name: string): Promise<void> {
+  const positionedViews = page.locator('[style*="position: absolute"]');
+  await expect(positionedViews.filter({ has: getHandle(page, name) })).toBeInViewport();
+  await getHandle(page, name).hover({ trial: true });
 }
 
 /** Touches an item's handle, moves once the item has lifted, and lets go once there is room. */
 async function dragBelow(page: Page, name: string, targetName: string): Promise<void> {
   const session = await page.context().newCDPSession(page);
-  await getButton(page, `Edit ${name}`).hover({ trial: true });
+  await waitUntilDraggable(page, name);
   const { x, y, width, height } = await getHandleBounds(page, name);
   const target = await getHandleBounds(page, targetName);
   const start = { x: x + width / 2, y: y + height / 2 };
