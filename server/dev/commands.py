@@ -52,11 +52,17 @@ def prepare_database(*, reset: bool) -> None:
 @cli.command()
 @click.option("--host", default="127.0.0.1")
 @click.option("--port", default=8000)
-def run_server(host: str, port: int) -> None:
+@click.option(
+    "--schedule/--no-schedule",
+    default=True,
+    help="Run the periodic tasks. Their events reach only the sockets of this process.",
+)
+def run_server(host: str, port: int, *, schedule: bool) -> None:
     """Serve the API and sockets, and run tasks in the same process."""
     app = create_app()
     gevent.spawn(run_heartbeat, app)
-    start_schedule(app.extensions["celery"])
+    if schedule:
+        start_schedule(app.extensions["celery"])
     WSGIServer((host, port), app, log=None, handler_class=SocketExposingHandler).serve_forever()
 
 
