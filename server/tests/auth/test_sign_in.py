@@ -1,10 +1,17 @@
 from tests.support.clients import PASSWORD, build_sign_up_body, get_error, get_json
 from tests.support.transactions import count_held_connections, run_interleaved
-from veranda.auth.service import SIGN_IN_EMAIL_LIMIT
+from veranda.auth.service import SIGN_IN_EMAIL_LIMIT, SIGN_IN_FALLBACK_LIMIT
 
 
-def sign_in(api_client, email, password):
-    return api_client.post("/auth/sign-in", {"email": email, "password": password})
+def sign_in(api_client, email, password, address="192.0.2.1"):
+    body = {"email": email, "password": password}
+    environ = {"REMOTE_ADDR": address}
+    return api_client.request("POST", "/auth/sign-in", json=body, environ_overrides=environ)
+
+
+def exhaust_attempts(api_client, email, address="192.0.2.1"):
+    for _ in range(SIGN_IN_EMAIL_LIMIT.count + SIGN_IN_FALLBACK_LIMIT.count):
+        sign_in(api_client, email, "wrong", address)
 
 
 def test_sign_in_ignores_email_case_and_whitespace(api_client, alice):
@@ -37,13 +44,32 @@ def test_password_matches_in_either_unicode_composition(api_client):
 
 
 def test_sign_in_is_rate_limited_per_email(api_client, alice):
-    for _ in range(SIGN_IN_EMAIL_LIMIT.count):
-        sign_in(api_client, alice.email, "wrong")
+    exhaust_attempts(api_client, alice.email)
 
     response = sign_in(api_client, alice.email, PASSWORD)
 
     assert get_error(response) == (429, "rate_limited")
     assert int(response.headers["Retry-After"]) == response.json["retryAfterSeconds"]
+
+
+def test_wrong_passwords_from_another_address_do_not_lock_out_the_owner(api_client, alice):
+    exhaust_attempts(api_client, alice.email, "192.0.2.1")
+
+    assert sign_in(api_client, alice.email, PASSWORD, "192.0.2.2").status_code == 200
+
+
+def test_new_address_gets_only_the_fallback_attempts_at_an_exhausted_email(api_client, alice):
+    exhaust_attempts(api_client, alice.email, "192.0.2.1")
+    for _ in range(SIGN_IN_FALLBACK_LIMIT.count):
+        sign_in(api_client, alice.email, "wrong", "192.0.2.2")
+
+    assert sign_in(api_client, alice.email, PASSWORD, "192.0.2.2").status_code == 429
+
+
+def test_ipv6_addresses_of_one_site_share_their_attempts(api_client, alice):
+    exhaust_attempts(api_client, alice.email, "2001:db8:0:1::1")
+
+    assert sign_in(api_client, alice.email, PASSWORD, "2001:db8:0:2::2").status_code == 429
 
 
 def test_sign_in_holds_no_connection_while_it_verifies_the_password(alice):

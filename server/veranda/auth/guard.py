@@ -5,6 +5,7 @@ from typing import Any, TypeVar
 
 from flask import current_app, g, request
 
+from veranda.auth.addresses import normalize_address
 from veranda.auth.sessions import authenticate_access_token
 from veranda.auth.tokens import Identity
 from veranda.core.errors import UnauthorizedError
@@ -46,4 +47,4 @@ def get_current_user_id() -> str:
 
 
 def get_client_address() -> str:
-    return request.remote_addr or "unknown"
+    return normalize_address(request.remote_addr or "unknown")

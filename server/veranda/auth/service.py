@@ -7,6 +7,7 @@ from veranda.auth.passwords import hash_password, verify_password
 from veranda.auth.schemas import NewcomerRequest, SignInRequest, SignInResult, SignUpRequest
 from veranda.auth.sessions import end_auth_sessions, start_auth_session
 from veranda.core.database import db, release_connection
+from veranda.core.errors import RateLimitedError
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.core.settings import AuthMode, RegistrationMode, get_settings
 from veranda.invites.redemption import redeem_invite
@@ -18,6 +19,7 @@ from veranda.users.service import lock_user
 SIGN_UP_ADDRESS_LIMIT = RateLimit("sign_up_address", count=150, minutes=60)
 SIGN_IN_ADDRESS_LIMIT = RateLimit("sign_in_address", count=200, minutes=10)
 SIGN_IN_EMAIL_LIMIT = RateLimit("sign_in_email", count=15, minutes=10)
+SIGN_IN_FALLBACK_LIMIT = RateLimit("sign_in_email_and_address", count=3, minutes=10)
 
 
 def require_password_login() -> None:
@@ -65,8 +67,7 @@ def create_user(
 
 def sign_in(body: SignInRequest, client_address: str) -> SignInResult:
     require_password_login()
-    enforce_rate_limit(SIGN_IN_ADDRESS_LIMIT, client_address)
-    enforce_rate_limit(SIGN_IN_EMAIL_LIMIT, body.email)
+    enforce_sign_in_limits(body.email, client_address)
     user = db.session.scalar(select(User).where(User.email == body.email))
     password_hash = user.password_hash if user else None
     release_connection()
@@ -75,6 +76,15 @@ def sign_in(body: SignInRequest, client_address: str) -> SignInResult:
     if user is None or not is_password_valid or lock_user(user.id).password_hash != password_hash:
         raise errors.InvalidCredentialsError("email or password is incorrect")
     return start_auth_session(user, body.device_name)
+
+
+def enforce_sign_in_limits(email: str, client_address: str) -> None:
+    enforce_rate_limit(SIGN_IN_ADDRESS_LIMIT, client_address)
+    try:
+        enforce_rate_limit(SIGN_IN_EMAIL_LIMIT, email)
+    except RateLimitedError:
+        # Anyone can exhaust the limit of `email`, so each address keeps a few attempts of its own.
+        enforce_rate_limit(SIGN_IN_FALLBACK_LIMIT, f"{email} {client_address}")
 
 
 def sign_out(auth_session_id: str) -> None:
