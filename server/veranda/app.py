@@ -44,7 +44,8 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
         SQLALCHEMY_ENGINE_OPTIONS={
-            "pool_size": 10,
+            "pool_size": settings.database_pool_size,
+            "max_overflow": 0,
             # The last used connection already has the frequent statements prepared.
             "pool_use_lifo": True,
             # Keeps message text out of logged database errors.

@@ -6,6 +6,8 @@ from flask import current_app
 from pydantic import Field, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+MAX_DATABASE_POOL_SIZE = 15
+
 
 class RegistrationMode(StrEnum):
     OPEN = "open"
@@ -32,6 +34,10 @@ class Settings(BaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     database_url: str
+    # For all of this machine's web workers together.
+    database_max_connections: int = Field(default=60, ge=1)
+    # gunicorn reads the same variable.
+    web_concurrency: int = Field(default=1, ge=1)
     public_url: str
     redis_url: str = "redis://localhost:6379/0"
     server_name: str = "Veranda"
@@ -74,6 +80,18 @@ class Settings(BaseSettings):
     # Comma-separated, such as turn:chat.example.org:3478?transport=tcp.
     turn_urls: str | None = None
     turn_secret: SecretStr | None = None
+
+    @property
+    def database_pool_size(self) -> int:
+        """The most connections that one process opens."""
+        return min(self.database_max_connections // self.web_concurrency, MAX_DATABASE_POOL_SIZE)
+
+    @field_validator("web_concurrency")
+    @classmethod
+    def require_connection_per_worker(cls, value: int, info: ValidationInfo) -> int:
+        if value > info.data.get("database_max_connections", value):
+            raise ValueError("must not exceed DATABASE_MAX_CONNECTIONS")
+        return value
 
     @field_validator("s3_access_key_id")
     @classmethod
