@@ -39,6 +39,12 @@ def test_token_of_another_device_cannot_be_registered(alice, device):
     assert get_error(response) == (422, "validation_failed")
 
 
+def test_new_push_connection_replaces_the_previous_one(device):
+    sockets = [device.connect(), device.connect()]
+
+    assert [socket.is_connected(PUSH_NAMESPACE) for socket in sockets] == [False, True]
+
+
 def test_sign_out_revokes_the_push_connection(bob, device):
     socket = device.connect()
 

@@ -5,7 +5,11 @@ import pytest
 from tests.support.clients import SocketClient, get_json
 from veranda.auth.tokens import ACCESS_TOKEN_LIFETIME
 from veranda.core.database import commit_transaction
-from veranda.realtime.connections import renew_local_connections
+from veranda.realtime.connections import (
+    CONNECTION_LIFETIME,
+    MAX_CONNECTIONS_PER_USER,
+    renew_local_connections,
+)
 
 
 def run_heartbeat_once(app):
@@ -21,6 +25,29 @@ def test_handshake_without_a_valid_token_is_refused(app, auth):
 
 def test_handshake_with_a_refresh_token_is_refused(app, alice):
     assert not SocketClient(app, {"token": alice.refresh_token}).is_connected()
+
+
+@pytest.fixture
+def sockets_at_limit(alice, time_machine):
+    """Alice's sockets. The clock is stopped, so that their rows do not expire."""
+    time_machine.move_to(timedelta(), tick=False)
+    return [alice.connect_socket() for _ in range(MAX_CONNECTIONS_PER_USER)]
+
+
+def test_socket_beyond_the_limit_per_user_is_refused(alice, sockets_at_limit):
+    assert not alice.sign_in_on_new_device().connect_socket().is_connected()
+
+
+def test_closed_socket_does_not_count_towards_the_limit(alice, sockets_at_limit):
+    sockets_at_limit[0].disconnect()
+
+    assert alice.connect_socket().is_connected()
+
+
+def test_expired_connections_do_not_count_towards_the_limit(alice, sockets_at_limit, time_machine):
+    time_machine.shift(CONNECTION_LIFETIME * 2)
+
+    assert alice.connect_socket().is_connected()
 
 
 def test_event_after_token_expiry_is_refused(alice, dm_id, time_machine):

@@ -9,7 +9,7 @@ from functools import partial
 from hashlib import sha256
 
 from flask import Flask
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 
@@ -43,15 +43,15 @@ def register_device(identity: Identity, token: str) -> None:
 
 
 def open_push_connection(token: str) -> None:
-    device_id = db.session.scalar(
-        update(PushDevice)
-        .filter_by(token_hash=hash_token(token))
-        .values(socket_id=get_socket_id())
-        .returning(PushDevice.id)
+    """Replace the device's previous push connection, so that it has at most one."""
+    device = db.session.scalar(
+        select(PushDevice).filter_by(token_hash=hash_token(token)).with_for_update(key_share=True)
     )
-    if device_id is None:
+    if device is None:
         raise UnauthorizedError("push token is not registered")
-    get_socket_server().enter_room(get_socket_id(), device_id, namespace=PUSH_NAMESPACE)
+    disconnect_devices([device.id])
+    device.socket_id = get_socket_id()
+    get_socket_server().enter_room(get_socket_id(), device.id, namespace=PUSH_NAMESPACE)
 
 
 def disconnect_devices(device_ids: Collection[str]) -> None:

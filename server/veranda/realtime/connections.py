@@ -5,13 +5,13 @@ from datetime import timedelta
 from functools import partial
 
 from flask import request
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, insert, select, update
 from sqlalchemy.exc import IntegrityError
 
 from veranda.auth.tokens import Identity
 from veranda.core.clock import get_utc_now
-from veranda.core.database import db, is_any_of, run_after_commit
-from veranda.core.errors import UnauthorizedError
+from veranda.core.database import db, execute_prebuilt, is_any_of, run_after_commit
+from veranda.core.errors import RateLimitedError, UnauthorizedError
 from veranda.presence.service import is_user_online, publish_presence
 from veranda.realtime.models import Connection
 from veranda.realtime.server import get_socket_server, get_user_room
@@ -19,6 +19,16 @@ from veranda.users.service import lock_users
 
 HEARTBEAT_INTERVAL = timedelta(seconds=8)
 CONNECTION_LIFETIME = HEARTBEAT_INTERVAL * 3
+MAX_CONNECTIONS_PER_USER = 20
+
+SELECT_EXPIRY_TIMES = select(Connection.expires_at).filter_by(user_id=bindparam("user_id"))
+INSERT_CONNECTION = insert(Connection).values(
+    socket_id=bindparam("socket_id"),
+    user_id=bindparam("user_id"),
+    auth_session_id=bindparam("auth_session_id"),
+    expires_at=bindparam("expires_at"),
+)
+DELETE_CONNECTION = delete(Connection).filter_by(socket_id=bindparam("socket_id"))
 
 # The sockets of this worker process, by socket id.
 local_identities: dict[str, Identity] = {}
@@ -44,22 +54,28 @@ def set_socket_identity(identity: Identity) -> None:
 
 def open_connection(identity: Identity) -> None:
     lock_users([identity.user_id])
-    if not is_user_online(identity.user_id):
+    expiry_times = execute_prebuilt(SELECT_EXPIRY_TIMES, user_id=identity.user_id).scalars().all()
+    # The rows of a worker that died remain until a task deletes them.
+    if sum(expires_at > get_utc_now() for expires_at in expiry_times) >= MAX_CONNECTIONS_PER_USER:
+        raise RateLimitedError(f"user {identity.user_id} has {MAX_CONNECTIONS_PER_USER} sockets")
+    if not expiry_times:
         publish_presence(identity.user_id, is_online=True)
-    db.session.add(
-        Connection(
+    insert_connection(identity)
+    get_socket_server().enter_room(get_socket_id(), get_user_room(identity.user_id))
+    run_after_commit(partial(set_socket_identity, identity))
+
+
+def insert_connection(identity: Identity) -> None:
+    try:
+        execute_prebuilt(
+            INSERT_CONNECTION,
             socket_id=get_socket_id(),
             user_id=identity.user_id,
             auth_session_id=identity.auth_session_id,
             expires_at=get_utc_now() + CONNECTION_LIFETIME,
         )
-    )
-    try:
-        db.session.flush()
     except IntegrityError:
         raise UnauthorizedError("auth session ended during the handshake") from None
-    get_socket_server().enter_room(get_socket_id(), get_user_room(identity.user_id))
-    run_after_commit(partial(set_socket_identity, identity))
 
 
 def close_connection() -> None:
@@ -71,7 +87,7 @@ def close_connection() -> None:
 def delete_connection(socket_id: str, user_id: str) -> None:
     # Without the lock, two devices that disconnect together would each see the other as online.
     lock_users([user_id])
-    db.session.execute(delete(Connection).where(Connection.socket_id == socket_id))
+    execute_prebuilt(DELETE_CONNECTION, socket_id=socket_id)
     if not is_user_online(user_id):
         publish_presence(user_id, is_online=False)
 

@@ -2,12 +2,13 @@ from collections.abc import Collection
 
 from sqlalchemy import select
 
-from veranda.core.database import db, is_any_of_parameter
+from veranda.core.database import db, execute_prebuilt, is_any_of_parameter
 from veranda.core.errors import NotFoundError
 from veranda.users.models import IS_ACTIVE_USER, User
 from veranda.users.schemas import UserSummary
 
 SELECT_USERS = select(User).where(is_any_of_parameter(User.id, "user_ids")).order_by(User.id)
+LOCK_USERS = SELECT_USERS.with_only_columns(User.id).with_for_update(key_share=True)
 
 
 def get_user(user_id: str) -> User:
@@ -24,12 +25,7 @@ def list_user_summaries(user_ids: Collection[str]) -> list[UserSummary]:
 
 def lock_users(user_ids: Collection[str]) -> None:
     """Serialize transactions on `user_ids`. Rows are locked in id order to prevent deadlocks."""
-    db.session.execute(
-        select(User.id)
-        .where(User.id.in_(user_ids))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
-    )
+    execute_prebuilt(LOCK_USERS, user_ids=list(user_ids))
 
 
 def lock_user(user_id: str) -> User:
