@@ -26,7 +26,7 @@ def lost_channel_id(request, alice, bob, community):
 
 
 def test_device_is_told_to_drop_the_channel(bob, lost_channel_id):
-    assert bob.socket.get_events("sync.required") == [{}]
+    assert bob.socket.get_events("sync.required") == [{"maxDelayMs": 0}]
     assert bob.get_scope_state(lost_channel_id) is None
 
 

@@ -55,7 +55,7 @@ def test_rename_reaches_connected_members(alice, bob, community):
 
     alice.patch(community.path, {"name": "Summit Club"})
 
-    assert socket.get_events("community.update") == [{"communityId": community.id}]
+    assert socket.get_events("community.update") == [{"communityId": community.id, "maxDelayMs": 0}]
     assert list_community_names(bob) == ["Summit Club"]
 
 

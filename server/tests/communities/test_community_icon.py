@@ -2,6 +2,9 @@ from io import BytesIO
 
 from tests.support.clients import get_error, get_json
 from tests.support.images import encode_image
+from tests.support.transactions import count_held_connections, run_interleaved
+
+SAVE_PICTURE = "veranda.communities.service.save_uploaded_picture"
 
 
 def upload_icon(user, community):
@@ -17,6 +20,21 @@ def test_members_see_the_uploaded_icon(app, alice, bob, community):
 
 def test_only_the_owner_sets_the_icon(bob, community):
     assert get_error(upload_icon(bob, community)) == (403, "owner_only")
+
+
+def test_icon_is_decoded_outside_any_transaction(alice, community):
+    assert count_held_connections(lambda: upload_icon(alice, community), after=SAVE_PICTURE) == 0
+
+
+def test_icon_is_refused_when_ownership_is_transferred_during_decoding(app, alice, bob, community):
+    response, _ = run_interleaved(
+        app,
+        lambda: upload_icon(alice, community),
+        lambda: get_json(alice.put(f"{community.path}/owner", {"userId": bob.id})),
+        pause_after=SAVE_PICTURE,
+    )
+
+    assert get_error(response) == (403, "owner_only")
 
 
 def test_removing_the_icon_deletes_its_file(app, alice, community):

@@ -46,3 +46,24 @@ def test_distinct_reactions_are_limited(bob, message):
         set_reaction(bob, message, chr(ord("😀") + offset))
 
     assert get_error(set_reaction(bob, message, "👍")) == (409, "too_many_reactions")
+
+
+@pytest.fixture
+def full_message(bob, message, monkeypatch):
+    monkeypatch.setattr("veranda.messages.reactions.MAX_REACTIONS_PER_MESSAGE", 1)
+    set_reaction(bob, message, "👍")
+    return message
+
+
+def test_reaction_to_a_full_message_is_refused(alice, full_message):
+    assert get_error(set_reaction(alice, full_message, "👍")) == (409, "reactions_full")
+
+
+def test_refused_reaction_is_not_stored(alice, bob, dm_id, full_message):
+    set_reaction(alice, full_message, "👍")
+
+    assert alice.list_messages(dm_id)[0]["reactions"] == [{"emoji": "👍", "userIds": [bob.id]}]
+
+
+def test_reaction_to_a_full_message_can_be_repeated(bob, full_message):
+    assert set_reaction(bob, full_message, "👍").status_code == 200

@@ -55,7 +55,7 @@ def test_timeout_reaches_member_live(community, alice, bob):
 
     time_out_member(community, alice, bob)
 
-    assert socket.get_events("community.update") == [{"communityId": community.id}]
+    assert socket.get_events("community.update") == [{"communityId": community.id, "maxDelayMs": 0}]
 
 
 @pytest.mark.parametrize("remove_member", [kick_member, ban_member])

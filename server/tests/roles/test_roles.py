@@ -39,7 +39,7 @@ def test_edited_permissions_reach_the_roles_members(alice, bob, community):
 
     alice.patch(f"{community.path}/roles/{role_id}", {"permissions": ["kick"]})
 
-    assert socket.get_events("community.update") == [{"communityId": community.id}]
+    assert socket.get_events("community.update") == [{"communityId": community.id, "maxDelayMs": 0}]
     assert "kick" in community.get_view(bob)["permissions"]
 
 

@@ -11,7 +11,7 @@ from veranda.attachments.linking import discard_attachments
 from veranda.attachments.models import Attachment
 from veranda.audit.models import AuditEntry
 from veranda.channels.models import Channel
-from veranda.communities.changes import list_connected_member_ids
+from veranda.communities.changes import list_connected_member_ids, request_sync
 from veranda.communities.models import Membership, Timeout
 from veranda.conversations.groups import leave_group
 from veranda.conversations.models import Conversation, ConversationKind, ConversationMember
@@ -96,7 +96,7 @@ def erase_scope_content(user_id: str, scope_id: str) -> None:
         publish_event(SyncRequiredEvent(), conversation.member_ids)
     elif channel := db.session.get(Channel, scope_id):
         erase_channel_files(user_id, scope_id)
-        publish_event(SyncRequiredEvent(), list_connected_member_ids(channel.community_id))
+        request_sync(list_connected_member_ids(channel.community_id))
 
 
 def erase_reactions(user_id: str, scope_id: str) -> None:

@@ -18,7 +18,7 @@ from veranda.channels.schemas import (
 )
 from veranda.communities.access import (
     CommunityAccess,
-    lock_community_access,
+    lock_community_for_edit,
     require_community_permission,
 )
 from veranda.communities.changes import (
@@ -43,7 +43,7 @@ def list_visible_channels(access: CommunityAccess) -> list[ChannelSchema]:
 
 
 def create_channel(user_id: str, community_id: str, request: CreateChannelRequest) -> ChannelSchema:
-    access = lock_community_access(user_id, community_id)
+    access = lock_community_for_edit(user_id, community_id)
     require_community_permission(access, Permission.MANAGE_CHANNELS)
     channels = list_channels(community_id)
     if len(channels) >= MAX_CHANNELS_PER_COMMUNITY:
@@ -99,7 +99,7 @@ def reorder_channels(
     user_id: str, community_id: str, placements: Sequence[ChannelPlacement]
 ) -> None:
     """Apply `placements` in order. Channels that it omits go to the end of their categories."""
-    access = lock_community_access(user_id, community_id)
+    access = lock_community_for_edit(user_id, community_id)
     require_community_permission(access, Permission.MANAGE_CHANNELS)
     remaining_channels = {channel.id: channel for channel in list_channels(community_id)}
     placed_channels = []
@@ -134,7 +134,7 @@ def lock_managed_channel(
     user_id: str, community_id: str, channel_id: str
 ) -> tuple[Channel, CommunityAccess]:
     """Require `view_channel` and `manage_channels` in the channel itself."""
-    access = lock_community_access(user_id, community_id)
+    access = lock_community_for_edit(user_id, community_id)
     statement = select(Channel).filter_by(id=channel_id, community_id=community_id)
     channel = require_visible(access, db.session.scalars(statement).unique().first(), channel_id)
     require_channel_management(access, channel)

@@ -13,9 +13,12 @@ from veranda.communities.errors import HierarchyError, OwnerOnlyError, Permissio
 from veranda.communities.models import Community, Membership, Timeout
 from veranda.core.database import db
 from veranda.core.errors import NotFoundError
+from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.roles.models import Role
 from veranda.roles.permissions import Permission, PermissionRules, compute_permissions
 from veranda.scopes.errors import MissingPermissionError
+
+COMMUNITY_EDIT_LIMIT = RateLimit("edit_community", count=60, minutes=1)
 
 
 @dataclass(frozen=True)
@@ -105,6 +108,12 @@ def lock_community_access(user_id: str, community_id: str) -> CommunityAccess:
     """Like `get_community_access`, but the result stays true until the transaction ends."""
     lock_community(community_id)
     return get_community_access(user_id, community_id)
+
+
+def lock_community_for_edit(user_id: str, community_id: str) -> CommunityAccess:
+    """A rate-limited `lock_community_access`, for changes that every connected member refetches."""
+    enforce_rate_limit(COMMUNITY_EDIT_LIMIT, user_id)
+    return lock_community_access(user_id, community_id)
 
 
 def get_membership(community_id: str, user_id: str) -> Membership:

@@ -16,6 +16,12 @@ from veranda.presence.service import build_online_condition
 from veranda.realtime.events import publish_event
 from veranda.sync.schemas import SyncRequiredEvent
 
+# Devices spread their refetches over a period that grows with the number of connected members.
+MAX_UNDELAYED_RECIPIENT_COUNT = 30
+DELAY_PER_RECIPIENT_MS = 30
+# The interval of the app's periodic sync.
+MAX_DELAY_MS = 30_000
+
 access_changed = Signal(
     "Sent with a community id after permissions change. `user_id` is None for all members."
 )
@@ -27,16 +33,31 @@ def publish_access_change(community_id: str, user_id: str | None = None) -> None
     db.session.flush()
     access_changed.send(community_id, user_id=user_id)
     recipient_ids = [user_id] if user_id else list_connected_member_ids(community_id)
-    publish_event(CommunityUpdateEvent(community_id=community_id), recipient_ids)
-    publish_event(SyncRequiredEvent(), recipient_ids)
+    request_community_refetch(community_id, recipient_ids)
+    request_sync(recipient_ids)
     if user_id:
         publish_member_update(community_id, user_id)
 
 
 def publish_community_update(community_id: str) -> None:
     """Call after a change that affects nobody's access, such as a new name."""
-    event = CommunityUpdateEvent(community_id=community_id)
-    publish_event(event, list_connected_member_ids(community_id))
+    request_community_refetch(community_id, list_connected_member_ids(community_id))
+
+
+def request_community_refetch(community_id: str, recipient_ids: Sequence[str]) -> None:
+    max_delay_ms = compute_max_delay_ms(len(recipient_ids))
+    event = CommunityUpdateEvent(community_id=community_id, max_delay_ms=max_delay_ms)
+    publish_event(event, recipient_ids)
+
+
+def request_sync(recipient_ids: Sequence[str]) -> None:
+    event = SyncRequiredEvent(max_delay_ms=compute_max_delay_ms(len(recipient_ids)))
+    publish_event(event, recipient_ids)
+
+
+def compute_max_delay_ms(recipient_count: int) -> int:
+    delayed_count = max(0, recipient_count - MAX_UNDELAYED_RECIPIENT_COUNT)
+    return min(delayed_count * DELAY_PER_RECIPIENT_MS, MAX_DELAY_MS)
 
 
 def publish_member_update(community_id: str, user_id: str) -> None:

@@ -7,6 +7,8 @@ class CommunityUpdateEvent(ServerEvent):
     event_name = "community.update"
 
     community_id: str
+    # The device refetches at a random time within this delay.
+    max_delay_ms: int = 0
 
 
 class CommunityRemoveEvent(ServerEvent):

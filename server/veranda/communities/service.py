@@ -9,6 +9,7 @@ from veranda.communities.access import (
     get_community_access,
     get_membership,
     lock_community_access,
+    lock_community_for_edit,
     require_owner,
 )
 from veranda.communities.changes import (
@@ -17,6 +18,7 @@ from veranda.communities.changes import (
     list_connected_member_ids,
     publish_access_change,
     publish_community_update,
+    request_sync,
 )
 from veranda.communities.errors import CommunityNameMismatchError
 from veranda.communities.events import CommunityRemoveEvent
@@ -24,14 +26,13 @@ from veranda.communities.member_list import count_online_members
 from veranda.communities.membership import add_member
 from veranda.communities.models import Community, Membership
 from veranda.communities.schemas import CommunitySchema, CommunitySummary
-from veranda.core.database import db
+from veranda.core.database import db, release_connection
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.pictures.schemas import PictureUpload
 from veranda.pictures.service import delete_picture, save_uploaded_picture
 from veranda.realtime.events import publish_event
 from veranda.roles.service import create_everyone_role, serialize_role
 from veranda.scopes.service import create_scope
-from veranda.sync.schemas import SyncRequiredEvent
 
 CREATE_COMMUNITY_LIMIT = RateLimit("create_community", count=20, minutes=60)
 # Name, kind and category.
@@ -88,7 +89,7 @@ def get_community(user_id: str, community_id: str) -> CommunitySchema:
 
 
 def rename_community(owner_id: str, community_id: str, name: str) -> CommunitySummary:
-    access = lock_community_access(owner_id, community_id)
+    access = lock_community_for_edit(owner_id, community_id)
     require_owner(access)
     access.community.name = name
     record_audit_entry(access, AuditAction.COMMUNITY_RENAME, subject_name=name)
@@ -100,17 +101,27 @@ def set_community_icon(
     owner_id: str, community_id: str, upload: PictureUpload | None
 ) -> CommunitySummary:
     """Replace the icon with `upload`, or remove it if `upload` is None."""
-    access = lock_community_access(owner_id, community_id)
+    # Decoding is slow, so it precedes the lock.
+    icon_token = save_icon(owner_id, community_id, upload) if upload else None
+    access = lock_community_for_edit(owner_id, community_id)
     require_owner(access)
     delete_picture(access.community.icon_token)
-    access.community.icon_token = save_uploaded_picture(owner_id, upload) if upload else None
+    access.community.icon_token = icon_token
     record_audit_entry(access, AuditAction.COMMUNITY_ICON_UPDATE)
     publish_community_update(community_id)
     return CommunitySummary.model_validate(access.community)
 
 
+def save_icon(owner_id: str, community_id: str, upload: PictureUpload) -> str:
+    require_owner(get_community_access(owner_id, community_id))
+    release_connection()
+    # The community can change during the decoding, so the session must not reuse its copy.
+    db.session.expire_all()
+    return save_uploaded_picture(owner_id, upload)
+
+
 def transfer_ownership(owner_id: str, community_id: str, new_owner_id: str) -> None:
-    access = lock_community_access(owner_id, community_id)
+    access = lock_community_for_edit(owner_id, community_id)
     require_owner(access)
     access.community.owner_id = get_membership(community_id, new_owner_id).user_id
     record_audit_entry(access, AuditAction.OWNERSHIP_TRANSFER, target_user_id=new_owner_id)
@@ -129,4 +140,4 @@ def delete_community(owner_id: str, community_id: str, typed_name: str) -> None:
     db.session.flush()
     access_changed.send(community_id, user_id=None)
     publish_event(CommunityRemoveEvent(community_id=community_id), recipient_ids)
-    publish_event(SyncRequiredEvent(), recipient_ids)
+    request_sync(recipient_ids)

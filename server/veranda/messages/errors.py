@@ -11,6 +11,11 @@ class TooManyReactionsError(ApiError):
     code = "too_many_reactions"
 
 
+class ReactionsFullError(ApiError):
+    status_code = 409
+    code = "reactions_full"
+
+
 class SlowModeError(ApiError):
     status_code = 429
     code = "slow_mode"

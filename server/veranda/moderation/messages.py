@@ -10,7 +10,7 @@ from veranda.audit.service import record_audit_entry
 from veranda.channels.models import Channel
 from veranda.channels.visibility import list_visible_channel_ids
 from veranda.communities.access import CommunityAccess, get_community_access, get_membership
-from veranda.communities.changes import list_connected_member_ids
+from veranda.communities.changes import list_connected_member_ids, request_sync
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db, is_any_of
 from veranda.core.errors import NotFoundError
@@ -20,10 +20,8 @@ from veranda.messages.events import MessageDeleteEvent
 from veranda.messages.models import Message
 from veranda.moderation.access import require_moderator
 from veranda.moderation.schemas import MemberMessage
-from veranda.realtime.events import publish_event
 from veranda.roles.permissions import Permission
 from veranda.scopes.access import get_recipient_ids, get_scope_access, require_permission
-from veranda.sync.schemas import SyncRequiredEvent
 
 RECENT_MESSAGE_COUNT = 25
 # Refetches within this interval share one audit entry.
@@ -96,4 +94,4 @@ def purge_messages(community_id: str, author_id: str, since: datetime) -> None:
     ).all()
     for channel_id in channel_ids:
         erase_messages(channel_id, is_purged)
-    publish_event(SyncRequiredEvent(), list_connected_member_ids(community_id))
+    request_sync(list_connected_member_ids(community_id))

@@ -6,7 +6,7 @@ from veranda.channels.models import Channel, ChannelOverride
 from veranda.channels.ordering import list_channels
 from veranda.communities.access import (
     CommunityAccess,
-    lock_community_access,
+    lock_community_for_edit,
     require_community_permission,
     require_grantable,
     require_position_below,
@@ -20,7 +20,7 @@ def lock_managed_role(
     user_id: str, community_id: str, role_id: str
 ) -> tuple[Role, CommunityAccess]:
     """Require `manage_roles`, and that the role is below the user's highest."""
-    access = lock_community_access(user_id, community_id)
+    access = lock_community_for_edit(user_id, community_id)
     require_community_permission(access, Permission.MANAGE_ROLES)
     role = access.get_role(role_id)
     require_position_below(access, role.position)

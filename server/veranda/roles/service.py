@@ -6,7 +6,7 @@ from veranda.audit.models import AuditAction
 from veranda.audit.service import record_audit_entry
 from veranda.communities.access import (
     CommunityAccess,
-    lock_community_access,
+    lock_community_for_edit,
     require_community_permission,
     require_grantable,
     require_position_below,
@@ -50,7 +50,7 @@ def create_everyone_role(community_id: str) -> None:
 
 def create_role(user_id: str, community_id: str, request: CreateRoleRequest) -> RoleSchema:
     """Insert a role directly above @everyone."""
-    access = lock_community_access(user_id, community_id)
+    access = lock_community_for_edit(user_id, community_id)
     *custom_roles, everyone_role = access.roles
     require_community_permission(access, Permission.MANAGE_ROLES)
     require_position_below(access, everyone_role.position)

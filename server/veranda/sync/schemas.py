@@ -38,3 +38,6 @@ class SyncRequiredEvent(ServerEvent):
     """Asks the device to call GET /sync, after a change too large to send as events."""
 
     event_name = "sync.required"
+
+    # The device calls at a random time within this delay.
+    max_delay_ms: int = 0

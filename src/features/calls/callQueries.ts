@@ -5,6 +5,7 @@ import { TRANSIENT_QUERY_OPTIONS } from '@/account/queryPersistence';
 import type { Call } from '@/api/generated';
 import { refreshQueries, updateQuery } from '@/lib/queryUpdates';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
+import { subscribeWithJitter } from '@/realtime/subscribeWithJitter';
 
 import { isCallInProgress } from './session/sessionState';
 
@@ -35,7 +36,11 @@ export function startCallListUpdates(account: Account): Unsubscribe {
   return combineSubscriptions(
     connection.subscribe('call.ring', applyEvent),
     connection.subscribe('call.state', applyEvent),
-    connection.subscribe('sync.required', () => void refreshQueries(queryClient, queryKey)),
+    subscribeWithJitter(
+      connection,
+      'sync.required',
+      () => void refreshQueries(queryClient, queryKey),
+    ),
   );
 }
 

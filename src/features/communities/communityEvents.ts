@@ -5,6 +5,7 @@ import { subscribeToSyncResponses } from '@/features/sync/syncQueries';
 import type { SyncSnapshot } from '@/features/sync/syncSnapshot';
 import { updateQuery } from '@/lib/queryUpdates';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
+import { subscribeWithJitter } from '@/realtime/subscribeWithJitter';
 
 import { discardCommunity, getCommunityQuery, refreshCommunity } from './communityQueries';
 import { refreshMember } from './memberQueries';
@@ -12,7 +13,7 @@ import { refreshMember } from './memberQueries';
 export function subscribeToCommunityEvents(account: Account): Unsubscribe {
   const { connection, queryClient } = account;
   return combineSubscriptions(
-    connection.subscribe('community.update', ({ communityId }) => {
+    subscribeWithJitter(connection, 'community.update', ({ communityId }) => {
       void refreshCommunity(account, communityId);
     }),
     connection.subscribe('community.remove', ({ communityId }) =>

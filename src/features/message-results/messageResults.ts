@@ -7,6 +7,7 @@ import { useBlockedUserIds } from '@/features/privacy/blocks';
 import { subscribeToSyncResponses } from '@/features/sync/syncQueries';
 import { refreshQueries } from '@/lib/queryUpdates';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
+import { subscribeWithJitter } from '@/realtime/subscribeWithJitter';
 
 /** A search result, pin or activity item. */
 export type MessageResult = { message: Message };
@@ -59,7 +60,7 @@ export function subscribeToResultChanges(account: Account, queryKey: QueryKey): 
     subscribeToMissedDeletions(account, (tombstone) =>
       removeResults(({ id }) => id === tombstone.id),
     ),
-    connection.subscribe('sync.required', refreshResults),
+    subscribeWithJitter(connection, 'sync.required', refreshResults),
     subscribeToSyncResponses(account, ({ scopes, cacheVersion }, previous) => {
       if (previous && cacheVersion !== previous.cacheVersion) {
         void queryClient.resetQueries({ queryKey });

@@ -11,6 +11,7 @@ import { subscribeToMissedDeletions } from '@/features/messages/missedDeletions'
 import { defineQuery, type QueryDefinition } from '@/lib/defineQuery';
 import { refreshQueries, updateQuery } from '@/lib/queryUpdates';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
+import { subscribeWithJitter } from '@/realtime/subscribeWithJitter';
 
 export function getPinsQuery({ api }: Account, scopeId: string): QueryDefinition<Message[]> {
   return defineQuery({
@@ -43,7 +44,7 @@ export function subscribeToPinEvents(account: Account): Unsubscribe {
     subscribeToMessages(account, (message) => updatePins(account, message)),
     subscribeToMissedDeletions(account, (tombstone) => updatePins(account, tombstone)),
     // A bulk deletion sends no event for each message.
-    account.connection.subscribe('sync.required', () => refreshAllPins(account)),
+    subscribeWithJitter(account.connection, 'sync.required', () => refreshAllPins(account)),
   );
 }
 

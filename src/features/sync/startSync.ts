@@ -6,6 +6,7 @@ import type { Account } from '@/account/Account';
 import type { PresenceEvent } from '@/api/generated';
 import { refreshQueries, updateQuery } from '@/lib/queryUpdates';
 import { combineSubscriptions, type Unsubscribe } from '@/lib/subscriptions';
+import { subscribeWithJitter } from '@/realtime/subscribeWithJitter';
 
 import { receiveScopeState } from './scopeStateUpdates';
 import { getSyncQuery, requestSync, subscribeToSyncResponses } from './syncQueries';
@@ -27,7 +28,7 @@ export function startSync(account: Account): Unsubscribe {
       discardInvalidQueries(account, snapshot, previous),
     ),
     new QueryObserver(queryClient, getSyncQuery(account)).subscribe(noop),
-    connection.subscribe('sync.required', () => requestSync(account)),
+    subscribeWithJitter(connection, 'sync.required', () => requestSync(account)),
     connection.subscribe('scope.read', ({ state }) => receiveScopeState(account, state)),
     connection.subscribe('presence', (event) => applyPresence(account, event)),
   );

@@ -61,4 +61,5 @@ export const chatErrors = {
   timed_out: "You can't do that while you're timed out.",
   message_deleted: 'That message has been deleted.',
   too_many_reactions: 'A message can have up to 20 different reactions.',
+  reactions_full: 'This message has reached its limit of 1,000 reactions.',
 };
