@@ -37,10 +37,16 @@ def test_ack_equals_the_stored_message(alice, bob, dm_id):
     assert bob.list_messages(dm_id) == [message]
 
 
-def test_send_to_a_dm_runs_three_statements(alice, dm_id, count_queries):
+def test_send_to_a_dm_runs_two_statements(alice, dm_id, count_queries):
     alice.send_message(dm_id)
 
-    assert count_queries(lambda: alice.send_message(dm_id)) == 3
+    assert count_queries(lambda: alice.send_message(dm_id)) == 2
+
+
+def test_send_to_a_channel_runs_three_statements(bob, community, count_queries):
+    bob.send_message(community.general_id)
+
+    assert count_queries(lambda: bob.send_message(community.general_id)) == 3
 
 
 def test_repeated_send_returns_the_stored_message(alice, dm_id):

@@ -1,7 +1,9 @@
 """Fixtures that tests of every domain use."""
 
+from unittest.mock import patch
+
 import pytest
-from sqlalchemy import Engine, event
+from psycopg import Cursor
 
 from tests.support.communities import CommunityFactory
 from tests.support.factories import create_friendship, open_dm
@@ -40,19 +42,13 @@ def community(alice, bob):
 @pytest.fixture
 def count_queries():
     """A function that calls its argument and returns the number of SQL statements executed."""
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_rest):
-        statements.append(statement)
 
     def count_queries(function):
-        statements.clear()
-        function()
-        return len(statements)
+        with patch.object(Cursor, "execute", autospec=True, side_effect=Cursor.execute) as execute:
+            function()
+        return execute.call_count
 
-    event.listen(Engine, "before_cursor_execute", record_statement)
-    yield count_queries
-    event.remove(Engine, "before_cursor_execute", record_statement)
+    return count_queries
 
 
 @pytest.fixture

@@ -14,7 +14,7 @@ def record_audit_entry(
 ) -> None:
     db.session.add(
         AuditEntry(
-            community_id=access.membership.community_id,
+            community_id=access.community_id,
             action=action,
             actor_id=access.user_id,
             target_user_id=target_user_id,

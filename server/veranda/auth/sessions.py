@@ -6,10 +6,11 @@ from sqlalchemy import ColumnElement, bindparam, delete, exists, select
 from veranda.auth.errors import AccountSuspendedError, InvalidCredentialsError
 from veranda.auth.models import AuthSession
 from veranda.auth.schemas import SignInResult, TokenPair
-from veranda.auth.tokens import Identity, decode_claims, issue_tokens
+from veranda.auth.tokens import Identity, decode_claims, issue_tokens, verify_access_token
 from veranda.core.clock import get_utc_now
-from veranda.core.database import db, execute_prebuilt
+from veranda.core.database import db
 from veranda.core.errors import UnauthorizedError
+from veranda.core.prebuilt import fetch_scalar
 from veranda.realtime.connections import disconnect_auth_sessions
 from veranda.users.models import User
 from veranda.users.schemas import CurrentUser
@@ -35,10 +36,10 @@ def start_auth_session(user: User, device_name: str) -> SignInResult:
 
 
 def authenticate_access_token(token: str) -> Identity:
-    claims = decode_claims(token, "access")
-    if not execute_prebuilt(SELECT_SESSION_EXISTS, auth_session_id=claims["sid"]).scalar():
+    identity = verify_access_token(token)
+    if not fetch_scalar(SELECT_SESSION_EXISTS, auth_session_id=identity.auth_session_id):
         raise UnauthorizedError("auth session has ended")
-    return Identity(claims["sub"], claims["sid"], claims["exp"])
+    return identity
 
 
 def refresh_auth_session(refresh_token: str) -> TokenPair:

@@ -1,8 +1,10 @@
 import time
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from typing import Any, Literal
 
+from flask import current_app
 from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
@@ -45,6 +47,20 @@ def issue_tokens(auth_session: AuthSession) -> TokenPair:
         ),
         expires_in_seconds=int(ACCESS_TOKEN_LIFETIME.total_seconds()),
     )
+
+
+def verify_access_token(token: str) -> Identity:
+    identity = decode_identity(token, current_app.secret_key)
+    if identity.is_expired:
+        raise UnauthorizedError("access token is invalid or expired")
+    return identity
+
+
+@lru_cache(maxsize=4096)
+def decode_identity(token: str, _secret_key: object) -> Identity:
+    """A client repeats its token with every request, so each signature is checked once."""
+    claims = decode_claims(token, "access")
+    return Identity(claims["sub"], claims["sid"], claims["exp"])
 
 
 def decode_claims(token: str, expected_type: Literal["access", "refresh"]) -> dict[str, Any]:

@@ -33,7 +33,7 @@ PERMISSION_BY_SOURCE = {
 
 def get_call_access(user_id: str, scope_id: str) -> ScopeAccess:
     access = get_scope_access(user_id, scope_id)
-    if isinstance(access, ChannelAccess) and access.channel.kind != ChannelKind.VOICE:
+    if isinstance(access, ChannelAccess) and access.kind != ChannelKind.VOICE:
         raise ForbiddenError(f"channel {scope_id} is not a voice channel")
     require_permission(access, Permission.CONNECT)
     return access

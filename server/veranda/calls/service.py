@@ -88,7 +88,7 @@ def create_call(access: ScopeAccess, kind: CallKind) -> Call:
         scope_id=access.scope_id, caller_id=access.user_id, kind=kind, state=CallState.RINGING
     )
     if isinstance(access, ChannelAccess):
-        call.community_id = access.channel.community_id
+        call.community_id = access.community_id
         call.state = CallState.ACTIVE
         call.answered_at = get_utc_now()
     db.session.add(call)

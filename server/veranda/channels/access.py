@@ -1,39 +1,43 @@
-"""Resolves a member's permissions in channels, in two queries for any number of channels."""
+"""Resolves a member's permissions in channels, in one query for any number of channels."""
 
-from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 
-from sqlalchemy import ColumnElement, Executable, Select, and_, bindparam, func, select
+from sqlalchemy import ColumnElement, and_, bindparam, func, select
 
-from veranda.channels.models import Channel
+from veranda.channels.models import Channel, ChannelKind
+from veranda.channels.rules import ROLES_JSON, RULE_COLUMNS, parse_rules, roles_adapter
 from veranda.communities.models import Community, Membership, Timeout
 from veranda.core.clock import get_utc_now
-from veranda.core.database import db, execute_prebuilt, is_any_of_parameter
+from veranda.core.database import db
+from veranda.core.prebuilt import fetch_rows
 from veranda.presence.service import build_online_condition
-from veranda.roles.models import Role
+from veranda.privacy.policy import HIDDEN_USER_IDS
 from veranda.roles.permissions import Override, Permission, PermissionRules, compute_permissions
+from veranda.scopes.models import Scope
 
 
 @dataclass(frozen=True)
 class ChannelAccess:
     """Proof that a member may view a channel."""
 
-    channel: Channel
-    membership: Membership
+    scope_id: str
+    user_id: str
+    name: str
+    kind: ChannelKind
+    slow_mode_seconds: int
     rules: PermissionRules
     permissions: frozenset[Permission]
     # None unless a timeout is in force.
     timeout_until: datetime | None
+    revision: int
+    hidden_user_ids: set[str]
 
     @property
-    def scope_id(self) -> str:
-        return self.channel.id
-
-    @property
-    def user_id(self) -> str:
-        return self.membership.user_id
+    def community_id(self) -> str:
+        return self.rules.community_id
 
 
 def build_active_timeout_condition() -> ColumnElement[bool]:
@@ -46,7 +50,18 @@ def build_active_timeout_condition() -> ColumnElement[bool]:
 
 
 SELECT_MEMBER_CHANNELS = (
-    select(Channel, Membership, Community.owner_id, Timeout.ends_at)
+    select(
+        Channel.id,
+        Channel.name,
+        Channel.kind,
+        Channel.slow_mode_seconds,
+        *RULE_COLUMNS,
+        Membership.role_ids,
+        Timeout.ends_at,
+        Scope.revision,
+        HIDDEN_USER_IDS,
+    )
+    .join_from(Channel, Scope)
     .join(Community, Community.id == Channel.community_id)
     .join(Membership, Membership.community_id == Channel.community_id)
     .outerjoin(Timeout, build_active_timeout_condition())
@@ -54,9 +69,6 @@ SELECT_MEMBER_CHANNELS = (
     .order_by(Channel.position, Channel.id)
 )
 SELECT_MEMBER_CHANNEL = SELECT_MEMBER_CHANNELS.where(Channel.id == bindparam("channel_id"))
-SELECT_ROLE_PERMISSIONS = select(Role.community_id, Role.id, Role.permissions).where(
-    is_any_of_parameter(Role.community_id, "community_ids")
-)
 IS_OWNER = (Membership.user_id == bindparam("owner_id")).label("is_owner")
 SELECT_MEMBER_GROUPS = (
     select(Membership.role_ids, IS_OWNER, func.array_agg(Membership.user_id))
@@ -68,37 +80,35 @@ SELECT_ONLINE_MEMBER_GROUPS = SELECT_MEMBER_GROUPS.where(build_online_condition(
 
 def list_channel_access(user_id: str, *conditions: ColumnElement[bool]) -> list[ChannelAccess]:
     """Return the channels that match `conditions` and that `user_id` may view."""
-    return fetch_channel_access(SELECT_MEMBER_CHANNELS.where(*conditions), user_id)
+    rows = db.session.execute(SELECT_MEMBER_CHANNELS.where(*conditions), {"user_id": user_id})
+    return filter_visible_channels(rows, user_id)
 
 
 def find_channel_access(user_id: str, channel_id: str) -> ChannelAccess | None:
-    channels = fetch_channel_access(SELECT_MEMBER_CHANNEL, user_id, channel_id=channel_id)
+    rows = fetch_rows(SELECT_MEMBER_CHANNEL, user_id=user_id, channel_id=channel_id)
+    channels = filter_visible_channels(rows, user_id)
     return channels[0] if channels else None
 
 
-def fetch_channel_access(
-    statement: Select[Channel, Membership, str, datetime], user_id: str, **parameters: str
-) -> list[ChannelAccess]:
-    rows = db.session.execute(statement, {"user_id": user_id, **parameters}).unique().all()
-    role_permissions = get_role_permissions({channel.community_id for channel, *_ in rows})
-    visible_channels = []
-    for channel, membership, owner_id, timeout_until in rows:
-        rules = build_channel_rules(channel, owner_id, role_permissions[channel.community_id])
-        permissions = compute_permissions(rules, membership.role_ids, is_owner=user_id == owner_id)
-        if Permission.VIEW_CHANNEL in permissions:
-            visible_channels.append(
-                ChannelAccess(channel, membership, rules, permissions, timeout_until)
-            )
-    return visible_channels
+def filter_visible_channels(rows: Iterable[Any], user_id: str) -> list[ChannelAccess]:
+    channels = [build_channel_access(row, user_id) for row in rows]
+    return [access for access in channels if Permission.VIEW_CHANNEL in access.permissions]
 
 
-def get_role_permissions(community_ids: Collection[str]) -> dict[str, dict[str, list[Permission]]]:
-    """Return each role's permissions, by community id and then role id."""
-    rows = execute_prebuilt(SELECT_ROLE_PERMISSIONS, community_ids=list(community_ids))
-    role_permissions: dict[str, dict[str, list[Permission]]] = defaultdict(dict)
-    for community_id, role_id, permissions in rows:
-        role_permissions[community_id][role_id] = permissions
-    return role_permissions
+def build_channel_access(row: Any, user_id: str) -> ChannelAccess:
+    rules = parse_rules(row)
+    return ChannelAccess(
+        scope_id=row.id,
+        user_id=user_id,
+        name=row.name,
+        kind=ChannelKind(row.kind),
+        slow_mode_seconds=row.slow_mode_seconds,
+        rules=rules,
+        permissions=compute_permissions(rules, row.role_ids, is_owner=user_id == rules.owner_id),
+        timeout_until=row.ends_at,
+        revision=row.revision,
+        hidden_user_ids=set(row.hidden_user_ids),
+    )
 
 
 def build_channel_rules(
@@ -110,20 +120,30 @@ def build_channel_rules(
 
 def list_viewer_ids(rules: PermissionRules, *conditions: ColumnElement[bool]) -> list[str]:
     """Return the members who match `conditions` and may view the channel that has `rules`."""
-    return fetch_viewer_ids(SELECT_MEMBER_GROUPS.where(*conditions), rules)
+    parameters = {"community_id": rules.community_id, "owner_id": rules.owner_id}
+    member_groups = db.session.execute(SELECT_MEMBER_GROUPS.where(*conditions), parameters)
+    return filter_viewer_ids(member_groups, rules)
 
 
 def list_online_viewer_ids(rules: PermissionRules) -> list[str]:
-    return fetch_viewer_ids(SELECT_ONLINE_MEMBER_GROUPS, rules)
-
-
-def fetch_viewer_ids(statement: Executable, rules: PermissionRules) -> list[str]:
-    member_groups = execute_prebuilt(
-        statement, community_id=rules.community_id, owner_id=rules.owner_id
+    member_groups = fetch_rows(
+        SELECT_ONLINE_MEMBER_GROUPS, community_id=rules.community_id, owner_id=rules.owner_id
     )
+    return filter_viewer_ids(member_groups, rules)
+
+
+def filter_viewer_ids(member_groups: Iterable[Any], rules: PermissionRules) -> list[str]:
     return [
         user_id
         for role_ids, is_owner, user_ids in member_groups
         if Permission.VIEW_CHANNEL in compute_permissions(rules, role_ids, is_owner=is_owner)
         for user_id in user_ids
     ]
+
+
+def get_role_permissions(community_ids: list[str]) -> dict[str, dict[str, list[Permission]]]:
+    """Return each role's permissions, by community id and then role id."""
+    rows = db.session.execute(
+        select(Community.id, ROLES_JSON).where(Community.id.in_(community_ids))
+    )
+    return {row.id: roles_adapter.validate_json(row.roles_json) for row in rows}

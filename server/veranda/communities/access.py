@@ -33,6 +33,10 @@ class CommunityAccess:
     timeout_until: datetime | None
 
     @property
+    def community_id(self) -> str:
+        return self.community.id
+
+    @property
     def user_id(self) -> str:
         return self.membership.user_id
 

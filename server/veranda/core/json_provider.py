@@ -1,8 +1,21 @@
 from typing import Any
 
+from apiflask.schema_adapters import registry
+from apiflask.schema_adapters.pydantic import PydanticAdapter
 from flask import Response
 from flask.json.provider import DefaultJSONProvider
+from pydantic import BaseModel
 from pydantic_core import to_json
+
+
+class ModelOutputAdapter(PydanticAdapter):
+    """Passes a response model to `JsonProvider` as it is. APIFlask would copy it into dicts."""
+
+    def serialize_output(self, data: Any, many: bool = False) -> Any:
+        return data if isinstance(data, BaseModel) else super().serialize_output(data, many)
+
+
+registry.register("pydantic", ModelOutputAdapter)
 
 
 class JsonProvider(DefaultJSONProvider):

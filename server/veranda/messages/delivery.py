@@ -46,19 +46,23 @@ def publish_message_row(
     event_class: MessageEventClass,
     row: MessageRow,
     recipient_ids: Collection[str],
-    *,
-    may_have_blocks: bool = True,
+    author_hidden_ids: set[str] | None = None,
 ) -> PublishedMessage:
-    """Send the message to each recipient as that recipient's blocks let them see it."""
+    """Send the message to each recipient as that recipient's blocks let them see it.
+
+    `author_hidden_ids`, the users who have a block with the author, can save a query.
+    """
     (serialized,) = serialize_rows([row])
     involved_ids = get_involved_user_ids(serialized)
-    published = PublishedMessage(
-        serialized, get_hidden_user_ids_by_viewer(involved_ids) if may_have_blocks else {}
-    )
-    filtered_ids = published.hidden_ids_by_viewer.keys() & recipient_ids
+    if author_hidden_ids is not None and involved_ids == {serialized.author_id}:
+        hidden_ids_by_viewer = dict.fromkeys(author_hidden_ids, involved_ids)
+    else:
+        hidden_ids_by_viewer = get_hidden_user_ids_by_viewer(involved_ids)
+    published = PublishedMessage(serialized, hidden_ids_by_viewer)
+    filtered_ids = hidden_ids_by_viewer.keys() & recipient_ids
     publish_event(event_class(message=serialized), set(recipient_ids) - filtered_ids)
     for viewer_id in filtered_ids:
-        visible = apply_blocks(serialized, published.hidden_ids_by_viewer[viewer_id])
+        visible = apply_blocks(serialized, hidden_ids_by_viewer[viewer_id])
         if visible:
             publish_event(event_class(message=visible), [viewer_id])
         else:

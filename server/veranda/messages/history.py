@@ -1,9 +1,10 @@
 from collections.abc import Collection
 
-from sqlalchemy import Executable, bindparam, select, true
+from sqlalchemy import ClauseElement, bindparam, select, true
 from sqlalchemy.orm import aliased
 
 from veranda.core.database import db, is_any_of
+from veranda.core.prebuilt import fetch_dicts
 from veranda.core.schemas import MAX_COUNTER
 from veranda.messages.lookup import build_unblocked_condition
 from veranda.messages.models import Message
@@ -11,14 +12,12 @@ from veranda.messages.schemas import HistoryQuery, MessageChanges, MessagePage, 
 from veranda.messages.serialization import (
     SERIALIZED_COLUMNS,
     MessageRow,
-    fetch_message_rows,
     serialize_for_viewer,
-    serialize_rows_for_viewer,
+    serialize_visible_rows,
 )
 from veranda.scopes.access import ScopeAccess, get_scope_access
 from veranda.scopes.models import Scope
-from veranda.scopes.service import get_revision
-from veranda.users.service import list_user_summaries
+from veranda.users.summaries import list_user_summaries
 
 MAX_CHANGE_COUNT = 200
 
@@ -41,8 +40,6 @@ SELECT_CHANGED = SELECT_VISIBLE.where(Message.revision > bindparam("anchor")).or
 
 def list_messages(user_id: str, scope_id: str, query: HistoryQuery) -> MessagePage:
     access = get_scope_access(user_id, scope_id)
-    # Read the revision first: a change that commits later is then repeated by sync, not missed.
-    revision = get_revision(scope_id)
     if query.around is not None:
         older, has_older = fetch_older(access, query.around, query.limit // 2)
         newer_limit = query.limit - len(older)
@@ -56,9 +53,10 @@ def list_messages(user_id: str, scope_id: str, query: HistoryQuery) -> MessagePa
         rows, has_older = fetch_older(access, before, query.limit)
         has_newer = query.before is not None
     return MessagePage(
-        messages=serialize_rows_for_viewer(rows, user_id),
+        messages=serialize_visible_rows(rows, access.hidden_user_ids),
         authors=list_user_summaries({row["author_id"] for row in rows}),
-        revision=revision,
+        # Read before the rows, so sync repeats a change that committed in between.
+        revision=access.revision,
         has_older=has_older,
         has_newer=has_newer,
     )
@@ -66,11 +64,10 @@ def list_messages(user_id: str, scope_id: str, query: HistoryQuery) -> MessagePa
 
 def list_changes(user_id: str, scope_id: str, since_revision: int) -> MessageChanges:
     access = get_scope_access(user_id, scope_id)
-    revision = get_revision(scope_id)
     rows, has_more = fetch_page(SELECT_CHANGED, access, since_revision, MAX_CHANGE_COUNT)
     return MessageChanges(
-        messages=serialize_rows_for_viewer(rows, user_id),
-        revision=rows[-1]["revision"] if has_more else revision,
+        messages=serialize_visible_rows(rows, access.hidden_user_ids),
+        revision=rows[-1]["revision"] if has_more else access.revision,
         has_more=has_more,
     )
 
@@ -99,10 +96,10 @@ def fetch_older(access: ScopeAccess, before: int, limit: int) -> tuple[list[Mess
 
 
 def fetch_page(
-    statement: Executable, access: ScopeAccess, anchor: int, limit: int
+    statement: ClauseElement, access: ScopeAccess, anchor: int, limit: int
 ) -> tuple[list[MessageRow], bool]:
     """Return up to `limit` messages beyond `anchor`, and whether there are more."""
-    rows = fetch_message_rows(
+    rows = fetch_dicts(
         statement,
         scope_id=access.scope_id,
         viewer_id=access.user_id,

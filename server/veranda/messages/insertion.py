@@ -1,17 +1,18 @@
 from typing import Any
 
-from sqlalchemy import Executable, bindparam, select
-from sqlalchemy.dialects.postgresql import insert
+from psycopg.rows import dict_row
+from sqlalchemy import ClauseElement, bindparam, insert, select
 
 from veranda.core.clock import get_utc_now
 from veranda.core.errors import NotFoundError
 from veranda.core.ids import generate_id
+from veranda.core.prebuilt import run_statement
 from veranda.messages.models import Message
-from veranda.messages.serialization import SERIALIZED_COLUMNS, MessageRow, fetch_message_rows
+from veranda.messages.serialization import SERIALIZED_COLUMNS, MessageRow
 from veranda.scopes.service import INCREMENT_REVISION, scope_revised
 
 
-def build_insert_statement() -> Executable:
+def build_insert_statement() -> ClauseElement:
     """Reserve the scope's next revision and insert the message, in one round trip."""
     scope = INCREMENT_REVISION.values(activity_id=bindparam("message_id")).cte("revised_scope")
     parameter_columns = [
@@ -35,7 +36,6 @@ def build_insert_statement() -> Executable:
     return (
         insert(Message)
         .from_select(list(values), select(*values.values()))
-        .on_conflict_do_nothing(index_elements=["author_id", "client_message_id"])
         .returning(*SERIALIZED_COLUMNS)
     )
 
@@ -43,12 +43,12 @@ def build_insert_statement() -> Executable:
 INSERT_MESSAGE = build_insert_statement()
 
 
-def insert_message(scope_id: str, **columns: Any) -> MessageRow:
+def insert_message(scope_id: str, *, is_final_write: bool = False, **columns: Any) -> MessageRow:
     """Append a message to the scope. A column that is left out is NULL."""
-    rows = fetch_message_rows(
-        INSERT_MESSAGE, message_id=generate_id(), scope_id=scope_id, **columns
-    )
-    if not rows:
-        raise NotFoundError(f"scope {scope_id} was deleted, or client_message_id is already stored")
+    parameters = {"message_id": generate_id(), "scope_id": scope_id, **columns}
+    cursor = run_statement(INSERT_MESSAGE, parameters, dict_row, is_final_write=is_final_write)
+    row: MessageRow | None = cursor.fetchone()
+    if row is None:
+        raise NotFoundError(f"scope {scope_id} not found")
     scope_revised.send(scope_id)
-    return rows[0]
+    return row

@@ -3,6 +3,7 @@ from collections.abc import Collection
 from datetime import timedelta
 
 from sqlalchemy import func, select
+from sqlalchemy.exc import IntegrityError
 
 from veranda.attachments.linking import attach_uploads
 from veranda.channels.access import ChannelAccess
@@ -11,7 +12,7 @@ from veranda.core.clock import get_utc_now
 from veranda.core.database import db, rollback_transaction
 from veranda.core.errors import ApiError, ForbiddenError, NotFoundError
 from veranda.core.ids import generate_id
-from veranda.core.rate_limits import RateLimit, enforce_rate_limit
+from veranda.core.rate_limits import RateLimit, enforce_worker_rate_limit
 from veranda.messages.delivery import publish_message_row
 from veranda.messages.errors import SlowModeError
 from veranda.messages.events import MessageNewEvent
@@ -24,7 +25,6 @@ from veranda.messages.serialization import convert_to_row
 from veranda.messages.system_events import SystemEvent
 from veranda.roles.permissions import Permission
 from veranda.scopes.access import (
-    ConversationAccess,
     ScopeAccess,
     get_recipient_ids,
     get_scope_access,
@@ -42,9 +42,8 @@ def send_message(author_id: str, request: SendMessageRequest) -> MessageSchema:
     access = get_scope_access(author_id, request.scope_id)
     try:
         return send_new_message(access, request)
-    except ApiError:
+    except (ApiError, IntegrityError):
         # A repeat fails at the insert, or at a check that has changed since the first attempt.
-        # The rollback releases any revision that it reserved.
         rollback_transaction()
         stored_id = find_stored_message_id(author_id, request.client_message_id)
         if stored_id is None:
@@ -60,15 +59,18 @@ def find_stored_message_id(author_id: str, client_message_id: str) -> str | None
 
 def send_new_message(access: ScopeAccess, request: SendMessageRequest) -> MessageSchema:
     author_id = access.user_id
-    enforce_rate_limit(SEND_LIMIT, author_id)
+    enforce_worker_rate_limit(SEND_LIMIT, author_id)
     require_send_access(access)
     if request.attachment_ids:
         require_permission(access, Permission.ATTACH_FILES)
     if isinstance(access, ChannelAccess):
         enforce_slow_mode(access)
     reply_to = get_reply_target(request)
+    recipient_ids = get_recipient_ids(access)
     row = insert_message(
         request.scope_id,
+        # A query between the commit and the event would let the next revision's event overtake it.
+        is_final_write=not request.attachment_ids and not reply_to,
         author_id=author_id,
         client_message_id=request.client_message_id,
         body=request.body,
@@ -80,11 +82,7 @@ def send_new_message(access: ScopeAccess, request: SendMessageRequest) -> Messag
         message = db.session.get_one(Message, row["id"])
         attach_uploads(message, request.attachment_ids)
         row = convert_to_row(message)
-    # `require_send_access` has refused a DM whose members have a block.
-    is_dm = isinstance(access, ConversationAccess) and access.dm_partner_id is not None
-    published = publish_message_row(
-        MessageNewEvent, row, get_recipient_ids(access), may_have_blocks=not is_dm
-    )
+    published = publish_message_row(MessageNewEvent, row, recipient_ids, access.hidden_user_ids)
     return published.get_view(author_id)
 
 
@@ -107,14 +105,14 @@ def post_system_message(
 
 
 def require_send_access(access: ScopeAccess) -> None:
-    if isinstance(access, ChannelAccess) and access.channel.kind != ChannelKind.TEXT:
+    if isinstance(access, ChannelAccess) and access.kind != ChannelKind.TEXT:
         raise ForbiddenError(f"channel {access.scope_id} is not a text channel")
     require_permission(access, Permission.SEND_MESSAGES)
     require_participation(access)
 
 
 def enforce_slow_mode(access: ChannelAccess) -> None:
-    interval = timedelta(seconds=access.channel.slow_mode_seconds)
+    interval = timedelta(seconds=access.slow_mode_seconds)
     if not interval or Permission.MANAGE_MESSAGES in access.permissions:
         return
     lock_scope(access.scope_id)
@@ -126,7 +124,7 @@ def enforce_slow_mode(access: ChannelAccess) -> None:
     if last_sent_at:
         remaining = last_sent_at + interval - get_utc_now()
         raise SlowModeError(
-            f"slow_mode_seconds is {access.channel.slow_mode_seconds}",
+            f"slow_mode_seconds is {access.slow_mode_seconds}",
             retry_after_seconds=max(1, math.ceil(remaining.total_seconds())),
         )
 

@@ -4,11 +4,13 @@ from collections import defaultdict
 from collections.abc import Collection, Sequence
 from typing import Any
 
-from sqlalchemy import Executable, func, inspect, select
+from pydantic import TypeAdapter
+from sqlalchemy import func, inspect, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from veranda.attachments.linking import get_attachments
-from veranda.core.database import db, execute_prebuilt, is_any_of, is_any_of_parameter
+from veranda.core.database import is_any_of_parameter
+from veranda.core.prebuilt import fetch_rows
 from veranda.messages.models import Message, Reaction
 from veranda.messages.schemas import MessageSchema, ReactionSchema, ReplyPreview
 from veranda.privacy.policy import get_hidden_user_ids
@@ -27,28 +29,28 @@ SELECT_REACTIONS = (
     .group_by(Reaction.message_id, Reaction.emoji)
     .order_by(func.min(Reaction.created_at))
 )
+SELECT_REPLY_PREVIEWS = select(
+    *(column for column in inspect(Message).columns if column.key in ReplyPreview.model_fields)
+).where(is_any_of_parameter(Message.id, "message_ids"))
 
 # The values of `SERIALIZED_COLUMNS`, by column name.
 MessageRow = dict[str, Any]
+
+message_list_adapter = TypeAdapter(list[MessageSchema])
 
 
 def convert_to_row(message: Message) -> MessageRow:
     return {column.key: getattr(message, column.key) for column in SERIALIZED_COLUMNS}
 
 
-def fetch_message_rows(statement: Executable, **parameters: object) -> list[MessageRow]:
-    """Execute a prebuilt `statement` that returns `SERIALIZED_COLUMNS`."""
-    result = execute_prebuilt(statement, **parameters)
-    names = list(result.keys())
-    return [dict(zip(names, row, strict=True)) for row in result.all()]
-
-
 def serialize_for_viewer(messages: Sequence[Message], viewer_id: str) -> list[MessageSchema]:
-    return serialize_rows_for_viewer([convert_to_row(message) for message in messages], viewer_id)
+    rows = [convert_to_row(message) for message in messages]
+    return serialize_visible_rows(rows, get_hidden_user_ids(viewer_id))
 
 
-def serialize_rows_for_viewer(rows: Sequence[MessageRow], viewer_id: str) -> list[MessageSchema]:
-    hidden_user_ids = get_hidden_user_ids(viewer_id)
+def serialize_visible_rows(
+    rows: Sequence[MessageRow], hidden_user_ids: set[str]
+) -> list[MessageSchema]:
     filtered = [apply_blocks(message, hidden_user_ids) for message in serialize_rows(rows)]
     return [message for message in filtered if message]
 
@@ -60,23 +62,17 @@ def serialize_rows(rows: Sequence[MessageRow]) -> list[MessageSchema]:
     reactions = get_reactions(changed_ids)
     attachments = get_attachments([row["id"] for row in rows if row["attachment_kind"]])
     previews = get_reply_previews({row["reply_to_id"] for row in rows if row["reply_to_id"]})
-    return [
-        MessageSchema.model_validate(
-            {
-                **row,
-                "attachments": attachments.get(row["id"], []),
-                "reply_to": previews.get(row["reply_to_id"]),
-                "reactions": reactions.get(row["id"], []),
-            },
-        )
-        for row in rows
-    ]
+    for row in rows:
+        row["attachments"] = attachments.get(row["id"], [])
+        row["reply_to"] = previews.get(row["reply_to_id"])
+        row["reactions"] = reactions.get(row["id"], [])
+    return message_list_adapter.validate_python(rows)
 
 
 def get_reactions(message_ids: list[str]) -> dict[str, list[ReactionSchema]]:
     if not message_ids:
         return {}
-    rows = execute_prebuilt(SELECT_REACTIONS, message_ids=message_ids)
+    rows = fetch_rows(SELECT_REACTIONS, message_ids=message_ids)
     reactions = defaultdict(list)
     for message_id, emoji, user_ids in rows:
         reactions[message_id].append(ReactionSchema(emoji=emoji, user_ids=list(user_ids)))
@@ -86,7 +82,7 @@ def get_reactions(message_ids: list[str]) -> dict[str, list[ReactionSchema]]:
 def get_reply_previews(message_ids: Collection[str]) -> dict[str, ReplyPreview]:
     if not message_ids:
         return {}
-    originals = db.session.scalars(select(Message).where(is_any_of(Message.id, message_ids)))
+    originals = fetch_rows(SELECT_REPLY_PREVIEWS, message_ids=list(message_ids))
     return {original.id: ReplyPreview.model_validate(original) for original in originals}
 
 

@@ -19,14 +19,14 @@ from veranda.core.errors import UnauthorizedError, ValidationFailedError
 from veranda.notifications.models import PushDevice
 from veranda.realtime.connections import get_socket_id
 from veranda.realtime.server import get_socket_server
-from veranda.realtime.setup import handle_handshake
+from veranda.realtime.setup import add_socket_handler, handle_handshake
 
 PUSH_NAMESPACE = "/push"
 
 
 def init_push_namespace(app: Flask) -> None:
     handler = partial(handle_handshake, open_push_connection)
-    app.extensions["socketio"].on_event("connect", handler, namespace=PUSH_NAMESPACE)
+    add_socket_handler(app, "connect", handler, PUSH_NAMESPACE)
 
 
 def register_device(identity: Identity, token: str) -> None:

@@ -28,7 +28,7 @@ MAX_MESSAGE_COUNT = 6
 
 def build_messages_content(user_id: str, scope_id: str) -> MessagesNotificationContent | None:
     access = get_scope_access(user_id, scope_id)
-    community_id = access.channel.community_id if isinstance(access, ChannelAccess) else None
+    community_id = access.community_id if isinstance(access, ChannelAccess) else None
     messages = list_notifying_messages(user_id, scope_id, community_id)
     if not messages:
         return None
@@ -40,7 +40,7 @@ def build_messages_content(user_id: str, scope_id: str) -> MessagesNotificationC
         return MessagesNotificationContent(
             kind="messages",
             scope_kind="channel",
-            scope_name=access.channel.name,
+            scope_name=access.name,
             messages=notified_messages,
             mention_names=user_names | get_role_and_channel_names(access, mentioned_ids),
         )
@@ -112,4 +112,4 @@ def get_role_and_channel_names(access: ChannelAccess, ids: Collection[str]) -> d
     )
     names = {role.id: role.name.removeprefix("@") for role in roles}
     channels = list_channel_access(access.user_id, is_any_of(Channel.id, ids))
-    return names | {item.scope_id: item.channel.name for item in channels}
+    return names | {item.scope_id: item.name for item in channels}

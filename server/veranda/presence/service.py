@@ -5,7 +5,8 @@ from sqlalchemy import Exists, Select, bindparam, exists, select, union
 from sqlalchemy.orm import aliased
 
 from veranda.conversations.models import ConversationMember
-from veranda.core.database import IdExpression, IdType, execute_prebuilt
+from veranda.core.database import IdExpression, IdType, db
+from veranda.core.prebuilt import fetch_scalar, fetch_scalars
 from veranda.friends.models import Friendship, FriendshipStatus
 from veranda.presence.schemas import PresenceEvent
 from veranda.privacy.policy import build_admission_condition, build_block_condition
@@ -23,7 +24,7 @@ SELECT_IS_ONLINE = select(build_online_condition(USER_ID))
 
 
 def is_user_online(user_id: str) -> bool:
-    return bool(execute_prebuilt(SELECT_IS_ONLINE, user_id=user_id).scalar())
+    return bool(fetch_scalar(SELECT_IS_ONLINE, user_id=user_id))
 
 
 # These statements are built at first use, because `aliased` needs every model to be imported.
@@ -62,15 +63,15 @@ def list_connected_contact_ids(user_id: str) -> Sequence[str]:
     """Return the contacts who receive events about the user."""
     contacts = select_online_contacts()
     statement = contacts.where(~build_block_condition(contacts.selected_columns.user_id, USER_ID))
-    return execute_prebuilt(statement, user_id=user_id).scalars().all()
+    return db.session.scalars(statement, {"user_id": user_id}).all()
 
 
 def list_online_contact_ids(viewer_id: str) -> Sequence[str]:
     """Return the contacts whom the viewer may see as online."""
-    return execute_prebuilt(select_visible_contacts(), user_id=viewer_id).scalars().all()
+    return fetch_scalars(select_visible_contacts(), user_id=viewer_id)
 
 
 def publish_presence(user_id: str, *, is_online: bool) -> None:
     """Tell the connected contacts who may see the user's profile."""
-    recipient_ids = execute_prebuilt(select_admitted_contacts(), user_id=user_id).scalars().all()
+    recipient_ids = fetch_scalars(select_admitted_contacts(), user_id=user_id)
     publish_event(PresenceEvent(user_id=user_id, is_online=is_online), recipient_ids)

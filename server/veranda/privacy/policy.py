@@ -11,6 +11,7 @@ from sqlalchemy import (
     and_,
     bindparam,
     exists,
+    func,
     or_,
     select,
     true,
@@ -19,7 +20,8 @@ from sqlalchemy import (
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from veranda.communities.models import Membership
-from veranda.core.database import IdExpression, db, execute_prebuilt, is_any_of, is_any_of_parameter
+from veranda.core.database import IdExpression, db, is_any_of, is_any_of_parameter
+from veranda.core.prebuilt import fetch_rows, fetch_scalar, fetch_scalars
 from veranda.friends.models import Friendship, FriendshipStatus, build_pair_condition
 from veranda.privacy.errors import PrivacyRefusedError
 from veranda.privacy.models import Block
@@ -96,7 +98,7 @@ def select_admission(setting: PrivacySetting) -> Select[bool]:
 
 
 def require_admission(setting: PrivacySetting, user_id: str, actor_id: str) -> None:
-    if not execute_prebuilt(select_admission(setting), user_id=user_id, actor_id=actor_id).scalar():
+    if not fetch_scalar(select_admission(setting), user_id=user_id, actor_id=actor_id):
         raise PrivacyRefusedError(f"{setting.key} of user {user_id} does not admit {actor_id}")
 
 
@@ -108,7 +110,9 @@ def select_hidden_user_ids(viewer_id: IdExpression) -> CompoundSelect[str]:
     )
 
 
-SELECT_HIDDEN_USER_IDS = select_hidden_user_ids(bindparam("viewer_id"))
+SELECT_HIDDEN_USER_IDS = select_hidden_user_ids(bindparam("user_id"))
+# The same ids as an array column, for a statement that has a `user_id` parameter.
+HIDDEN_USER_IDS = func.array(SELECT_HIDDEN_USER_IDS.scalar_subquery()).label("hidden_user_ids")
 SELECT_BLOCKS = select(Block.blocker_id, Block.blocked_id).where(
     is_any_of_parameter(Block.blocker_id, "user_ids")
     | is_any_of_parameter(Block.blocked_id, "user_ids")
@@ -116,13 +120,13 @@ SELECT_BLOCKS = select(Block.blocker_id, Block.blocked_id).where(
 
 
 def get_hidden_user_ids(viewer_id: str) -> set[str]:
-    return set(execute_prebuilt(SELECT_HIDDEN_USER_IDS, viewer_id=viewer_id).scalars())
+    return set(fetch_scalars(SELECT_HIDDEN_USER_IDS, user_id=viewer_id))
 
 
 def get_hidden_user_ids_by_viewer(user_ids: Collection[str]) -> dict[str, set[str]]:
     """Map each viewer who has a block with any of `user_ids` to the users hidden from them."""
     hidden_ids_by_viewer = defaultdict(set)
-    for blocker_id, blocked_id in execute_prebuilt(SELECT_BLOCKS, user_ids=list(user_ids)):
+    for blocker_id, blocked_id in fetch_rows(SELECT_BLOCKS, user_ids=list(user_ids)):
         hidden_ids_by_viewer[blocker_id].add(blocked_id)
         hidden_ids_by_viewer[blocked_id].add(blocker_id)
     return dict(hidden_ids_by_viewer)

@@ -4,14 +4,15 @@ from collections.abc import Collection
 from datetime import timedelta
 from functools import partial
 
-from flask import request
+from flask import g
 from sqlalchemy import bindparam, delete, insert, select, update
 from sqlalchemy.exc import IntegrityError
 
 from veranda.auth.tokens import Identity
 from veranda.core.clock import get_utc_now
-from veranda.core.database import db, execute_prebuilt, is_any_of, run_after_commit
+from veranda.core.database import db, is_any_of, run_after_commit
 from veranda.core.errors import RateLimitedError, UnauthorizedError
+from veranda.core.prebuilt import execute_prebuilt, fetch_scalars
 from veranda.presence.service import is_user_online, publish_presence
 from veranda.realtime.models import Connection
 from veranda.realtime.server import get_socket_server, get_user_room
@@ -35,13 +36,12 @@ local_identities: dict[str, Identity] = {}
 
 
 def get_socket_id() -> str:
-    socket_id: str = request.sid  # type: ignore[attr-defined]  # Set by Flask-SocketIO.
+    socket_id: str = g.socket_id
     return socket_id
 
 
 def is_socket_closed() -> bool:
-    namespace: str = request.namespace  # type: ignore[attr-defined]  # Set by Flask-SocketIO.
-    return bool(get_socket_server().manager.is_pre_disconnected(get_socket_id(), namespace))
+    return bool(get_socket_server().manager.is_pre_disconnected(get_socket_id(), g.namespace))
 
 
 def get_socket_identity() -> Identity | None:
@@ -54,7 +54,7 @@ def set_socket_identity(identity: Identity) -> None:
 
 def open_connection(identity: Identity) -> None:
     lock_users([identity.user_id])
-    expiry_times = execute_prebuilt(SELECT_EXPIRY_TIMES, user_id=identity.user_id).scalars().all()
+    expiry_times = fetch_scalars(SELECT_EXPIRY_TIMES, user_id=identity.user_id)
     # The rows of a worker that died remain until a task deletes them.
     if sum(expires_at > get_utc_now() for expires_at in expiry_times) >= MAX_CONNECTIONS_PER_USER:
         raise RateLimitedError(f"user {identity.user_id} has {MAX_CONNECTIONS_PER_USER} sockets")

@@ -16,6 +16,10 @@ RESUBSCRIBE_DELAY_SECONDS = 1
 class RecoveringRedisManager(RedisManager, IndexedRoomManager):  # type: ignore[misc]  # Socket.IO has no types.
     """Tells this worker's clients when it may have missed events from other processes."""
 
+    def __init__(self, url: str) -> None:
+        # One connection keeps this process's events in order.
+        super().__init__(url, redis_options={"single_connection_client": True})
+
     def _listen(self) -> Iterator[bytes]:
         while True:
             try:

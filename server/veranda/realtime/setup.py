@@ -3,7 +3,7 @@ from collections.abc import Callable
 from functools import partial
 
 import gevent
-from flask import Flask
+from flask import Flask, g
 from flask_socketio import SocketIO
 from socketio import Manager
 from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
@@ -16,7 +16,7 @@ from veranda.core.error_handling import convert_exception
 from veranda.core.errors import UnauthorizedError
 from veranda.realtime import admission, connections
 from veranda.realtime.dispatch import client_events, dispatch_event
-from veranda.realtime.flow_control import enable_flow_control
+from veranda.realtime.websocket import install_transport
 
 logger = logging.getLogger(__name__)
 
@@ -43,22 +43,35 @@ def init_realtime(app: Flask, socket_manager: Manager) -> None:
         logger=logging.getLogger("socketio"),
         engineio_logger=logging.getLogger("engineio"),
     )
-    enable_flow_control(socketio.server.eio)
+    install_transport(socketio.server)
     admission.detach_queued_handshakes(socketio.server)
     # A debugging aid that keeps the spawning stack of each socket's greenlets in memory.
     gevent.config.track_greenlet_tree = False
-    socketio.on_event("connect", partial(handle_handshake, accept_access_token))
-    socketio.on_event("disconnect", handle_disconnect)
+    add_socket_handler(app, "connect", partial(handle_handshake, accept_access_token))
+    add_socket_handler(app, "disconnect", handle_disconnect)
     import_domain_modules("socket_handlers")
     for name, event in client_events.items():
-        socketio.on_event(name, partial(dispatch_event, event))
+        add_socket_handler(app, name, partial(dispatch_event, event))
+
+
+def add_socket_handler(
+    app: Flask, event_name: str, handler: Callable[..., object], namespace: str = "/"
+) -> None:
+    """Unlike `SocketIO.on_event`, this builds no request context, which no handler reads."""
+
+    def run_handler(socket_id: str, *arguments: object) -> object:
+        with app.app_context():
+            g.socket_id, g.namespace = socket_id, namespace
+            return handler(*arguments)
+
+    app.extensions["socketio"].server.on(event_name, run_handler, namespace)
 
 
 def accept_access_token(token: str) -> None:
     connections.open_connection(authenticate_access_token(token))
 
 
-def handle_handshake(accept_token: Callable[[str], None], auth: object = None) -> None:
+def handle_handshake(accept_token: Callable[[str], None], _environ: object, auth: object) -> None:
     """Run `accept_token` in one transaction, and refuse the connection if it raises."""
     try:
         with admission.handshake_semaphore:
@@ -75,7 +88,6 @@ def handle_disconnect(_reason: str) -> None:
     try:
         with admission.disconnect_semaphore:
             connections.close_connection()
-        # Outside the semaphore: an emit can close a timed-out socket, which runs this handler.
         commit_transaction()
     except Exception:
         # Socket.IO would never free the socket if this raised. Its row expires by itself.

@@ -4,15 +4,15 @@ Engine.IO's default, simple-websocket, reads ahead without a limit, in one more 
 socket. This class reads only when Engine.IO asks for a packet, so TCP slows a fast client down.
 """
 
-import socket
 from collections.abc import Callable
 from contextlib import suppress
 from functools import lru_cache
 from wsgiref.types import StartResponse, WSGIEnvironment
 
-from engineio import Server
+import engineio
+import socketio
+from engineio.packet import Packet
 from gevent import sleep
-from gevent.lock import Semaphore
 from werkzeug.datastructures import EnvironHeaders
 from wsproto import ConnectionType, WSConnection
 from wsproto.connection import Connection
@@ -27,9 +27,24 @@ from wsproto.events import (
 from wsproto.frame_protocol import CloseReason
 from wsproto.utilities import LocalProtocolError, RemoteProtocolError
 
-# The entry of the WSGI environment that holds the client's TCP socket.
+from veranda.realtime.socket_writer import SocketWriter
+
+# The entries of the WSGI environment that hold the client's TCP socket and its `WebSocket`.
 SOCKET_ENVIRON_KEY = "gunicorn.socket"
+WEBSOCKET_ENVIRON_KEY = "veranda.websocket"
 READ_SIZE_BYTES = 4096
+
+
+def install_transport(server: socketio.Server) -> None:
+    def send_packet(engineio_id: str, packet: Packet) -> None:
+        """Bypass Engine.IO's unbounded queue for the socket, which then carries only pings."""
+        environ = server.environ.get(engineio_id)
+        if environ:
+            environ[WEBSOCKET_ENVIRON_KEY].send(packet.encode())
+
+    # Engine.IO has no option for either. tests/integration/test_sockets.py covers both.
+    server.eio._async = server.eio._async | {"websocket": WebSocket}
+    server.eio.send_packet = send_packet
 
 
 @lru_cache(maxsize=16)
@@ -46,14 +61,12 @@ def build_handshake_response(environ: WSGIEnvironment) -> bytes:
 
 
 class WebSocket:
-    """Engine.IO calls `wait` in the request's greenlet, and `send` and `close` in its writer's."""
+    """Engine.IO calls `wait` in the request's greenlet. `send` and `close` never block."""
 
-    def __init__(self, handler: Callable[["WebSocket"], object], server: Server) -> None:
+    def __init__(self, handler: Callable[["WebSocket"], object], server: engineio.Server) -> None:
         self.handler = handler
         self.server = server
         self.protocol = Connection(ConnectionType.SERVER)
-        # The reader also writes, to answer a ping.
-        self.write_lock = Semaphore()
 
     def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> list[bytes]:
         try:
@@ -61,9 +74,11 @@ class WebSocket:
         except RemoteProtocolError:
             start_response("400 Bad Request", [])
             return []
-        self.tcp_socket: socket.socket = environ[SOCKET_ENVIRON_KEY]
+        self.tcp_socket = environ[SOCKET_ENVIRON_KEY]
         self.tcp_socket.settimeout(self.server.ping_interval + self.server.ping_timeout)
-        self.write_bytes(handshake_response)
+        self.writer = SocketWriter(self.tcp_socket)
+        self.writer.write(handshake_response)
+        environ[WEBSOCKET_ENVIRON_KEY] = self
         self.handler(self)
         # WSGI requires a response. It is not delivered, because `close` has shut the socket down.
         start_response("200 OK", [])
@@ -81,21 +96,17 @@ class WebSocket:
                     if event.message_finished:
                         return text if text[:1].isdecimal() else None
                 case Ping():
-                    self.write_bytes(self.protocol.send(event.response()))
+                    self.writer.write(self.protocol.send(event.response()))
                 case BytesMessage() | CloseConnection():
                     return None
 
     def send(self, text: str) -> None:
-        self.write_bytes(encode_text_frame(text))
+        self.writer.write(encode_text_frame(text))
 
     def close(self) -> None:
-        """Also unblocks `wait`. The WSGI server closes the file descriptor."""
-        # The close frame must not wait for a client that has stopped reading.
-        with suppress(OSError, LocalProtocolError):
-            self.tcp_socket.settimeout(0)
-            self.write_bytes(self.protocol.send(CloseConnection(CloseReason.NORMAL_CLOSURE)))
-        with suppress(OSError):
-            self.tcp_socket.shutdown(socket.SHUT_RDWR)
+        with suppress(LocalProtocolError):
+            self.writer.write(self.protocol.send(CloseConnection(CloseReason.NORMAL_CLOSURE)))
+        self.writer.close()
 
     def read_event(self) -> Event:
         while (event := next(self.protocol.events(), None)) is None:
@@ -105,7 +116,3 @@ class WebSocket:
                 # gevent does not switch greenlets while a socket has more data.
                 sleep(0)
         return event
-
-    def write_bytes(self, data: bytes) -> None:
-        with self.write_lock:
-            self.tcp_socket.sendall(data)

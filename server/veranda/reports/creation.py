@@ -62,8 +62,8 @@ def attach_message(report: Report, message_id: str) -> None:
         report.snapshot = create_snapshot(message).model_dump(mode="json")
     if isinstance(access, ChannelAccess):
         report.source = ReportSource.CHANNEL
-        report.community_id = access.channel.community_id
-        report.channel_id = access.channel.id
+        report.community_id = access.community_id
+        report.channel_id = access.scope_id
     else:
         report.source = ReportSource(access.kind)
         report.community_id = None

@@ -1,8 +1,9 @@
 from blinker import Signal
 from sqlalchemy import bindparam, select, update
 
-from veranda.core.database import db, execute_prebuilt
+from veranda.core.database import db
 from veranda.core.errors import NotFoundError
+from veranda.core.prebuilt import fetch_rows, fetch_scalar
 from veranda.scopes.models import Scope
 
 IS_SCOPE = Scope.id == bindparam("scope_id")
@@ -27,15 +28,15 @@ def create_scope() -> str:
 
 def increment_revision(scope_id: str, *, count: int = 1) -> int:
     """Reserve `count` revisions and return the highest."""
-    scope = execute_prebuilt(INCREMENT_REVISION, scope_id=scope_id, count=count).first()
-    if scope is None:
+    scopes = fetch_rows(INCREMENT_REVISION, scope_id=scope_id, count=count)
+    if not scopes:
         raise NotFoundError(f"scope {scope_id} not found")
     scope_revised.send(scope_id)
-    return int(scope.revision)
+    return int(scopes[0].revision)
 
 
 def get_revision(scope_id: str) -> int:
-    return execute_prebuilt(SELECT_REVISION, scope_id=scope_id).scalar() or 0
+    return fetch_scalar(SELECT_REVISION, scope_id=scope_id) or 0
 
 
 def lock_scope(scope_id: str) -> None:

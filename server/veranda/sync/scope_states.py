@@ -24,10 +24,10 @@ from veranda.core.database import (
     IdExpression,
     IdType,
     disable_generic_plans,
-    execute_prebuilt,
     hide_from_indexes,
     is_any_of_parameter,
 )
+from veranda.core.prebuilt import fetch_rows
 from veranda.messages.lookup import build_unblocked_condition
 from veranda.messages.models import HAS_MENTIONS, Message
 from veranda.scopes.models import Scope
@@ -127,9 +127,9 @@ SELECT_MENTIONS = (
 def list_scope_states(user_id: str, scope_ids: Collection[str]) -> list[ScopeState]:
     """The caller authorizes `scope_ids`."""
     disable_generic_plans()
-    rows = execute_prebuilt(
+    rows = fetch_rows(
         SELECT_SCOPE_STATES, user_id=user_id, scope_ids=list(scope_ids), max_count=MAX_UNREAD_COUNT
-    ).all()
+    )
     states = [
         ScopeState(
             scope_id=scope_id,
@@ -147,8 +147,8 @@ def list_scope_states(user_id: str, scope_ids: Collection[str]) -> list[ScopeSta
 
 
 def set_mention_counts(user_id: str, states_by_scope_id: dict[str, ScopeState]) -> None:
-    rows = execute_prebuilt(SELECT_MENTIONS, user_id=user_id, scope_ids=list(states_by_scope_id))
-    for scope_id, sequence_numbers in rows.all():
+    rows = fetch_rows(SELECT_MENTIONS, user_id=user_id, scope_ids=list(states_by_scope_id))
+    for scope_id, sequence_numbers in rows:
         state = states_by_scope_id[scope_id]
         unread_range = range(state.last_read_sequence_number + 1, state.revision + 1)
         mention_count = sum(number in unread_range for number in sequence_numbers)

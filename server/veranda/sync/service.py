@@ -4,11 +4,11 @@ from sqlalchemy.dialects.postgresql import insert
 
 from veranda.channels.visibility import list_visible_channel_ids
 from veranda.conversations.models import ConversationMember
-from veranda.core.database import db, execute_prebuilt
+from veranda.core.database import db
+from veranda.core.prebuilt import fetch_rows, fetch_scalars
 from veranda.presence.service import list_online_contact_ids
 from veranda.realtime.events import publish_event
 from veranda.scopes.access import get_scope_access
-from veranda.scopes.service import get_revision
 from veranda.sync.models import ReadState
 from veranda.sync.schemas import ReadStateEvent, ScopeState, SyncState
 from veranda.sync.scope_states import USER_ID, build_own_mention_ids, list_scope_states
@@ -23,7 +23,7 @@ scope_read = Signal("Sent with a scope id, `user_id` and the `cursor` that they 
 
 
 def get_sync_state(user_id: str) -> SyncState:
-    cache_version, own_mention_ids = execute_prebuilt(SELECT_USER_STATE, user_id=user_id).one()
+    cache_version, own_mention_ids = fetch_rows(SELECT_USER_STATE, user_id=user_id)[0]
     return SyncState(
         cache_version=cache_version,
         scopes=list_scope_states(user_id, list_visible_scope_ids(user_id)),
@@ -37,13 +37,13 @@ def list_visible_scope_ids(user_id: str) -> list[str]:
 
 
 def list_conversation_ids(user_id: str) -> list[str]:
-    return list(execute_prebuilt(SELECT_CONVERSATION_IDS, user_id=user_id).scalars().all())
+    return fetch_scalars(SELECT_CONVERSATION_IDS, user_id=user_id)
 
 
 def mark_read(user_id: str, scope_id: str, sequence_number: int) -> ScopeState:
     """Move the user's read cursor forward, at most to the scope's current revision."""
     access = get_scope_access(user_id, scope_id)
-    cursor = min(sequence_number, get_revision(access.scope_id))
+    cursor = min(sequence_number, access.revision)
     db.session.execute(
         insert(ReadState)
         .values(user_id=user_id, scope_id=scope_id, last_read_sequence_number=cursor)

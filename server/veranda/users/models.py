@@ -17,6 +17,10 @@ class PrivacyLevel(StrEnum):
     NOBODY = "nobody"
 
 
+def get_avatar_url(avatar_token: str | None, deleted_at: datetime | None) -> str | None:
+    return None if deleted_at else get_picture_url(avatar_token)
+
+
 class User(Model):
     """An account. A deleted one keeps its row, anonymised, as the author of community messages."""
 
@@ -48,7 +52,7 @@ class User(Model):
 
     @property
     def avatar_url(self) -> str | None:
-        return None if self.is_deleted else get_picture_url(self.avatar_token)
+        return get_avatar_url(self.avatar_token, self.deleted_at)
 
     @property
     def has_password(self) -> bool:

@@ -3,6 +3,7 @@ from apiflask import APIBlueprint
 from veranda.auth.guard import get_current_user_id
 from veranda.users import service
 from veranda.users.schemas import CurrentUser, UserIdsQuery, UserList
+from veranda.users.summaries import list_user_summaries
 
 blueprint = APIBlueprint("users", __name__)
 
@@ -17,4 +18,4 @@ def get_current_user() -> CurrentUser:
 @blueprint.input(UserIdsQuery, location="query", arg_name="query")
 @blueprint.output(UserList)
 def list_users(query: UserIdsQuery) -> UserList:
-    return UserList(items=service.list_user_summaries(query.ids.split(",")))
+    return UserList(items=list_user_summaries(query.ids.split(",")))

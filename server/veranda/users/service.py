@@ -2,13 +2,17 @@ from collections.abc import Collection
 
 from sqlalchemy import select
 
-from veranda.core.database import db, execute_prebuilt, is_any_of_parameter
+from veranda.core.database import db, is_any_of_parameter
 from veranda.core.errors import NotFoundError
+from veranda.core.prebuilt import execute_prebuilt
 from veranda.users.models import IS_ACTIVE_USER, User
-from veranda.users.schemas import UserSummary
 
-SELECT_USERS = select(User).where(is_any_of_parameter(User.id, "user_ids")).order_by(User.id)
-LOCK_USERS = SELECT_USERS.with_only_columns(User.id).with_for_update(key_share=True)
+LOCK_USERS = (
+    select(User.id)
+    .where(is_any_of_parameter(User.id, "user_ids"))
+    .order_by(User.id)
+    .with_for_update(key_share=True)
+)
 
 
 def get_user(user_id: str) -> User:
@@ -16,11 +20,6 @@ def get_user(user_id: str) -> User:
     if user is None:
         raise NotFoundError(f"user {user_id} not found")
     return user
-
-
-def list_user_summaries(user_ids: Collection[str]) -> list[UserSummary]:
-    users = db.session.scalars(SELECT_USERS, {"user_ids": list(user_ids)})
-    return [UserSummary.model_validate(user) for user in users]
 
 
 def lock_users(user_ids: Collection[str]) -> None:

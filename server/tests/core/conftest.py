@@ -1,0 +1,7 @@
+import pytest
+
+
+@pytest.fixture
+def app_context(app):
+    with app.app_context():
+        yield
