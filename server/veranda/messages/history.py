@@ -17,7 +17,9 @@ from veranda.messages.serialization import (
 )
 from veranda.scopes.access import ScopeAccess, get_scope_access
 from veranda.scopes.models import Scope
-from veranda.users.summaries import list_user_summaries
+from veranda.users.models import User
+from veranda.users.schemas import UserSummary
+from veranda.users.summaries import SUMMARY_COLUMNS, build_user_summary
 
 MAX_CHANGE_COUNT = 200
 
@@ -27,10 +29,11 @@ SELECT_VISIBLE = (
     .where(build_unblocked_condition(bindparam("viewer_id")))
     .limit(bindparam("limit"))
 )
-SELECT_OLDER = SELECT_VISIBLE.where(Message.sequence_number < bindparam("anchor")).order_by(
+SELECT_PAGE = SELECT_VISIBLE.add_columns(*SUMMARY_COLUMNS).join(User, User.id == Message.author_id)
+SELECT_OLDER = SELECT_PAGE.where(Message.sequence_number < bindparam("anchor")).order_by(
     Message.sequence_number.desc()
 )
-SELECT_NEWER = SELECT_VISIBLE.where(Message.sequence_number > bindparam("anchor")).order_by(
+SELECT_NEWER = SELECT_PAGE.where(Message.sequence_number > bindparam("anchor")).order_by(
     Message.sequence_number
 )
 SELECT_CHANGED = SELECT_VISIBLE.where(Message.revision > bindparam("anchor")).order_by(
@@ -54,12 +57,17 @@ def list_messages(user_id: str, scope_id: str, query: HistoryQuery) -> MessagePa
         has_newer = query.before is not None
     return MessagePage(
         messages=serialize_visible_rows(rows, access.hidden_user_ids),
-        authors=list_user_summaries({row["author_id"] for row in rows}),
+        authors=list_authors(rows),
         # Read before the rows, so sync repeats a change that committed in between.
         revision=access.revision,
         has_older=has_older,
         has_newer=has_newer,
     )
+
+
+def list_authors(rows: list[MessageRow]) -> list[UserSummary]:
+    rows_by_author_id = {row["author_id"]: row for row in rows}
+    return [build_user_summary(user_id, row) for user_id, row in sorted(rows_by_author_id.items())]
 
 
 def list_changes(user_id: str, scope_id: str, since_revision: int) -> MessageChanges:
