@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.clients import get_error, get_json
+from tests.support.transactions import run_interleaved
 from veranda.core.database import db
 from veranda.privacy.models import Block
 from veranda.users.models import PrivacyLevel, User
@@ -42,13 +43,43 @@ def test_cursor_continues_across_groups(alice, bob, carol, community):
     assert list_usernames(alice, community, cursor=cursor) == ["alice", "bob"]
 
 
+@pytest.mark.parametrize("is_online", [True, False])
+def test_pages_interleave_nicknames_and_display_names(alice, bob, carol, community, is_online):
+    community.add_member(carol)
+    set_nickname(carol, community, "Ann")
+    if is_online:
+        for user in (alice, bob, carol):
+            user.connect_socket()
+
+    pages = [get_page(alice, community, limit=1)]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(get_page(alice, community, limit=1, cursor=cursor))
+
+    assert [page["items"][0]["user"]["username"] for page in pages] == ["alice", "carol", "bob"]
+
+
+def test_member_who_disconnects_during_the_request_is_listed_once(app, alice, bob, community):
+    socket = bob.connect_socket()
+
+    usernames, _ = run_interleaved(
+        app,
+        lambda: list_usernames(alice, community),
+        socket.disconnect,
+        pause_after="veranda.communities.member_list.fetch_online_keys",
+    )
+
+    assert usernames == ["bob", "alice"]
+
+
 def test_malformed_cursor_is_rejected(alice, community):
     response = alice.get(f"{community.path}/members", cursor="nonsense")
 
     assert get_error(response) == (422, "validation_failed")
 
 
-@pytest.mark.parametrize(("search", "expected"), [("GOAT", ["bob"]), ("@bo", ["bob"]), ("%", [])])
+@pytest.mark.parametrize(
+    ("search", "expected"), [("GOAT", ["bob"]), ("@bo", ["bob"]), ("%", []), ("_", [])]
+)
 def test_search_matches_nickname_and_username_literally(alice, bob, community, search, expected):
     set_nickname(bob, community, "Mountain goat")
 

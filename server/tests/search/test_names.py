@@ -6,7 +6,13 @@ from tests.support.privacy import update_profile
 
 @pytest.mark.parametrize(
     ("display_name", "text"),
-    [("Lucía", "LUCIA"), ("Jose", "josé"), ("Дмитрий", "дмит"), ("(.*) fan\\", "(.*) fan\\")],
+    [
+        ("Lucía", "LUCIA"),
+        ("Jose", "josé"),
+        ("Дмитрий", "дмит"),
+        ("Strauß", "strauss"),
+        ("(.*) fan\\", "(.*) fan\\"),
+    ],
 )
 def test_member_is_found_by_name(alice, bob, community, display_name, text):
     update_profile(bob, display_name)

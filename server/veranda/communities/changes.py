@@ -10,7 +10,7 @@ from sqlalchemy import func, select
 
 from veranda.communities.events import CommunityUpdateEvent, MemberCountEvent, MemberUpdateEvent
 from veranda.communities.models import Membership
-from veranda.core.database import db
+from veranda.core.database import db, disable_generic_plans
 from veranda.core.pagination import count_rows
 from veranda.presence.service import build_online_condition
 from veranda.realtime.events import publish_event
@@ -75,6 +75,7 @@ def count_members(community_id: str) -> int:
 
 
 def list_connected_member_ids(community_id: str) -> Sequence[str]:
+    disable_generic_plans()
     # One array loads several times faster than a row for each member.
     statement = select(func.array_agg(Membership.user_id)).where(
         Membership.community_id == community_id, build_online_condition(Membership.user_id)

@@ -1,23 +1,15 @@
 """Reads a community's members as one viewer sees them."""
 
-from collections import Counter
-from collections.abc import Collection, Sequence
+from collections.abc import Collection
 from datetime import datetime
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
-    Row,
     Select,
-    Text,
     and_,
-    case,
-    func,
-    literal,
     or_,
     select,
-    true,
-    tuple_,
+    union_all,
 )
 
 from veranda.channels.access import (
@@ -26,9 +18,16 @@ from veranda.channels.access import (
 )
 from veranda.channels.models import Channel
 from veranda.communities.access import CommunityAccess, get_community_access
+from veranda.communities.member_order import (
+    OFFLINE_RANK,
+    fetch_offline_keys,
+    fetch_online_keys,
+    format_cursor,
+    parse_cursor,
+)
 from veranda.communities.models import Membership, Timeout
 from veranda.communities.schemas import MemberGroup, MemberListQuery, MemberPage, MemberSchema
-from veranda.core.database import db, is_any_of
+from veranda.core.database import db, disable_generic_plans, is_any_of
 from veranda.core.errors import NotFoundError
 from veranda.core.pagination import count_rows, split_page
 from veranda.presence.service import build_online_condition
@@ -38,30 +37,25 @@ from veranda.search.names import build_name_condition
 from veranda.users.models import User
 from veranda.users.schemas import UserSummary
 
-# An online member's rank is minus the position of their highest role, so it is at most 0.
-OFFLINE_RANK = 1
-
-sort_name = func.lower(func.coalesce(Membership.nickname, User.display_name)).label("sort_name")
-
 
 def list_members(viewer_id: str, community_id: str, query: MemberListQuery) -> MemberPage:
     """Return a page ordered by group and then by name."""
     access = get_community_access(viewer_id, community_id)
+    disable_generic_plans()
     matches = select_member_ids(access).where(*build_filters(access, query))
-    online_keys = db.session.execute(
-        select_sort_keys(matches, build_online_rank(access), query.cursor).where(
-            build_visibly_online_condition(viewer_id)
-        )
-    ).all()
-    keys = [key for key in online_keys if key.is_after_cursor]
-    # Most members are offline, and are sorted only for a page that reaches them.
-    if len(keys) <= query.limit:
-        keys += fetch_offline_keys(matches, [key.user_id for key in online_keys], query)
-    page, next_cursor = split_page(
-        keys, query.limit, lambda key: f"{key.rank}:{key.user_id}:{key.sort_name}"
+    is_online = build_visibly_online_condition(viewer_id)
+    last_key = parse_cursor(query.cursor) if query.cursor else None
+    key_count = query.limit + 1
+    keys, counts_by_rank = fetch_online_keys(
+        matches.join(User).where(is_online), access.roles, last_key, key_count
     )
-    counts_by_rank = Counter(key.rank for key in online_keys)
-    counts_by_rank[OFFLINE_RANK] = count_rows(matches) - len(online_keys)
+    counts_by_rank[OFFLINE_RANK] = count_rows(matches) - sum(counts_by_rank.values())
+    if len(keys) < key_count and counts_by_rank[OFFLINE_RANK] > 0:
+        # A member who has just disconnected must not be on the page twice.
+        is_unlisted = ~is_any_of(Membership.user_id, [key.user_id for key in keys])
+        offline_members = matches.join(User).where(~is_online, is_unlisted)
+        keys += fetch_offline_keys(offline_members, last_key, key_count)
+    page, next_cursor = split_page(keys, query.limit, format_cursor)
     return MemberPage(
         items=fetch_members(access, [key.user_id for key in page]),
         groups=serialize_groups(access, counts_by_rank),
@@ -77,48 +71,14 @@ def list_members_by_ids(
 
 
 def count_online_members(access: CommunityAccess) -> int:
+    disable_generic_plans()
     return count_rows(
-        select_member_ids(access).where(build_visibly_online_condition(access.user_id))
+        select_member_ids(access).join(User).where(build_visibly_online_condition(access.user_id))
     )
 
 
 def select_member_ids(access: CommunityAccess) -> Select[str]:
-    # PostgreSQL omits an outer join from a query that does not use its columns.
-    return (
-        select(Membership.user_id)
-        .select_from(Membership)
-        .outerjoin(User, User.id == Membership.user_id)
-        .where(Membership.community_id == access.community.id)
-    )
-
-
-def select_sort_keys(
-    member_ids: Select[str], rank: ColumnElement[int], cursor: str | None
-) -> Select[int, str, str, bool]:
-    key = (rank.label("rank"), sort_name, Membership.user_id)
-    is_after_cursor: ColumnElement[bool] = true()
-    if cursor:
-        last_rank, last_id, last_name = cursor.split(":", maxsplit=2)
-        is_after_cursor = tuple_(*key) > (int(last_rank), last_name, last_id)
-    return member_ids.with_only_columns(*key, is_after_cursor.label("is_after_cursor")).order_by(
-        *key
-    )
-
-
-def fetch_offline_keys(
-    member_ids: Select[str], online_ids: list[str], query: MemberListQuery
-) -> Sequence[Row[int, str, str, bool]]:
-    keys = select_sort_keys(member_ids, literal(OFFLINE_RANK), query.cursor)
-    # PostgreSQL hashes a subquery, but would search an array parameter once for each row.
-    is_offline = Membership.user_id.not_in(select(func.unnest(literal(online_ids, ARRAY(Text)))))
-    statement = keys.where(is_offline, keys.selected_columns.is_after_cursor)
-    return db.session.execute(statement.limit(query.limit + 1)).all()
-
-
-def build_online_rank(access: CommunityAccess) -> ColumnElement[int]:
-    return case(
-        *((Membership.role_ids.any_() == role.id, -role.position) for role in access.roles), else_=0
-    )
+    return select(Membership.user_id).where(Membership.community_id == access.community.id)
 
 
 def fetch_members(access: CommunityAccess, user_ids: list[str]) -> list[MemberSchema]:
@@ -144,8 +104,7 @@ def build_visibly_online_condition(viewer_id: str) -> ColumnElement[bool]:
 def build_filters(access: CommunityAccess, query: MemberListQuery) -> list[ColumnElement[bool]]:
     filters = []
     if search := query.search.removeprefix("@"):
-        names = (Membership.nickname, User.display_name, User.username)
-        filters.append(or_(*(build_name_condition(name, search) for name in names)))
+        filters.append(build_search_condition(access.community.id, search))
     if query.role_id and not access.get_role(query.role_id).is_everyone:
         filters.append(Membership.role_ids.any_() == query.role_id)
     if query.channel_id:
@@ -158,6 +117,17 @@ def build_filters(access: CommunityAccess, query: MemberListQuery) -> list[Colum
             raise NotFoundError(f"channel {query.channel_id} not found")
         filters.append(build_viewer_condition(channels[0].rules))
     return filters
+
+
+def build_search_condition(community_id: str, search_text: str) -> ColumnElement[bool]:
+    """Search each table by itself. An OR across both would join every member to their user."""
+    by_name = select(User.id).where(build_name_condition(User.search_name, search_text))
+    by_nickname = select(Membership.user_id).where(
+        Membership.community_id == community_id,
+        Membership.nickname.is_not(None),
+        build_name_condition(Membership.search_name, search_text),
+    )
+    return Membership.user_id.in_(union_all(by_name.correlate(None), by_nickname.correlate(None)))
 
 
 def build_viewer_condition(rules: PermissionRules) -> ColumnElement[bool]:
@@ -173,7 +143,7 @@ def build_viewer_condition(rules: PermissionRules) -> ColumnElement[bool]:
     return or_(Membership.user_id == rules.owner_id, Membership.role_ids.not_in(denied_role_sets))
 
 
-def serialize_groups(access: CommunityAccess, counts_by_rank: Counter[int]) -> list[MemberGroup]:
+def serialize_groups(access: CommunityAccess, counts_by_rank: dict[int, int]) -> list[MemberGroup]:
     role_ids_by_rank = {-role.position: role.id for role in access.roles if not role.is_everyone}
     return [
         MemberGroup(

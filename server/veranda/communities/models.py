@@ -1,11 +1,13 @@
 from datetime import datetime
 
+from sqlalchemy import Index, column, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from veranda.core.clock import get_utc_now
 from veranda.core.database import IdType, Model, foreign_key_column, id_column
 from veranda.pictures.service import get_picture_url
+from veranda.search.names import search_name_column
 
 
 class Community(Model):
@@ -24,12 +26,22 @@ class Community(Model):
 
 class Membership(Model):
     __tablename__ = "memberships"
+    __table_args__ = (
+        Index(
+            "ix_memberships_sort_name",
+            "community_id",
+            text("lower(nickname)"),
+            "user_id",
+            postgresql_where=text("nickname IS NOT NULL"),
+        ),
+    )
 
     community_id: Mapped[str] = foreign_key_column("communities.id", primary_key=True)
     user_id: Mapped[str] = foreign_key_column("users.id", primary_key=True, index=True)
     # Sorted, so that members with equal roles group together. @everyone is implied.
     role_ids: Mapped[list[str]] = mapped_column(ARRAY(IdType), default=list)
     nickname: Mapped[str | None]
+    search_name: Mapped[str | None] = search_name_column(column("nickname"))
     joined_at: Mapped[datetime] = mapped_column(default=get_utc_now)
 
 

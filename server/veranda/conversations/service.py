@@ -56,8 +56,19 @@ def build_visible_activity_id(viewer_id: str) -> ColumnElement[str]:
         .limit(1)
         .scalar_subquery()
     )
-    has_blocks = select_hidden_user_ids(viewer_id).exists()
-    return case((has_blocks, func.coalesce(newest_visible_id, Scope.id)), else_=Scope.activity_id)
+    hidden_user_ids = select_hidden_user_ids(viewer_id)
+    ids_with_hidden_member = (
+        select(ConversationMember.conversation_id)
+        .where(ConversationMember.user_id.in_(hidden_user_ids))
+        .correlate(None)
+    )
+    # A group also has the messages of former members.
+    may_hide_messages = hidden_user_ids.exists() & (
+        (Conversation.kind == ConversationKind.GROUP) | Scope.id.in_(ids_with_hidden_member)
+    )
+    return case(
+        (may_hide_messages, func.coalesce(newest_visible_id, Scope.id)), else_=Scope.activity_id
+    )
 
 
 def get_own_conversation(user_id: str, conversation_id: str) -> Conversation:

@@ -10,11 +10,10 @@ from dataclasses import dataclass
 from functools import lru_cache
 
 from veranda.messages.mentions import ANY_MENTION
+from veranda.search.names import IGNORED_MARK
 
 MAX_TERM_LENGTH = 64
 
-# Combining accents, Hebrew and Arabic vowel points, the soft hyphen and variation selectors.
-IGNORED_MARK = re.compile("[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\xad\ufe00-\ufe0f]")
 # Letters that Unicode does not decompose into a base letter and an accent.
 BASE_LETTERS = str.maketrans(
     {"æ": "ae", "đ": "d", "ħ": "h", "\u0131": "i", "ł": "l", "ø": "o", "œ": "oe"}

@@ -107,6 +107,7 @@ SELECT_SCOPE_STATES = (
     .where(is_any_of_parameter(Scope.id, "scope_ids"))
     .order_by(Scope.id)
 )
+SELECT_CHANGED_SCOPE_STATES = SELECT_SCOPE_STATES.where(Scope.revision > LAST_READ)
 # Reads the index of mentions once, however many scopes there are.
 SELECT_MENTIONS = (
     join_own_membership(select(Message.scope_id), Message.scope_id)
@@ -124,11 +125,14 @@ SELECT_MENTIONS = (
 )
 
 
-def list_scope_states(user_id: str, scope_ids: Collection[str]) -> list[ScopeState]:
-    """The caller authorizes `scope_ids`."""
+def list_scope_states(
+    user_id: str, scope_ids: Collection[str], *, omit_read: bool = False
+) -> list[ScopeState]:
+    """The caller authorizes `scope_ids`. `omit_read` skips those unchanged since the last read."""
     disable_generic_plans()
+    statement = SELECT_CHANGED_SCOPE_STATES if omit_read else SELECT_SCOPE_STATES
     rows = fetch_rows(
-        SELECT_SCOPE_STATES, user_id=user_id, scope_ids=list(scope_ids), max_count=MAX_UNREAD_COUNT
+        statement, user_id=user_id, scope_ids=list(scope_ids), max_count=MAX_UNREAD_COUNT
     )
     states = [
         ScopeState(

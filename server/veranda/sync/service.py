@@ -24,10 +24,12 @@ scope_read = Signal("Sent with a scope id, `user_id` and the `cursor` that they 
 
 def get_sync_state(user_id: str) -> SyncState:
     cache_version, own_mention_ids = fetch_rows(SELECT_USER_STATE, user_id=user_id)[0]
+    # This query is slow to plan, so it runs before `list_scope_states` disables cached plans.
+    online_user_ids = list_online_contact_ids(user_id)
     return SyncState(
         cache_version=cache_version,
         scopes=list_scope_states(user_id, list_visible_scope_ids(user_id)),
-        online_user_ids=list(list_online_contact_ids(user_id)),
+        online_user_ids=list(online_user_ids),
         own_mention_ids=own_mention_ids,
     )
 

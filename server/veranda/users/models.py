@@ -1,13 +1,14 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import Index, and_, text
+from sqlalchemy import Index, and_, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from veranda.core.clock import get_utc_now
 from veranda.core.database import Model, id_column
 from veranda.core.ids import generate_id
 from veranda.pictures.service import get_picture_url
+from veranda.search.names import search_name_column
 
 
 class PrivacyLevel(StrEnum):
@@ -28,6 +29,7 @@ class User(Model):
     __table_args__ = (
         # Deleted users share one placeholder username.
         Index(None, "username", unique=True, postgresql_where=text("deleted_at IS NULL")),
+        Index("ix_users_sort_name", text("lower(display_name)"), "id"),
     )
 
     id: Mapped[str] = id_column()
@@ -38,6 +40,7 @@ class User(Model):
     is_email_verified: Mapped[bool] = mapped_column(default=False, server_default=text("false"))
     password_hash: Mapped[str | None]
     display_name: Mapped[str]
+    search_name: Mapped[str] = search_name_column(literal_column("display_name || ' ' || username"))
     about: Mapped[str] = mapped_column(default="")
     avatar_token: Mapped[str | None]
     dm_from: Mapped[PrivacyLevel] = mapped_column(default=PrivacyLevel.FRIENDS_MEMBERS)
