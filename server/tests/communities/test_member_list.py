@@ -44,7 +44,10 @@ def test_cursor_continues_across_groups(alice, bob, carol, community):
 
 
 @pytest.mark.parametrize("is_online", [True, False])
-def test_pages_interleave_nicknames_and_display_names(alice, bob, carol, community, is_online):
+def test_pages_interleave_nicknames_and_display_names(
+    alice, bob, carol, community, monkeypatch, is_online
+):
+    monkeypatch.setattr("veranda.communities.member_list.MAX_SORTED_MEMBER_COUNT", 0)
     community.add_member(carol)
     set_nickname(carol, community, "Ann")
     if is_online:

@@ -19,7 +19,7 @@ def list_activity(user_id: str, query: ActivityQuery) -> ActivityPage:
         conditions.append(build_kind_condition(user_id, query.kind))
     scope_ids = list_visible_scope_ids(user_id)
     messages, next_cursor = fetch_matching_page(
-        user_id, scope_ids, query, HAS_MENTIONS, *conditions
+        user_id, scope_ids, query, HAS_MENTIONS, *conditions, is_selective=True
     )
     items = [ActivityItem(kind=get_kind(user_id, message), message=message) for message in messages]
     return ActivityPage(items=items, next_cursor=next_cursor)

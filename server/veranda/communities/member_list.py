@@ -3,14 +3,7 @@
 from collections.abc import Collection
 from datetime import datetime
 
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    and_,
-    or_,
-    select,
-    union_all,
-)
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select, union_all
 
 from veranda.channels.access import (
     build_active_timeout_condition,
@@ -37,24 +30,34 @@ from veranda.search.names import build_name_condition
 from veranda.users.models import User
 from veranda.users.schemas import UserSummary
 
+# Up to this many matches are sorted. With a LIMIT, PostgreSQL may read a whole index to find them.
+MAX_SORTED_MEMBER_COUNT = 300
+
 
 def list_members(viewer_id: str, community_id: str, query: MemberListQuery) -> MemberPage:
     """Return a page ordered by group and then by name."""
     access = get_community_access(viewer_id, community_id)
     disable_generic_plans()
-    matches = select_member_ids(access).where(*build_filters(access, query))
+    members = select_member_ids(access).where(*build_filters(access, query))
+    search_text = query.search.removeprefix("@")
+    branches = select_name_branches(members, search_text)
+    member_count = count_rows(
+        select(union_all(*branches).subquery().c.id) if search_text else members
+    )
     is_online = build_visibly_online_condition(viewer_id)
     last_key = parse_cursor(query.cursor) if query.cursor else None
     key_count = query.limit + 1
     keys, counts_by_rank = fetch_online_keys(
-        matches.join(User).where(is_online), access.roles, last_key, key_count
+        [branch.where(is_online) for branch in branches], access.roles, last_key, key_count
     )
-    counts_by_rank[OFFLINE_RANK] = count_rows(matches) - sum(counts_by_rank.values())
+    counts_by_rank[OFFLINE_RANK] = member_count - sum(counts_by_rank.values())
     if len(keys) < key_count and counts_by_rank[OFFLINE_RANK] > 0:
         # A member who has just disconnected must not be on the page twice.
-        is_unlisted = ~is_any_of(Membership.user_id, [key.user_id for key in keys])
-        offline_members = matches.join(User).where(~is_online, is_unlisted)
-        keys += fetch_offline_keys(offline_members, last_key, key_count)
+        is_offline = ~is_online & ~is_any_of(User.id, [key.user_id for key in keys])
+        row_limit = key_count if member_count > MAX_SORTED_MEMBER_COUNT else None
+        keys += fetch_offline_keys(
+            [branch.where(is_offline) for branch in branches], last_key, row_limit
+        )
     page, next_cursor = split_page(keys, query.limit, format_cursor)
     return MemberPage(
         items=fetch_members(access, [key.user_id for key in page]),
@@ -81,6 +84,22 @@ def select_member_ids(access: CommunityAccess) -> Select[str]:
     return select(Membership.user_id).where(Membership.community_id == access.community.id)
 
 
+def select_name_branches(members: Select[str], search_text: str) -> list[Select[str, str]]:
+    """Select the sort name and id of the matching `members` with a nickname, and without one."""
+    members = members.join_from(Membership, User)
+    by_nickname = members.where(Membership.nickname.is_not(None)).with_only_columns(
+        func.lower(Membership.nickname).label("name"), Membership.user_id.label("id")
+    )
+    by_display_name = members.where(Membership.nickname.is_(None)).with_only_columns(
+        func.lower(User.display_name).label("name"), User.id.label("id")
+    )
+    if not search_text:
+        return [by_nickname, by_display_name]
+    user_matches = build_name_condition(User.search_name, search_text)
+    nickname_matches = build_name_condition(Membership.search_name, search_text)
+    return [by_nickname.where(user_matches | nickname_matches), by_display_name.where(user_matches)]
+
+
 def fetch_members(access: CommunityAccess, user_ids: list[str]) -> list[MemberSchema]:
     """Return the members among `user_ids`, in that order."""
     rows = db.session.execute(
@@ -103,8 +122,6 @@ def build_visibly_online_condition(viewer_id: str) -> ColumnElement[bool]:
 
 def build_filters(access: CommunityAccess, query: MemberListQuery) -> list[ColumnElement[bool]]:
     filters = []
-    if search := query.search.removeprefix("@"):
-        filters.append(build_search_condition(access.community.id, search))
     if query.role_id and not access.get_role(query.role_id).is_everyone:
         filters.append(Membership.role_ids.any_() == query.role_id)
     if query.channel_id:
@@ -117,17 +134,6 @@ def build_filters(access: CommunityAccess, query: MemberListQuery) -> list[Colum
             raise NotFoundError(f"channel {query.channel_id} not found")
         filters.append(build_viewer_condition(channels[0].rules))
     return filters
-
-
-def build_search_condition(community_id: str, search_text: str) -> ColumnElement[bool]:
-    """Search each table by itself. An OR across both would join every member to their user."""
-    by_name = select(User.id).where(build_name_condition(User.search_name, search_text))
-    by_nickname = select(Membership.user_id).where(
-        Membership.community_id == community_id,
-        Membership.nickname.is_not(None),
-        build_name_condition(Membership.search_name, search_text),
-    )
-    return Membership.user_id.in_(union_all(by_name.correlate(None), by_nickname.correlate(None)))
 
 
 def build_viewer_condition(rules: PermissionRules) -> ColumnElement[bool]:

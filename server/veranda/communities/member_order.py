@@ -1,4 +1,8 @@
-"""Orders members: those online by their highest role, then those offline, each group by name."""
+"""Orders members: those online by their highest role, then those offline, each group by name.
+
+A member's name is in `memberships` or in `users`, each with its own index. The functions here
+therefore take `branches`: a statement for each table, with the columns `name` and `id`.
+"""
 
 from collections.abc import Sequence
 from typing import NamedTuple
@@ -9,7 +13,6 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from veranda.communities.models import Membership
 from veranda.core.database import db
 from veranda.roles.models import Role
-from veranda.users.models import User
 
 # An online member's rank is minus the position of their highest role, so it is at most 0.
 OFFLINE_RANK = 1
@@ -31,15 +34,16 @@ def parse_cursor(cursor: str) -> SortKey:
 
 
 def fetch_online_keys(
-    members: Select[str], roles: Sequence[Role], last_key: SortKey | None, key_count: int
+    branches: list[Select[str, str]],
+    roles: Sequence[Role],
+    last_key: SortKey | None,
+    key_count: int,
 ) -> tuple[list[SortKey], dict[int, int]]:
     """Return the first `key_count` keys after `last_key`, and the size of each rank's group."""
-    rank = case(
-        *((Membership.role_ids.any_() == role.id, -role.position) for role in roles), else_=0
-    )
-    name = func.lower(func.coalesce(Membership.nickname, User.display_name))
-    key = members.with_only_columns(rank.label("rank"), name.label("name"), User.id).subquery().c
-    is_after_cursor = tuple_(*key) > tuple(last_key) if last_key else true()
+    role_ranks = [(Membership.role_ids.any_() == role.id, -role.position) for role in roles]
+    rank = case(*role_ranks, else_=0).label("rank")
+    key = union_all(*(branch.add_columns(rank) for branch in branches)).subquery().c
+    is_after_cursor = tuple_(key.rank, key.name, key.id) > tuple(last_key) if last_key else true()
     name_array, id_array = (
         func.array_agg(aggregate_order_by(value, key.name, key.id)).filter(is_after_cursor)
         for value in (key.name, key.id)
@@ -59,26 +63,12 @@ def fetch_online_keys(
 
 
 def fetch_offline_keys(
-    members: Select[str], last_key: SortKey | None, key_count: int
+    branches: list[Select[str, str]], last_key: SortKey | None, row_limit: int | None
 ) -> list[SortKey]:
-    """Merge the indexes of nicknames and display names, so that no page sorts every member."""
-    branches = []
-    for has_name, name, user_id in [
-        (Membership.nickname.is_not(None), func.lower(Membership.nickname), Membership.user_id),
-        (Membership.nickname.is_(None), func.lower(User.display_name), User.id),
-    ]:
-        branch = members.with_only_columns(name.label("name"), user_id.label("id"))
-        branches.append(
-            branch.where(has_name, tuple_(name, user_id) > get_offline_bound(last_key))
-            .order_by(name, user_id)
-            .limit(key_count)
-        )
-    rows = db.session.execute(union_all(*branches).order_by("name", "id").limit(key_count))
-    return [SortKey(OFFLINE_RANK, *row) for row in rows]
-
-
-def get_offline_bound(last_key: SortKey | None) -> tuple[str, str]:
-    """Return the name and user id after which the page's offline members start."""
+    """Return the keys after `last_key`. Reads only `row_limit` matches of each branch's index."""
     if last_key and last_key.rank >= OFFLINE_RANK:
-        return last_key.name, last_key.user_id
-    return "", ""
+        bound = (last_key.name, last_key.user_id)
+        branches = [branch.where(tuple_(*branch.selected_columns) > bound) for branch in branches]
+    pages = union_all(*(branch.order_by("name", "id").limit(row_limit) for branch in branches))
+    rows = db.session.execute(pages.order_by("name", "id").limit(row_limit))
+    return [SortKey(OFFLINE_RANK, *row) for row in rows]

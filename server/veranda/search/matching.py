@@ -10,6 +10,7 @@ from collections.abc import Collection, Sequence
 from sqlalchemy import ColumnElement, ColumnExpressionArgument, and_, func, select, true
 
 from veranda.core.database import db, disable_generic_plans, hide_from_indexes, is_any_of
+from veranda.core.id_sets import encode_ids, select_ids
 from veranda.core.pagination import PageQuery, split_page
 from veranda.messages.lookup import build_unblocked_condition
 from veranda.messages.models import Message
@@ -25,10 +26,14 @@ def fetch_matching_page(
     scope_ids: Collection[str],
     query: PageQuery,
     *conditions: ColumnExpressionArgument[bool],
+    is_selective: bool = False,
 ) -> tuple[list[MessageSchema], str | None]:
-    """Return a page and the next cursor. The caller authorizes `scope_ids`."""
+    """Return a page and the next cursor. The caller authorizes `scope_ids`.
+
+    Pass `is_selective` if an index narrows `conditions` to a small share of all messages.
+    """
     is_match = and_(*conditions, Message.deleted_at.is_(None), build_unblocked_condition(viewer_id))
-    message_ids = find_matching_ids(scope_ids, is_match, query)
+    message_ids = find_matching_ids(scope_ids, is_match, query, is_selective=is_selective)
     page_ids, next_cursor = split_page(message_ids, query.limit, get_cursor=str)
     messages = db.session.scalars(
         select(Message).where(is_any_of(Message.id, page_ids)).order_by(Message.id.desc())
@@ -37,13 +42,19 @@ def fetch_matching_page(
 
 
 def find_matching_ids(
-    scope_ids: Collection[str], is_match: ColumnElement[bool], query: PageQuery
+    scope_ids: Collection[str],
+    is_match: ColumnElement[bool],
+    query: PageQuery,
+    *,
+    is_selective: bool,
 ) -> Sequence[str]:
     is_in_scopes = is_any_of(Message.scope_id, scope_ids)
     is_before_cursor = Message.id < query.cursor if query.cursor else true()
     row_count = query.limit + 1
     disable_generic_plans()
-    if estimate_message_count(scope_ids) <= RECENT_ROW_COUNT:
+    if is_selective:
+        is_in_scopes = hide_from_indexes(Message.scope_id.in_(select_ids(encode_ids(scope_ids))))
+    elif estimate_message_count(scope_ids) <= RECENT_ROW_COUNT:
         # Reading every row of small scopes is faster than reading a common word's index entries.
         is_match = hide_from_indexes(is_match)
     else:

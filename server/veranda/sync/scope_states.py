@@ -25,8 +25,8 @@ from veranda.core.database import (
     IdType,
     disable_generic_plans,
     hide_from_indexes,
-    is_any_of_parameter,
 )
+from veranda.core.id_sets import encode_ids, select_ids
 from veranda.core.prebuilt import fetch_rows
 from veranda.messages.lookup import build_unblocked_condition
 from veranda.messages.models import HAS_MENTIONS, Message
@@ -41,6 +41,7 @@ MAX_UNREAD_COUNT = 100
 MAX_CHANNEL_UNREAD_COUNT = 1
 
 USER_ID = bindparam("user_id", type_=IdType)
+SCOPE_IDS = select_ids(bindparam("scope_ids", type_=Text))
 LAST_READ = func.coalesce(ReadState.last_read_sequence_number, 0)
 JOINED_AT = func.coalesce(Membership.joined_at, ConversationMember.joined_at)
 # The id of @everyone is the community's id.
@@ -104,7 +105,7 @@ SELECT_SCOPE_STATES = (
     join_own_membership(select(Scope.id), Scope.id)
     .add_columns(Channel.community_id, Scope.revision, LAST_READ, UNREAD_COUNT)
     .outerjoin(ReadState, and_(ReadState.scope_id == Scope.id, ReadState.user_id == USER_ID))
-    .where(is_any_of_parameter(Scope.id, "scope_ids"))
+    .where(Scope.id.in_(SCOPE_IDS))
     .order_by(Scope.id)
 )
 SELECT_CHANGED_SCOPE_STATES = SELECT_SCOPE_STATES.where(Scope.revision > LAST_READ)
@@ -115,7 +116,7 @@ SELECT_MENTIONS = (
     .where(
         HAS_MENTIONS,
         Message.mentioned_ids.overlap(build_own_mention_ids(USER_ID)),
-        hide_from_indexes(is_any_of_parameter(Message.scope_id, "scope_ids")),
+        hide_from_indexes(Message.scope_id.in_(SCOPE_IDS)),
         # A role counts only in its own community.
         Message.mentioned_ids.overlap(func.array_cat(array([cast(USER_ID, Text)]), HELD_ROLE_IDS)),
         Message.created_at >= JOINED_AT,
@@ -132,7 +133,7 @@ def list_scope_states(
     disable_generic_plans()
     statement = SELECT_CHANGED_SCOPE_STATES if omit_read else SELECT_SCOPE_STATES
     rows = fetch_rows(
-        statement, user_id=user_id, scope_ids=list(scope_ids), max_count=MAX_UNREAD_COUNT
+        statement, user_id=user_id, scope_ids=encode_ids(scope_ids), max_count=MAX_UNREAD_COUNT
     )
     states = [
         ScopeState(
@@ -151,7 +152,7 @@ def list_scope_states(
 
 
 def set_mention_counts(user_id: str, states_by_scope_id: dict[str, ScopeState]) -> None:
-    rows = fetch_rows(SELECT_MENTIONS, user_id=user_id, scope_ids=list(states_by_scope_id))
+    rows = fetch_rows(SELECT_MENTIONS, user_id=user_id, scope_ids=encode_ids(states_by_scope_id))
     for scope_id, sequence_numbers in rows:
         state = states_by_scope_id[scope_id]
         unread_range = range(state.last_read_sequence_number + 1, state.revision + 1)
