@@ -1,11 +1,13 @@
 import hmac
 import time
 from base64 import b64decode
+from unittest.mock import patch
 
 import pytest
 from pydantic import SecretStr
 
 from tests.support.calls import emit_call_start, list_calls, start_call
+from tests.support.privacy import block_user
 from tests.support.processes import find_free_port
 from veranda.calls.models import CallParticipant
 from veranda.core.database import db
@@ -64,6 +66,29 @@ def test_ending_a_call_destroys_the_other_relay_session(app, dm_call):
 
     with app.app_context(), pytest.raises(RelayUnavailableError):
         janus.renew_session(session_id)
+
+
+def record_subscription(app, receiver_client, sender_client):
+    """Store what `call.subscribe` would, which needs a sender with real media."""
+    with app.app_context():
+        receiver = db.session.get_one(CallParticipant, receiver_client.participant_id)
+        db.session.get_one(CallParticipant, sender_client.participant_id).feed_id = "feed"
+        receiver.subscriber_handle_id = janus.attach_handle(receiver.relay_session_id).handle_id
+        receiver.subscriptions = [["0", "feed", "0"]]
+        db.session.commit()
+
+
+def test_blocked_subscription_is_closed_after_a_relay_failure(
+    app, alice, bob, channel_call, run_periodic_enforcement
+):
+    record_subscription(app, *channel_call)
+    with patch.object(janus, "send_http_request", side_effect=RelayUnavailableError("timeout")):
+        block_user(alice, bob)
+
+    with patch.object(janus, "detach_handle", wraps=janus.detach_handle) as detach_handle:
+        run_periodic_enforcement()
+
+    assert detach_handle.call_count == 1
 
 
 @pytest.mark.parametrize(

@@ -17,7 +17,7 @@ from veranda.calls.schemas import (
     SubscriptionResult,
     VideoQuality,
 )
-from veranda.core.database import db, run_after_commit
+from veranda.core.database import db
 from veranda.core.errors import BadRequestError
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.privacy.policy import build_block_condition
@@ -75,8 +75,8 @@ def select_video_quality(identity: Identity, request: SelectVideoQualityRequest)
 
 def close_subscriber(participant: CallParticipant) -> None:
     if participant.subscriber_handle_id:
-        handle = get_subscriber_handle(participant)
-        run_after_commit(lambda: janus.detach_handle(handle))
+        # Before the commit: after a failure the subscription stays recorded, and is closed again.
+        janus.detach_handle(get_subscriber_handle(participant))
     participant.subscriber_handle_id = None
     participant.subscriptions = []
 

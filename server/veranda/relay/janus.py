@@ -5,6 +5,7 @@ The client holds no connection or other state, so any worker can continue any ca
 
 import time
 from collections.abc import Collection
+from contextlib import suppress
 from dataclasses import dataclass
 from typing import Any, Literal
 
@@ -58,7 +59,9 @@ def attach_handle(session_id: int) -> Handle:
 
 
 def detach_handle(handle: Handle) -> None:
-    send_command(handle.path, "detach")
+    """Close the handle's peer connection. Janus refuses only a handle that is already detached."""
+    with suppress(RelayRefusedError):
+        send_command(handle.path, "detach")
 
 
 def send_plugin_request(
