@@ -25,6 +25,32 @@ def test_timeout_refuses_messages(community, alice, bob):
     assert bob.emit_message(community.general_id)["error"]["code"] == "timed_out"
 
 
+def test_timeout_refuses_edits(community, alice, bob):
+    message = bob.send_message(community.general_id)
+    time_out_member(community, alice, bob)
+
+    response = bob.patch(f"/messages/{message['id']}", {"body": "Edited"})
+
+    assert get_error(response) == (403, "timed_out")
+
+
+def test_timeout_refuses_reactions(community, alice, bob):
+    message = alice.send_message(community.general_id)
+    time_out_member(community, alice, bob)
+
+    response = bob.put(f"/messages/{message['id']}/reaction", {"emoji": "👍", "isActive": True})
+
+    assert get_error(response) == (403, "timed_out")
+
+
+def test_timeout_refuses_typing(community, alice, bob):
+    time_out_member(community, alice, bob)
+
+    ack = bob.emit("typing.start", {"scopeId": community.general_id})
+
+    assert ack["error"]["code"] == "timed_out"
+
+
 def test_timeout_ends_after_its_duration(community, alice, bob, time_machine):
     time_out_member(community, alice, bob)
 
