@@ -4,7 +4,7 @@ from itertools import cycle, islice
 
 from dev.seed.community_content import COMMUNITIES, SeedChannel, SeedCommunity, SeedRole
 from dev.seed.people import PASSWORD
-from dev.seed.pictures import draw_landscape
+from dev.seed.pictures import draw_landscape, save_picture
 from dev.seed.timeline import UserIds, rewind_clock, send_messages
 from veranda.auth.passwords import hash_password
 from veranda.auth.service import create_user
@@ -15,7 +15,7 @@ from veranda.communities.membership import add_member
 from veranda.communities.models import Community, Membership
 from veranda.communities.service import create_community
 from veranda.core.database import db
-from veranda.pictures.service import PICTURE_SIZE_PIXELS, save_picture
+from veranda.pictures.cropping import PICTURE_SIZE_PIXELS
 from veranda.roles.assignment import assign_role
 from veranda.roles.permissions import Override
 from veranda.roles.schemas import CreateRoleRequest

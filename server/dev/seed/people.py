@@ -1,11 +1,11 @@
 from datetime import timedelta
 
+from dev.seed.pictures import save_picture
 from dev.seed.portraits import PORTRAITS_BY_USERNAME, draw_portrait
 from dev.seed.timeline import UserIds, rewind_clock
 from veranda.auth.passwords import hash_password
 from veranda.auth.service import create_user
 from veranda.friends.service import accept_friend_request, send_friend_request
-from veranda.pictures.service import save_picture
 from veranda.users.service import get_user
 
 PASSWORD = "veranda-demo"

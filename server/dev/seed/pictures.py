@@ -5,6 +5,10 @@ import random
 
 from PIL import Image, ImageDraw, ImageOps
 
+from veranda.core.adapters import get_adapters
+from veranda.pictures.cropping import encode_picture
+from veranda.pictures.service import generate_picture_token, get_picture_key
+
 RIDGE_COUNT = 3
 SUPERSAMPLING_FACTOR = 2
 
@@ -45,3 +49,10 @@ def draw_landscape(
 def convert_hls(hue: float, lightness: float, saturation: float) -> tuple[int, ...]:
     channels = colorsys.hls_to_rgb(hue % 1, lightness, saturation)
     return tuple(round(channel * 255) for channel in channels)
+
+
+def save_picture(image: Image.Image) -> str:
+    """Store `image` as an avatar or icon, and return its token."""
+    token = generate_picture_token()
+    get_adapters().file_store.save(get_picture_key(token), encode_picture(image))
+    return token

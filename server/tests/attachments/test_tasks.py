@@ -1,13 +1,19 @@
+import sys
+
+import pytest
 import time_machine
 from sqlalchemy import delete
 
 from tests.support.attachments import post_upload, send_file, upload_file
 from tests.support.clients import get_error, get_json
 from tests.support.images import encode_image
+from tests.support.transactions import run_after_call
 from veranda.attachments.tasks import delete_orphaned_attachments
 from veranda.attachments.uploading import UNSENT_UPLOAD_LIFETIME
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db
+from veranda.durable_tasks.tasks import run_next_durable_task
+from veranda.storage.saving import UNCOMMITTED_FILE_LIFETIME
 from veranda.users.models import User
 
 
@@ -72,3 +78,27 @@ def test_failed_thumbnail_write_leaves_no_file(alice, dm_id, count_files, tmp_pa
 
     assert get_error(response) == (503, "storage_unavailable")
     assert count_files() == 0
+
+
+def test_file_of_a_killed_process_is_deleted(alice, dm_id, count_files):
+    # No error handler catches SystemExit, so no clean-up runs.
+    with (
+        pytest.raises(SystemExit),
+        run_after_call("veranda.storage.disk.DiskFileStore.save", sys.exit),
+    ):
+        post_upload(alice, dm_id)
+    orphan_count = count_files()
+
+    with time_machine.travel(get_utc_now() + UNCOMMITTED_FILE_LIFETIME):
+        run_next_durable_task()
+
+    assert (orphan_count, count_files()) == (1, 0)
+
+
+def test_file_of_a_committed_upload_is_kept(alice, dm_id, count_files):
+    upload_file(alice, dm_id)
+
+    with time_machine.travel(get_utc_now() + UNCOMMITTED_FILE_LIFETIME):
+        run_next_durable_task()
+
+    assert count_files() == 1

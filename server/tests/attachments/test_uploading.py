@@ -111,3 +111,16 @@ def test_concurrent_uploads_do_not_exceed_the_quota(app, alice, dm_id, settings)
     )
 
     assert get_error(second_response) == (409, "storage_quota_exceeded")
+
+
+def test_upload_returns_404_when_its_channel_is_deleted_meanwhile(app, alice, community):
+    channel_id = community.create_channel()
+
+    response, _ = run_interleaved(
+        app,
+        lambda: post_upload(alice, channel_id),
+        lambda: alice.delete(f"{community.path}/channels/{channel_id}"),
+        pause_after="veranda.attachments.uploading.run_in_thread",
+    )
+
+    assert get_error(response) == (404, "not_found")

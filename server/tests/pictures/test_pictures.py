@@ -1,4 +1,5 @@
 from io import BytesIO
+from unittest.mock import patch
 
 import pytest
 from PIL import Image
@@ -11,9 +12,11 @@ from tests.support.images import (
     encode_image,
 )
 from veranda.core.database import commit_transaction, rollback_transaction
+from veranda.pictures.cropping import PICTURE_SIZE_PIXELS
 from veranda.pictures.errors import ImageTooLargeError, InvalidImageError
 from veranda.pictures.schemas import PictureUpload
-from veranda.pictures.service import PICTURE_SIZE_PIXELS, delete_picture, save_uploaded_picture
+from veranda.pictures.service import delete_picture, save_uploaded_picture
+from veranda.storage.disk import DiskFileStore
 
 
 def upload_picture(app, content):
@@ -76,3 +79,14 @@ def test_deleted_picture_remains_after_rollback(app, api_client):
         rollback_transaction()
 
     assert download_picture(api_client, token).format == "WEBP"
+
+
+def test_failed_picture_deletion_is_repeated(app, api_client, task_queue):
+    token = upload_picture(app, encode_image())
+
+    with app.app_context(), patch.object(DiskFileStore, "delete", side_effect=OSError):
+        delete_picture(token)
+        commit_transaction()
+    task_queue.run_tasks()
+
+    assert api_client.get(f"/pictures/{token}").status_code == 404

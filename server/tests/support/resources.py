@@ -1,6 +1,7 @@
 import pytest
 from PIL import Image
 
+from dev.seed.pictures import save_picture
 from tests.support.attachments import send_file, upload_file
 from tests.support.clients import get_json
 from tests.support.factories import request_friendship
@@ -13,7 +14,6 @@ from veranda.calls.models import CallKind, CallParticipant
 from veranda.calls.service import create_call
 from veranda.core.clock import get_utc_now
 from veranda.core.database import commit_transaction
-from veranda.pictures.service import save_picture
 from veranda.scopes.access import get_scope_access
 
 

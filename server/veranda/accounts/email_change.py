@@ -12,10 +12,10 @@ from veranda.accounts.passwords import require_current_password
 from veranda.accounts.schemas import ChangeEmailRequest, EmailChangeResult
 from veranda.auth.errors import EmailTakenError
 from veranda.core.adapters import get_adapters
-from veranda.core.background import enqueue_task
 from veranda.core.database import db
 from veranda.core.rate_limits import enforce_rate_limit
 from veranda.core.settings import get_settings
+from veranda.durable_tasks.service import enqueue_durable_task
 from veranda.mail.tasks import send_mail
 from veranda.users.models import User
 from veranda.users.schemas import CurrentUser
@@ -63,4 +63,5 @@ def mail_change_notice(previous_email: str, username: str) -> None:
         f"The account @{username} on {server_name} no longer uses this address.\n\n"
         "If you didn't make this change, contact the server's admin."
     )
-    enqueue_task(send_mail.s(previous_email, f"Your email on {server_name} was changed", body))
+    subject = f"Your email on {server_name} was changed"
+    enqueue_durable_task(send_mail.s(previous_email, subject, body))

@@ -15,6 +15,7 @@ from veranda.communities.models import Community, Membership
 from veranda.conversations.models import Conversation, ConversationMember
 from veranda.core.adapters import get_adapters
 from veranda.core.database import db
+from veranda.core.threads import run_in_thread
 from veranda.friends.models import Friendship, build_participant_condition
 from veranda.hosted_login.models import HostedIdentity
 from veranda.messages.models import Message, Reaction
@@ -121,4 +122,5 @@ def write_rows(archive: ZipFile, path: str, statement: Executable) -> None:
 def copy_file(archive: ZipFile, path: str, storage_key: str) -> None:
     # The user may delete a file while the archive is being written.
     with suppress(FileNotFoundError):
-        archive.writestr(path, get_adapters().file_store.read(storage_key), ZIP_STORED)
+        content = get_adapters().file_store.read(storage_key)
+        run_in_thread(archive.writestr, path, content, ZIP_STORED)

@@ -5,11 +5,11 @@ from sqlalchemy import delete
 from veranda.accounts.errors import InvalidMailedCodeError
 from veranda.accounts.models import MailedCode, MailedCodePurpose
 from veranda.auth.codes import generate_code, hash_code
-from veranda.core.background import enqueue_task
 from veranda.core.clock import get_utc_now
 from veranda.core.database import IdExpression, db
 from veranda.core.rate_limits import RateLimit
 from veranda.core.settings import get_settings
+from veranda.durable_tasks.service import enqueue_durable_task
 from veranda.mail.tasks import send_mail
 from veranda.users.service import lock_user
 
@@ -41,7 +41,7 @@ def mail_code(user_id: str, purpose: MailedCodePurpose, email: str) -> None:
         f"It works once and expires in {CODE_LIFETIME_MINUTES} minutes. "
         "If you didn't ask for it, you can ignore this message."
     )
-    enqueue_task(send_mail.s(email, subject, body))
+    enqueue_durable_task(send_mail.s(email, subject, body))
 
 
 def consume_mailed_code(user_id: IdExpression, purpose: MailedCodePurpose, code: str) -> MailedCode:

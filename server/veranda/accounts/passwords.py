@@ -20,9 +20,9 @@ from veranda.auth.service import require_password_login
 from veranda.auth.sessions import end_auth_sessions, start_auth_session
 from veranda.auth.tokens import Identity
 from veranda.core.adapters import get_adapters
-from veranda.core.background import enqueue_task
 from veranda.core.database import db
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
+from veranda.durable_tasks.service import enqueue_durable_task
 from veranda.users.models import IS_ACTIVE_USER, User
 from veranda.users.service import lock_user
 
@@ -56,7 +56,7 @@ def request_password_reset(email: str, client_address: str) -> None:
     enforce_rate_limit(RESET_ADDRESS_LIMIT, client_address)
     enforce_rate_limit(CODE_RECIPIENT_LIMIT, email)
     # The task looks `email` up, so that not even the response time shows whether it is registered.
-    enqueue_task(mail_password_reset_code.s(email))
+    enqueue_durable_task(mail_password_reset_code.s(email))
 
 
 @shared_task

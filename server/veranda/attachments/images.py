@@ -3,7 +3,8 @@ from typing import IO
 from PIL import Image
 
 from veranda.attachments.models import AttachmentKind
-from veranda.attachments.processed_file import ProcessedFile, create_preview
+from veranda.attachments.previews import create_preview
+from veranda.attachments.processed_file import ProcessedFile
 from veranda.pictures.decoding import DECODER_ERRORS, decode_upright, open_image
 from veranda.pictures.encoding import encode_image
 from veranda.pictures.errors import InvalidImageError

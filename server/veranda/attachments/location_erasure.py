@@ -11,9 +11,12 @@ from io import BytesIO
 from itertools import islice
 from typing import IO
 
-# JPEG, PNG, WebP, TIFF (and so DNG), ISO base media (HEIC, MP4, MOV) and Matroska.
 MEDIA_SIGNATURE = re.compile(
-    rb"\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP|II\*\0|MM\0\*|.{4}ftyp|\x1a\x45\xdf\xa3", re.DOTALL
+    # JPEG, PNG, WebP, and TIFF (and so DNG).
+    rb"\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP|II\*\0|MM\0\*"
+    # ISO base media (HEIC, MP4, MOV), older MOV, Matroska, AVI and FLV.
+    rb"|.{4}ftyp|[\0\x01].{3}(?:moov|mdat|wide|free)|\x1a\x45\xdf\xa3|RIFF.{4}AVI |FLV\x01",
+    re.DOTALL,
 )
 SIGNATURE_LENGTH = 12
 # Group 1 of each pattern is the text to overwrite.
@@ -22,6 +25,8 @@ LOCATION_TEXT_PATTERNS = (
     re.compile(rb"GPS(?:Dest)?(?:Latitude|Longitude)(?:=[\"']|>)([^\"'<]{1,64})"),
     # A video's ISO 6709 tag, such as +48.8584+002.2945.
     re.compile(rb"([+-]\d{2}\.\d{1,16}[+-]\d{3}\.\d{1,16})"),
+    # An NMEA sentence, which dashboard cameras record.
+    re.compile(rb"\$G[A-Z](?:RMC|GGA|GLL),([\w.,-]{1,80})"),
 )
 
 # EXIF data has the structure of a TIFF file, whichever format embeds it.

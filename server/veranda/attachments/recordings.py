@@ -12,7 +12,8 @@ from av.stream import Disposition, Stream
 from PIL import Image
 
 from veranda.attachments.models import AttachmentKind
-from veranda.attachments.processed_file import ProcessedFile, create_preview
+from veranda.attachments.previews import create_preview
+from veranda.attachments.processed_file import ProcessedFile
 from veranda.pictures.decoding import MAX_IMAGE_PIXELS
 
 MIME_SUBTYPES = {"mp4": "mp4", "mov": "quicktime", "webm": "webm", "matroska": "x-matroska"}
@@ -23,7 +24,9 @@ MAX_DURATION_MS = 24 * 60 * 60 * 1000
 def process_recording(
     content: IO[bytes], container_format: str, *, is_voice: bool
 ) -> ProcessedFile | None:
-    """Return None if `content` is damaged, or lacks the stream that its kind needs."""
+    """Return None if phones cannot play `content`, or it lacks the stream that its kind needs."""
+    if container_format not in MIME_SUBTYPES:
+        return None
     process = process_voice if is_voice else process_video
     try:
         return process(content, container_format)

@@ -10,13 +10,14 @@ from veranda.attachments.schemas import AttachmentSchema, AttachmentUpload
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db, release_connection
 from veranda.core.errors import NotFoundError
+from veranda.core.ids import generate_id
 from veranda.core.rate_limits import RateLimit, enforce_rate_limit
 from veranda.core.settings import get_settings
 from veranda.core.threads import run_in_thread
 from veranda.messages.sending import require_send_access
 from veranda.roles.permissions import Permission
 from veranda.scopes.access import get_scope_access, require_permission
-from veranda.storage.saving import save_file
+from veranda.storage.saving import save_files
 from veranda.storage.uploads import get_byte_count
 
 UPLOAD_LIMIT = RateLimit("upload_attachment", count=100, minutes=1)
@@ -26,16 +27,14 @@ UNSENT_UPLOAD_LIFETIME = timedelta(hours=24)
 def upload_attachment(user_id: str, scope_id: str, upload: AttachmentUpload) -> AttachmentSchema:
     """Store a file that `user_id` can send to the scope within `UNSENT_UPLOAD_LIFETIME`."""
     enforce_rate_limit(UPLOAD_LIMIT, user_id)
-    access = get_scope_access(user_id, scope_id)
-    require_send_access(access)
-    require_permission(access, Permission.ATTACH_FILES)
-
+    require_upload_access(user_id, scope_id)
     release_connection()
     processed = run_in_thread(
         process_file, upload.file.stream, upload.name, is_voice=upload.waveform is not None
     )
     preview = processed.preview
     attachment = Attachment(
+        id=generate_id(),
         uploader_id=user_id,
         scope_id=scope_id,
         expires_at=get_utc_now() + UNSENT_UPLOAD_LIFETIME,
@@ -49,13 +48,20 @@ def upload_attachment(user_id: str, scope_id: str, upload: AttachmentUpload) -> 
         duration_ms=processed.duration_ms,
         waveform=upload.waveform if processed.kind == AttachmentKind.VOICE else None,
     )
+    thumbnails = {attachment.thumbnail_key: preview.thumbnail} if preview else {}
+    save_files({attachment.storage_key: processed.content, **thumbnails})
+    # The scope may have been deleted while the file was processed.
+    require_upload_access(user_id, scope_id)
     enforce_storage_quota(user_id, attachment.size)
     db.session.add(attachment)
     db.session.flush()
-    save_file(attachment.storage_key, processed.content)
-    if preview:
-        save_file(attachment.thumbnail_key, preview.thumbnail)
     return AttachmentSchema.model_validate(attachment)
+
+
+def require_upload_access(user_id: str, scope_id: str) -> None:
+    access = get_scope_access(user_id, scope_id)
+    require_send_access(access)
+    require_permission(access, Permission.ATTACH_FILES)
 
 
 def enforce_storage_quota(user_id: str, additional_bytes: int) -> None:

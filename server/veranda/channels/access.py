@@ -8,7 +8,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, and_, bindparam, func, select
 
 from veranda.channels.models import Channel, ChannelKind
-from veranda.channels.rules import ROLES_JSON, RULE_COLUMNS, parse_rules, roles_adapter
+from veranda.channels.rules import RULE_COLUMNS, parse_rules
 from veranda.communities.models import Community, Membership, Timeout
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db
@@ -139,11 +139,3 @@ def filter_viewer_ids(member_groups: Iterable[Any], rules: PermissionRules) -> l
         if Permission.VIEW_CHANNEL in compute_permissions(rules, role_ids, is_owner=is_owner)
         for user_id in user_ids
     ]
-
-
-def get_role_permissions(community_ids: list[str]) -> dict[str, dict[str, list[Permission]]]:
-    """Return each role's permissions, by community id and then role id."""
-    rows = db.session.execute(
-        select(Community.id, ROLES_JSON).where(Community.id.in_(community_ids))
-    )
-    return {row.id: roles_adapter.validate_json(row.roles_json) for row in rows}

@@ -3,7 +3,7 @@
 import struct
 from typing import IO
 
-from pi_heif import register_heif_opener  # type: ignore[import-untyped]
+from pi_heif import register_heif_opener
 from PIL import Image, ImageOps
 
 from veranda.pictures.errors import ImageTooLargeError, InvalidImageError

@@ -5,17 +5,18 @@ from collections.abc import Sequence
 from blinker import Signal
 from sqlalchemy import or_, select, true
 
-from veranda.channels.access import build_channel_rules, get_role_permissions, list_viewer_ids
-from veranda.channels.models import Channel
+from veranda.channels.access import list_viewer_ids
+from veranda.channels.rules import find_channel_rules
 from veranda.communities.models import Community, Membership
-from veranda.core.background import enqueue_task
 from veranda.core.database import db
 from veranda.core.settings import get_settings
+from veranda.durable_tasks.service import enqueue_durable_task
 from veranda.mail.tasks import send_mail
 from veranda.moderation.access import MODERATOR_PERMISSIONS
 from veranda.realtime.events import publish_event
 from veranda.reports.models import Report, ReportStatus
 from veranda.reports.schemas import ReportUpdateEvent
+from veranda.roles.models import Role
 from veranda.users.models import IS_ACTIVE_USER, User
 
 report_opened = Signal("Sent with a new report and `reviewer_ids`.")
@@ -47,7 +48,7 @@ def mail_server_admins(report: Report) -> None:
     )
     for admin in list_server_admins():
         if admin.email and admin.id != report.target_user_id:
-            enqueue_task(send_mail.s(admin.email, subject, body))
+            enqueue_durable_task(send_mail.s(admin.email, subject, body))
 
 
 def list_server_admins() -> Sequence[User]:
@@ -57,16 +58,14 @@ def list_server_admins() -> Sequence[User]:
 def list_moderator_ids(community_id: str, channel_id: str | None) -> Sequence[str]:
     """Return the community's moderators; with `channel_id`, only those who may view it."""
     owner_id = db.session.get_one(Community, community_id).owner_id
-    permissions_by_role_id = get_role_permissions([community_id])[community_id]
-    role_ids = [
-        role_id
-        for role_id, permissions in permissions_by_role_id.items()
-        if MODERATOR_PERMISSIONS.intersection(permissions)
-    ]
+    role_ids = db.session.scalars(
+        select(Role.id)
+        .filter_by(community_id=community_id)
+        .where(Role.permissions.overlap(list(MODERATOR_PERMISSIONS)))
+    ).all()
     has_role = true() if community_id in role_ids else Membership.role_ids.overlap(role_ids)
     is_moderator = or_(Membership.user_id == owner_id, has_role)
-    if channel_id and (channel := db.session.get(Channel, channel_id)):
-        rules = build_channel_rules(channel, owner_id, permissions_by_role_id)
+    if channel_id and (rules := find_channel_rules(channel_id)):
         return list_viewer_ids(rules, is_moderator)
     return db.session.scalars(
         select(Membership.user_id).where(Membership.community_id == community_id, is_moderator)

@@ -48,6 +48,11 @@ def write_durably(path: Path, content: IO[bytes]) -> None:
         # The file must be durable before the row that refers to it commits.
         file.flush()
         os.fsync(file.fileno())
+    directory_descriptor = os.open(path.parent, os.O_RDONLY)
+    try:
+        os.fsync(directory_descriptor)
+    finally:
+        os.close(directory_descriptor)
 
 
 @contextmanager
