@@ -50,6 +50,7 @@ services:
     depends_on:
       postgres: { condition: service_healthy }
 
+  # gunicorn, with the web workers and the Celery worker.
   server:
     <<: *veranda
     # Longer than gunicorn's graceful_timeout.
@@ -58,13 +59,6 @@ services:
     healthcheck:
       test: python -c "import urllib.request as r; r.urlopen('http://127.0.0.1:8000/ready')"
       start_period: 30s
-
-  worker:
-    <<: *veranda
-    # Threads share one copy of the app, and a slow export or mail server does not delay a ring.
-    command: celery --app=veranda.wsgi:celery --quiet worker --pool=threads --concurrency=4
-      --without-gossip --without-heartbeat --without-mingle
-    stop_grace_period: 30s
 
   postgres:
     <<: *service

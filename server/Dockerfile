@@ -17,7 +17,7 @@ RUN apt-get update \
     && install --directory --owner veranda /data/files
 COPY --from=build /app /app
 WORKDIR /app
-ENV PATH=/app/.venv/bin:$PATH FLASK_APP=veranda.wsgi STORAGE_DIRECTORY=/data/files
+ENV PATH=/app/.venv/bin:$PATH FLASK_APP=veranda.manage STORAGE_DIRECTORY=/data/files
 # Writes the bytecode cache, which the unprivileged user cannot.
 RUN python -m compileall -q veranda && python -c 'import veranda.app'
 USER veranda

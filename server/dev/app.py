@@ -12,6 +12,7 @@ from socketio import Manager
 import veranda.app
 from dev.console_mailer import ConsoleMailer
 from dev.task_worker import InProcessTaskQueue
+from veranda.admin.cli import register_commands
 from veranda.core.adapters import Adapters
 from veranda.core.settings import RegistrationMode, Settings
 from veranda.storage.disk import DiskFileStore
@@ -45,6 +46,7 @@ def create_adapters(settings: Settings) -> Adapters:
 def create_app() -> APIFlask:
     settings = load_settings()
     app = veranda.app.create_app(settings, create_adapters(settings))
+    register_commands(app)
     # The browser preview runs on another origin. Phones need no CORS headers.
     CORS(app, max_age=600)
     return app

@@ -5,6 +5,7 @@ import flask_migrate
 from flask import Flask
 from sqlalchemy import Connection, NullPool, create_engine, text
 
+from veranda.admin.cli import register_commands
 from veranda.core.database import parse_database_url
 
 
@@ -35,5 +36,7 @@ def drop_database(database_url: str) -> None:
 
 
 def migrate_database(app: Flask) -> None:
+    # Flask-Migrate is set up with the commands.
+    register_commands(app)
     with app.app_context():
         flask_migrate.upgrade()

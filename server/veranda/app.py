@@ -1,14 +1,11 @@
 from importlib.metadata import version
-from pathlib import Path
 
 import jwt
 from apiflask import APIFlask
 from flask import Response
 from flask_jwt_extended import JWTManager
-from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from veranda.admin.cli import register_admin_commands
 from veranda.auth.guard import authenticate_request
 from veranda.auth.passwords import bcrypt
 from veranda.core.adapters import Adapters
@@ -25,7 +22,6 @@ from veranda.operations.security_headers import add_security_headers
 from veranda.realtime.setup import init_realtime
 
 MAX_JSON_BODY_BYTES = 256 * 1024
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
 def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
@@ -51,7 +47,8 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
             # Keeps message text out of logged database errors.
             "hide_parameters": True,
             # JIT-compiling the privacy subqueries takes several times longer than running them.
-            "connect_args": {"options": "-c jit=off"},
+            # The default random_page_cost suits spinning disks, and so prefers table scans.
+            "connect_args": {"options": "-c jit=off -c random_page_cost=1.1"},
         },
         BCRYPT_LOG_ROUNDS=settings.bcrypt_log_rounds,
         # bcrypt accepts at most 72 bytes. Changing this option invalidates every stored hash.
@@ -64,12 +61,10 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     import_domain_modules("models")
     import_domain_modules("signal_handlers")
     db.init_app(app)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     JWTManager(app)
     bcrypt.init_app(app)
 
     register_routes(app)
-    register_admin_commands(app)
     init_realtime(app, adapters.socket_manager)
     init_push_namespace(app)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # Flask's documented middleware hook.

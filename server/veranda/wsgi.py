@@ -1,6 +1,4 @@
-"""The production entry point of gunicorn, Celery and the `flask` command."""
-
-import gc
+"""The production entry point of gunicorn."""
 
 from limits.storage import RedisStorage
 from limits.strategies import FixedWindowRateLimiter
@@ -13,7 +11,6 @@ from veranda.core.settings import Settings
 from veranda.mail.smtp import SmtpMailer, init_flask_mail
 from veranda.operations.logs import configure_logging
 from veranda.operations.request_log import init_request_log
-from veranda.operations.worker import connect_worker_signals
 from veranda.realtime.redis_manager import RecoveringRedisManager
 from veranda.storage.setup import create_file_store
 
@@ -41,8 +38,3 @@ configure_logging(settings.log_level.upper())
 app = create_app(settings, create_adapters(settings))
 init_flask_mail(app, settings)
 init_request_log(app)
-celery = app.extensions["celery"]
-connect_worker_signals()
-# Full collections block the event loop. They now skip the objects that live as long as the process.
-gc.collect()
-gc.freeze()

@@ -21,9 +21,8 @@ def test_deletion_finishes_after_its_worker_is_killed(stack, create_live_user):
         connection.execute("SELECT FROM messages WHERE id = %s FOR SHARE", [message["id"]])
         user.request("DELETE", "/account", json={"password": PASSWORD})
         wait_until(lambda: stack.query("SELECT pid FROM pg_locks WHERE NOT granted"))
-        stack.worker.kill()
-
-    stack.worker.start()
+        for server in stack.servers:
+            server.get_task_worker().kill()
 
     state_query = "SELECT state FROM deletion_requests WHERE user_id = %s"
     assert wait_until(lambda: stack.query(state_query, user.id) == [("completed",)])

@@ -15,8 +15,8 @@ def get_documented_command(name):
 
 
 def stop_servers(stack):
-    for service in [*stack.servers, stack.worker]:
-        service.kill()
+    for server in stack.servers:
+        server.kill()
 
 
 def read_server_data(stack):

@@ -183,7 +183,7 @@ def test_oversized_body_without_a_length_is_not_buffered(stack, path, content_ty
         with suppress(requests.ConnectionError):
             user.get_response("POST", path, data=chunks, headers={"Content-Type": content_type})
 
-    growth_mib = stack.servers[0].measure_child_memory_growth_mib(send_chunks)
+    growth_mib = stack.servers[0].measure_web_worker_growth_mib(send_chunks)
 
     assert growth_mib < 25
     assert next(chunks, None), "the server read the whole body"

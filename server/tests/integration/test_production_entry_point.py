@@ -32,6 +32,8 @@ def test_concurrent_migrations_both_succeed(stack):
 
 
 def test_scheduled_task_reaches_sockets_through_redis(stack, create_live_user):
+    # The event then passes between two processes that one master forked.
+    stack.servers[1].kill()
     observer, vanished_user = create_live_user(), create_live_user()
     observer.open_dm_with_new_friend(vanished_user)
 

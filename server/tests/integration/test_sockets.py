@@ -154,7 +154,7 @@ def test_flood_of_events_is_not_buffered(stack, user, connection):
     with stack.connect_to_database() as database:
         # The lock stalls the first event's handler while the other events arrive.
         database.execute("SELECT FROM scopes WHERE id = %s FOR SHARE", [scope_id])
-        growth_mib = stack.servers[0].measure_child_memory_growth_mib(
+        growth_mib = stack.servers[0].measure_web_worker_growth_mib(
             lambda: send_until_refused(connection, packet, FLOOD_EVENT_COUNT)
         )
 
@@ -163,7 +163,7 @@ def test_flood_of_events_is_not_buffered(stack, user, connection):
 
 @linux_only
 def test_unread_replies_are_not_buffered(stack, connection):
-    growth_mib = stack.servers[0].measure_child_memory_growth_mib(
+    growth_mib = stack.servers[0].measure_web_worker_growth_mib(
         lambda: send_until_refused(connection, ECHOED_PACKET, FLOOD_EVENT_COUNT)
     )
 
@@ -184,7 +184,7 @@ def test_client_whose_packets_were_dropped_is_disconnected(stack, user, connecti
 def test_oversized_frame_is_not_buffered(stack, connection):
     packet = LARGE_TEXT * FLOOD_EVENT_COUNT
 
-    growth_mib = stack.servers[0].measure_child_memory_growth_mib(
+    growth_mib = stack.servers[0].measure_web_worker_growth_mib(
         lambda: send_until_refused(connection, packet, count=1)
     )
 

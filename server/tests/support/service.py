@@ -1,8 +1,10 @@
 import os
 import signal
 import subprocess
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from pathlib import Path
+
+import psutil
 
 from tests.support.processes import is_port_open, wait_until
 
@@ -56,13 +58,29 @@ class Service:
     def clear_log(self):
         self.log_path.write_text("")
 
-    def get_child_pid(self):
-        """Return the id of the only child process, such as gunicorn's worker."""
-        return int(subprocess.check_output(["pgrep", "-P", str(self.process.pid)]))
 
-    def measure_child_memory_growth_mib(self, function):
-        """Call `function`, and return how far the child's resident memory rose at its peak."""
-        process_directory = Path(f"/proc/{self.get_child_pid()}")
+class GunicornService(Service):
+    """A server with one web worker and one task worker."""
+
+    def get_web_worker(self):
+        return wait_until(self.find_workers)["web"]
+
+    def get_task_worker(self):
+        return wait_until(self.find_workers)["task"]
+
+    def find_workers(self):
+        """Return each worker's process by role, or None while one of them is starting."""
+        workers = {}
+        for child in psutil.Process(self.process.pid).children():
+            with suppress(psutil.NoSuchProcess):
+                is_listening = any(item.status == "LISTEN" for item in child.net_connections())
+                if child.status() != psutil.STATUS_ZOMBIE:
+                    workers["web" if is_listening else "task"] = child
+        return workers if len(workers) == 2 else None
+
+    def measure_web_worker_growth_mib(self, function):
+        """Call `function`, and return how far the web worker's resident memory rose at its peak."""
+        process_directory = Path(f"/proc/{self.get_web_worker().pid}")
         # The value 5 resets the peak to the current size.
         (process_directory / "clear_refs").write_text("5")
         initial_kib = read_peak_memory_kib(process_directory)

@@ -20,7 +20,7 @@ from tests.support.compose import (
     load_compose_services,
 )
 from tests.support.processes import find_free_port, require_program, wait_until
-from tests.support.service import TIMEOUT_SECONDS, Service
+from tests.support.service import TIMEOUT_SECONDS, GunicornService, Service
 
 
 class Stack:
@@ -39,16 +39,8 @@ class Stack:
         self.public_url = self.environment["PUBLIC_URL"]
         self.servers = [self.create_server(index) for index in range(server_count)]
         self.server_urls = [f"http://127.0.0.1:{server.port}" for server in self.servers]
-        self.worker = self.create_python_service("worker", self.definitions["worker"]["command"])
         self.caddy = self.create_caddy()
-        self.services = [
-            self.postgres,
-            self.redis,
-            self.janus,
-            *self.servers,
-            self.worker,
-            self.caddy,
-        ]
+        self.services = [self.postgres, self.redis, self.janus, *self.servers, self.caddy]
 
     def create_postgres(self):
         bin_directory = subprocess.check_output([require_program("pg_config"), "--bindir"])
@@ -88,13 +80,13 @@ class Stack:
 
     def create_server(self, index):
         port = find_free_port()
-        command = ["gunicorn", f"--bind=127.0.0.1:{port}"]
-        return self.create_python_service(f"server-{index}", command, port)
-
-    def create_python_service(self, name, command, port=None):
-        log_path = self.directory / f"{name}.log"
-        command = [sys.executable, "-m", *command]
-        return Service(command, log_path, port=port, cwd=SERVER_DIRECTORY, env=self.environment)
+        return GunicornService(
+            [sys.executable, "-m", "gunicorn", f"--bind=127.0.0.1:{port}"],
+            self.directory / f"server-{index}.log",
+            port=port,
+            cwd=SERVER_DIRECTORY,
+            env=self.environment,
+        )
 
     def create_caddy(self):
         environment = self.build_environment(
@@ -117,7 +109,7 @@ class Stack:
             JANUS_URL=f"http://127.0.0.1:{self.janus.port}/janus",
             REQUESTS_CA_BUNDLE=self.root_certificate_path,
             # As in the image, which also has a bytecode cache.
-            FLASK_APP="veranda.wsgi",
+            FLASK_APP="veranda.manage",
             STORAGE_DIRECTORY=self.storage_directory,
             PYTHONDONTWRITEBYTECODE="",
         )
@@ -145,6 +137,9 @@ class Stack:
             self.postgres.stop()
         for service in self.services:
             service.kill()
+
+    def read_server_logs(self):
+        return "".join(server.read_log() for server in self.servers)
 
     def is_database_ready(self):
         with suppress(psycopg.OperationalError):

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
-from typing import TYPE_CHECKING, Any, Protocol
+from typing import Any, Protocol
 
+from celery.canvas import Signature
 from flask import current_app
 from limits.strategies import RateLimiter
 from socketio import Manager
@@ -8,12 +9,9 @@ from socketio import Manager
 from veranda.mail.mailer import Mailer
 from veranda.storage.file_store import FileStore
 
-if TYPE_CHECKING:
-    from celery.canvas import Signature
-
 
 class TaskQueue(Protocol):
-    def enqueue(self, signature: "Signature[Any]", delay_seconds: float) -> None: ...
+    def enqueue(self, signature: Signature[Any], delay_seconds: float) -> None: ...
 
 
 @dataclass(frozen=True)

@@ -1,30 +1,28 @@
 """Celery set-up. A domain package declares its tasks and its `SCHEDULE` in `tasks.py`."""
 
-from typing import TYPE_CHECKING, Any
+from typing import Any
 
 from celery import Celery, Task
+from celery.canvas import Signature
 from flask import Flask
 
 from veranda.core.adapters import get_adapters
 from veranda.core.database import commit_transaction, run_after_commit
 from veranda.core.domains import import_domain_modules
 
-if TYPE_CHECKING:
-    from celery.canvas import Signature
-
 
 class CeleryTaskQueue:
-    def enqueue(self, signature: "Signature[Any]", delay_seconds: float) -> None:
+    def enqueue(self, signature: Signature[Any], delay_seconds: float) -> None:
         signature.apply_async(countdown=delay_seconds)
 
 
-def enqueue_task(signature: "Signature[Any]", delay_seconds: float = 0) -> None:
+def enqueue_task(signature: Signature[Any], delay_seconds: float = 0) -> None:
     """Enqueue a task, such as `send_mail.s(...)`, when the current transaction commits."""
     run_after_commit(lambda: get_adapters().task_queue.enqueue(signature, delay_seconds))
 
 
 def create_celery(app: Flask, broker_url: str) -> Celery:
-    class TransactionalTask(Task):  # type: ignore[type-arg]  # Generic only in the type stubs.
+    class TransactionalTask(Task[..., None]):
         def __call__(self, *args: Any, **kwargs: Any) -> None:
             with app.app_context():
                 self.run(*args, **kwargs)

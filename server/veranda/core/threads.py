@@ -16,7 +16,7 @@ def run_in_thread(
 ) -> ResultT:
     """Run CPU-bound `function` in a native thread, so that it does not stall the event loop."""
     if not is_module_patched("socket"):
-        # There is no event loop, and the Celery worker's threads cannot share gevent's pool.
+        # A `flask` command has no event loop.
         return function(*args, **kwargs)
 
     def call_function() -> ResultT | Exception:

@@ -1,7 +1,6 @@
 from datetime import datetime
 from typing import Annotated, Self
 
-import emoji
 from pydantic import AfterValidator, Field, StringConstraints, model_validator
 
 from veranda.attachments.models import AttachmentKind
@@ -15,6 +14,9 @@ MAX_BODY_LENGTH = 4000
 
 def normalize_emoji(value: str) -> str:
     """Return the fully qualified form, so that variants of one emoji count as one reaction."""
+    # Imported on first use: its table adds 3 MiB to a worker's memory.
+    import emoji
+
     if not emoji.is_emoji(value):
         raise ValueError("value must be a single emoji")
     return emoji.emojize(emoji.demojize(value))

@@ -51,7 +51,7 @@ def create_backup_command() -> None:
 @admin_cli.command("restore-backup")
 @click.option("--replace-all-data", is_flag=True, help="Confirm that the current data is lost.")
 def restore_backup_command(*, replace_all_data: bool) -> None:
-    """Restore the backup on standard input. Stop the server and the worker first."""
+    """Restore the backup on standard input. Stop the server first."""
     if not replace_all_data:
         raise click.UsageError("A restore erases the current data. Add --replace-all-data.")
     # ZipFile needs to seek, which a pipe does not allow.

@@ -1,7 +1,4 @@
-"""Writes each log record as one line of JSON, without message text, tokens or signed URLs.
-
-gunicorn's master process imports this module, so it must import only the standard library.
-"""
+"""Writes each log record as one line of JSON, without message text, tokens or signed URLs."""
 
 import json
 import logging
@@ -62,11 +59,14 @@ def remove_query_strings(text: str) -> str:
     return QUERY_STRING.sub("", text)
 
 
-def configure_logging(level: str = "INFO") -> None:
-    """Log the server's records from `level` up, and libraries' warnings, to standard error."""
+def create_log_handler() -> logging.Handler:
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter())
-    logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
+    return handler
+
+
+def configure_logging(level: str) -> None:
+    """Log the server's records from `level` up, and libraries' warnings, to standard error."""
+    logging.basicConfig(handlers=[create_log_handler()], level=logging.WARNING, force=True)
     logging.captureWarnings(capture=True)
     logging.getLogger("veranda").setLevel(level)
-    logging.getLogger("gunicorn.error").handlers = [handler]
