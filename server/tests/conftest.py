@@ -1,6 +1,7 @@
 import os
 from dataclasses import replace
 
+import hypothesis
 import pytest
 from sqlalchemy import make_url
 
@@ -14,6 +15,9 @@ from veranda.core.database import db
 from veranda.realtime.connections import local_identities
 
 pytest_plugins = ["tests.support.fixtures", "tests.support.resources"]
+
+# This built-in profile generates the same examples on every run, and sets them no time limit.
+hypothesis.settings.load_profile("ci")
 
 
 @pytest.fixture(scope="session")

@@ -13,7 +13,18 @@ import pytest
 POLL_INTERVAL_SECONDS = 0.05
 
 # Below the ephemeral range, so that no outgoing connection takes a port before its server starts.
-candidate_ports = iter(random.sample(range(21_000, 32_000), k=2000))
+PORT_RANGE = range(21_000, 32_000)
+
+
+def list_candidate_ports():
+    """Each xdist worker gets its own ports, because a chosen port stays free for some seconds."""
+    worker_index = int(os.environ.get("PYTEST_XDIST_WORKER", "gw0").removeprefix("gw"))
+    worker_count = int(os.environ.get("PYTEST_XDIST_WORKER_COUNT", "1"))
+    ports = PORT_RANGE[worker_index::worker_count]
+    return random.sample(ports, k=len(ports))
+
+
+candidate_ports = iter(list_candidate_ports())
 
 
 def wait_until(predicate, timeout_seconds=30):
