@@ -1,5 +1,7 @@
 """Each user is connected to a different server process. Only Redis and PostgreSQL join them."""
 
+from unittest.mock import ANY
+
 import pytest
 
 from tests.support.live_clients import LiveCommunity
@@ -25,6 +27,14 @@ def test_message_is_delivered(alice, bob, dm_id):
     alice.send_message(dm_id, "Hello")
 
     assert wait_until(bob.list_received_bodies) == ["Hello"]
+
+
+def test_push_is_delivered_by_the_task_worker(alice, bob, dm_id):
+    bob.connect_push_socket()
+
+    alice.send_message(dm_id, "Hello")
+
+    assert wait_until(lambda: bob.events["push"]) == [{"pushId": ANY, "subjectId": dm_id}]
 
 
 @pytest.mark.usefixtures("dm_id")

@@ -7,6 +7,7 @@ import requests
 import socketio
 
 from tests.support.clients import build_sign_up_body
+from veranda.notifications.devices import PUSH_NAMESPACE
 
 TIMEOUT_SECONDS = 30
 
@@ -39,11 +40,22 @@ class LiveUser:
         return response.json() if response.content else None
 
     def connect_socket(self):
+        self.open_socket("/", self.access_token)
+
+    def connect_push_socket(self):
+        """Replace the socket with a push connection, as the app does in the background."""
+        token = str(uuid4())
+        self.request("PUT", "/push-device", json={"token": token})
+        self.socket.disconnect()
+        self.open_socket(PUSH_NAMESPACE, token)
+
+    def open_socket(self, namespace, token):
         self.socket = socketio.Client(reconnection=False, handle_sigint=False)
-        self.socket.on("*", self.receive_event)
+        self.socket.on("*", self.receive_event, namespace)
         self.socket.connect(
             self.base_url,
-            auth={"token": self.access_token},
+            auth={"token": token},
+            namespaces=[namespace],
             transports=["websocket"],
             wait_timeout=TIMEOUT_SECONDS,
         )
