@@ -11,6 +11,7 @@ import {
   fillField,
   getButton,
   getHomeTitle,
+  readStorage,
   signUp,
   tapButton,
   tapDialogButton,
@@ -123,7 +124,7 @@ test('deleting an account leaves nothing of it on the phone', async ({ openApp }
   await submitDeletion(page, alice.password);
 
   await expect(getButton(page, 'Connect')).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(alice.id);
+  expect(await readStorage(page)).not.toContain(alice.id);
 });
 
 test('an owner transfers one community and deletes another', async ({ openApp }) => {
@@ -148,12 +149,12 @@ test('a DM partner sees the name and messages of a deleted user vanish', async (
   const { alice, bob, dmId } = await createDm();
   await sendMessages(alice, dmId, ['My address is 12 Mill Lane']);
   const page = await openApp(bob);
-  await expect(page.getByText('12 Mill Lane')).toBeVisible();
+  await expect(getButton(page, /Alice/)).toContainText('12 Mill Lane');
 
   await alice.api.deleteAccount({ body: { password: alice.password } });
 
   await expect(page.getByText('Deleted user')).toBeVisible();
-  await expect(page.getByText('12 Mill Lane')).toBeHidden();
+  await expect(page.getByText('12 Mill Lane')).toHaveCount(0);
 });
 
 test('a DM with a deleted user has no composer', async ({ openApp }) => {

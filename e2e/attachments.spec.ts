@@ -60,11 +60,11 @@ test('picked files are sent, except a removed one', async ({ chat }) => {
 
 test('a photo opens at full size', async ({ chat: { page, bob, dmId } }) => {
   await sendFile(bob, dmId, PHOTO);
+  // Galeria wraps the thumbnail in this element once the photo's signed URL has arrived.
+  const viewerTrigger = getMessageRows(page).first().locator('[style*="z-index"]');
+  await expect(viewerTrigger.getByRole('img', { name: PHOTO.name }).last()).toBeVisible();
 
-  await expect(async () => {
-    await page.getByRole('img', { name: PHOTO.name }).last().tap();
-    await expect(page.locator('[galeria-popup] img')).toBeVisible({ timeout: 1000 });
-  }).toPass();
+  await viewerTrigger.tap();
 
   await expect(page.locator('[galeria-popup] img')).toHaveJSProperty('naturalWidth', 1024);
 });

@@ -4,6 +4,7 @@ import {
   getHomeTitle,
   goOffline,
   goOnline,
+  readStorage,
   tapButton,
   tapDialogButton,
 } from './support/actions';
@@ -125,9 +126,8 @@ test('a channel that turns private closes and leaves no stored copy', async ({ o
   const { alice, bob, communityId, generalId } = await createCommunity();
   await sendMessages(alice, generalId, ['The butler did it']);
   const page = await openApp(bob);
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await openChannel(page);
-  await expect.poll(readStorage).toContain('The butler did it');
+  await expect.poll(() => readStorage(page)).toContain('The butler did it');
 
   await alice.api.updateChannel({
     path: { communityId, channelId: generalId },
@@ -136,7 +136,7 @@ test('a channel that turns private closes and leaves no stored copy', async ({ o
 
   await expect(getChannelRow(page, 'Lounge')).toBeVisible();
   await expect(getChannelRow(page, 'general')).toBeHidden();
-  await expect.poll(readStorage).not.toContain('The butler did it');
+  await expect.poll(() => readStorage(page)).not.toContain('The butler did it');
 });
 
 test('a member removed while offline loses the stored community on reconnecting', async ({
@@ -144,16 +144,15 @@ test('a member removed while offline loses the stored community on reconnecting'
 }) => {
   const { alice, bob, communityId } = await createCommunity();
   const page = await openApp(bob);
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await openChannel(page);
-  await expect.poll(readStorage).toContain(COMMUNITY_NAME);
+  await expect.poll(() => readStorage(page)).toContain(COMMUNITY_NAME);
   await goOffline(page);
 
   await alice.api.kickMember({ path: { communityId, userId: bob.id }, body: {} });
   await goOnline(page);
 
   await expect(getHomeTitle(page)).toBeVisible();
-  await expect.poll(readStorage).not.toContain(COMMUNITY_NAME);
+  await expect.poll(() => readStorage(page)).not.toContain(COMMUNITY_NAME);
 });
 
 test('the member drawer groups members by role and presence', async ({ openApp }) => {

@@ -1,8 +1,8 @@
-import { fillField, getButton, signIn, tapButton, tapDialogButton } from './support/actions';
+import { getButton, signIn, submitSignUpForm, tapButton, tapDialogButton } from './support/actions';
 import { createCommunity, getChannelRow, getRailItem } from './support/communities';
 import { expect, test } from './support/fixtures';
 import { createInvite, enterInvite, openInviteLink } from './support/invites';
-import { startTlsProxy } from './support/tlsProxy';
+import { startTlsProxy, TRUST_TEST_CERTIFICATE } from './support/tlsProxy';
 import { buildUserDetails, createUser } from './support/users';
 
 test('the invite sheet copies a link with the chosen limits', async ({ openApp }) => {
@@ -47,16 +47,11 @@ test('a revoked invite leaves the list', async ({ openApp }) => {
 
 test('a link takes a newcomer through sign-up into the community', async ({ installApp }) => {
   const { code } = await createInvite(await createCommunity());
-  const carol = buildUserDetails('Carol');
   const page = await installApp();
 
   await openInviteLink(page, code);
   await tapButton(page, 'Continue');
-  await fillField(page, 'Display name', carol.displayName);
-  await fillField(page, 'Username', carol.username);
-  await fillField(page, 'Email', carol.email);
-  await fillField(page, 'Password', carol.password);
-  await tapButton(page, 'Sign up');
+  await submitSignUpForm(page, buildUserDetails('Carol'));
   await tapButton(page, 'Join community');
 
   await expect(getChannelRow(page, 'general')).toBeVisible();
@@ -75,7 +70,7 @@ test('a link to the active server opens the preview at once', async ({ openApp }
 test('a link to another server leads through sign-in there', async ({ openApp }) => {
   const { code } = await createInvite(await createCommunity());
   const [carol, dave] = await Promise.all([createUser('Carol'), createUser('Dave')]);
-  const page = await openApp(carol, { ignoreHTTPSErrors: true });
+  const page = await openApp(carol, TRUST_TEST_CERTIFICATE);
 
   await openInviteLink(page, code, `https://${await startTlsProxy()}`);
   await tapButton(page, 'Continue');

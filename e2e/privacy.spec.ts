@@ -13,10 +13,7 @@ test('a block made offline hides cached messages and is sent on reconnect', asyn
   await goOffline(page);
 
   await tapButton(page, /^Bob @/);
-  await page
-    .getByRole('button', { name: /^Bob @/ })
-    .last()
-    .tap();
+  await tapButton(page.getByRole('complementary'), /^Bob @/);
   await blockFromProfile(page);
   await page.reload();
   await expect(getMessageRows(page)).toHaveText([/Hello/]);

@@ -1,8 +1,6 @@
-import { execFileSync } from 'node:child_process';
-
 import type { Page } from '@playwright/test';
 
-import { signIn, tapButton } from '../support/actions';
+import { setHostedServiceUrl, signIn, tapButton } from '../support/actions';
 import {
   test as base,
   connectCall,
@@ -14,8 +12,9 @@ import {
 import { openConversation } from '../support/chat';
 import { getDatabaseUrl, SERVER_PORT } from '../support/environment';
 import { ManagedProcess } from '../support/ManagedProcess';
+import { createPythonProcess, resetDatabase } from '../support/serverProcesses';
+import { type Credentials, MAYA, SAM } from '../support/users';
 
-const PYTHON = '.venv/bin/python';
 const API_PORT = SERVER_PORT + 3;
 const JANUS_PORT = SERVER_PORT + 4;
 const API_URL = `http://127.0.0.1:${API_PORT}`;
@@ -29,13 +28,11 @@ const environment = {
 };
 
 // These tests kill their server and relay, so they do not use the shared ones.
-const server = new ManagedProcess({
-  command: PYTHON,
-  args: ['-m', 'dev', 'run-server', `--port=${API_PORT}`],
-  cwd: 'server',
+const server = createPythonProcess(
+  ['dev', 'run-server', `--port=${API_PORT}`],
+  API_URL,
   environment,
-  url: `${API_URL}/.well-known`,
-});
+);
 const relay = new ManagedProcess({
   command: 'deploy/janus/start-janus.sh',
   args: [`--ice-enforce-list=${process.env.E2E_MEDIA_INTERFACE}`],
@@ -46,21 +43,18 @@ const relay = new ManagedProcess({
 const test = base.extend<{ callerPage: Page }>({
   /** The caller's page in a connected call between two seeded users. */
   callerPage: async ({ installApp }, provide) => {
-    async function openDm(email: string): Promise<Page> {
+    async function openDm(user: Credentials): Promise<Page> {
       const page = await installApp();
-      await page.addInitScript((url) => (globalThis.hostedServiceUrlOverride = url), API_URL);
+      await setHostedServiceUrl(page, API_URL);
       await page.addInitScript(recordMediaObjects);
       await page.reload();
       await tapButton(page, 'Connect');
-      await signIn(page, { email, password: 'veranda-demo' });
+      await signIn(page, user);
       await openConversation(page, 'Found the perfect campsite');
       return page;
     }
 
-    const [alicePage, bobPage] = await Promise.all([
-      openDm('sam.hikes@example.org'),
-      openDm('maya@example.org'),
-    ]);
+    const [alicePage, bobPage] = await Promise.all([openDm(SAM), openDm(MAYA)]);
     await connectCall({ alicePage, bobPage });
     await provide(alicePage);
   },
@@ -78,8 +72,7 @@ test.describe.configure({ mode: 'default', timeout: 180_000 });
 
 test.beforeEach(async () => {
   requireRelay();
-  const options = { cwd: 'server', env: { ...process.env, ...environment } };
-  execFileSync(PYTHON, ['-m', 'dev', 'prepare-database', '--reset'], options);
+  resetDatabase(environment);
   await Promise.all([server.start(), relay.start()]);
 });
 

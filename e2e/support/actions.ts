@@ -1,7 +1,7 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { type BrowserContext, expect, type Locator, type Page } from '@playwright/test';
 
 import { PREVIEW_URL } from './environment';
-import type { UserDetails } from './users';
+import type { Credentials, UserDetails } from './users';
 
 export function getButton(parent: Page | Locator, name: string | RegExp): Locator {
   return parent.getByRole('button', { name, exact: true });
@@ -24,10 +24,7 @@ export async function tapDialogButton(page: Page, name: string | RegExp): Promis
   await getButton(page.getByRole('dialog'), name).last().tap();
 }
 
-export async function signIn(
-  page: Page,
-  { email, password }: Pick<UserDetails, 'email' | 'password'>,
-): Promise<void> {
+export async function signIn(page: Page, { email, password }: Credentials): Promise<void> {
   await fillField(page, 'Email', email);
   await fillField(page, 'Password', password);
   await tapButton(page, 'Sign in');
@@ -35,11 +32,23 @@ export async function signIn(
 
 export async function signUp(page: Page, details: UserDetails): Promise<void> {
   await tapButton(page, 'Create an account');
+  await submitSignUpForm(page, details);
+}
+
+export async function submitSignUpForm(page: Page, details: UserDetails): Promise<void> {
   await fillField(page, 'Display name', details.displayName);
   await fillField(page, 'Username', details.username);
   await fillField(page, 'Email', details.email);
   await fillField(page, 'Password', details.password);
   await tapButton(page, 'Sign up');
+}
+
+/** Takes effect when the app next starts. */
+export async function setHostedServiceUrl(
+  target: BrowserContext | Page,
+  serverUrl: string,
+): Promise<void> {
+  await target.addInitScript((url) => (globalThis.hostedServiceUrlOverride = url), serverUrl);
 }
 
 export async function connectToCustomServer(page: Page, address: string): Promise<void> {
@@ -50,6 +59,11 @@ export async function connectToCustomServer(page: Page, address: string): Promis
 
 export function getHomeTitle(page: Page): Locator {
   return page.getByRole('heading', { name: 'Direct messages' });
+}
+
+/** Returns every key and value that the app has stored, as one string. */
+export function readStorage(page: Page): Promise<string> {
+  return page.evaluate(() => JSON.stringify(localStorage));
 }
 
 /** Holds a finger on `target` until `expectedResult` is visible. */

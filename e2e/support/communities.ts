@@ -3,6 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { Permission } from '@/api/generated';
 
 import { tapButton } from './actions';
+import { createInvite } from './invites';
 import { createUser, type TestUser } from './users';
 
 export const COMMUNITY_NAME = 'Book Club';
@@ -25,15 +26,9 @@ export async function createCommunity(): Promise<TestCommunity> {
   return community;
 }
 
-export async function addMember(
-  { alice, communityId }: TestCommunity,
-  user: TestUser,
-): Promise<void> {
-  const { data: invite } = await alice.api.createInvite({
-    path: { communityId },
-    body: { expiry: 'never', maxUses: 1 },
-  });
-  await user.api.redeemInvite({ path: { code: invite.code } });
+export async function addMember(community: TestCommunity, user: TestUser): Promise<void> {
+  const { code } = await createInvite(community, 1);
+  await user.api.redeemInvite({ path: { code } });
 }
 
 /** Creates a role that `member` holds, and returns its id. */

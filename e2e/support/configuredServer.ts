@@ -1,35 +1,33 @@
-import { type ChildProcess, execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 
 import { expect, type Page, test } from '@playwright/test';
 
-import { fillField, tapButton } from './actions';
+import { fillField, setHostedServiceUrl, tapButton } from './actions';
 import { getDatabaseUrl, PREVIEW_URL, SERVER_PORT } from './environment';
-
-const STARTUP_TIMEOUT_MS = 60_000;
+import type { Environment, ManagedProcess } from './ManagedProcess';
+import { createPythonProcess, resetDatabase } from './serverProcesses';
 
 export const PROVIDER_NAME = 'Riverside School';
 
-type Settings = Record<string, string>;
-
 /** A second server, for a test that needs other settings, other data or the mail. */
 export class ConfiguredServer {
-  private readonly processes: ChildProcess[] = [];
-  private output = '';
+  private readonly processes: ManagedProcess[] = [];
 
   /** Starts the server on the test database, opens its sign-in screen on `page`, and returns its URL. */
-  async connectApp(page: Page, settings: Settings = {}): Promise<string> {
+  async connectApp(page: Page, settings: Environment = {}): Promise<string> {
     const port = await findFreePort();
     const serverUrl = `http://127.0.0.1:${port}`;
-    await this.startModule(['dev', 'run-server', `--port=${port}`], `${serverUrl}/.well-known`, {
+    // Periodic tasks would handle the calls and pushes of other tests, whose sockets this server
+    // cannot reach.
+    await this.startModule(['dev', 'run-server', `--port=${port}`, '--no-schedule'], serverUrl, {
       DATABASE_URL: getDatabaseUrl(`veranda_e2e_${SERVER_PORT}`),
       PUBLIC_URL: serverUrl,
       ...(settings.AUTH_MODE?.includes('oidc') && (await this.startProvider(serverUrl))),
       ...settings,
     });
-    await page.addInitScript((url) => (globalThis.hostedServiceUrlOverride = url), serverUrl);
+    await setHostedServiceUrl(page, serverUrl);
     await page.goto('/');
     await tapButton(page, 'Connect');
     return serverUrl;
@@ -45,26 +43,27 @@ export class ConfiguredServer {
       SECRET_KEY: randomUUID(),
       SERVER_NAME: serverName,
     };
-    execFileSync('.venv/bin/python', ['-m', 'dev', 'prepare-database', '--reset'], {
-      cwd: 'server',
-      env: { ...process.env, ...settings },
-    });
+    resetDatabase(settings);
     await this.startModule(['dev', 'run-server', `--port=${port}`], serverUrl, settings);
     return port;
   }
 
   /** Waits for the development mailer to print a code for `recipient`. */
   async readMailedCode(recipient: string): Promise<string> {
-    const findCode = () => this.output.split(`To: ${recipient}`)[1]?.match(/^\w{4}-\w{4}$/m)?.[0];
-    await expect.poll(findCode).toBeDefined();
-    return String(findCode());
+    await expect.poll(() => this.findMailedCode(recipient)).toBeDefined();
+    return String(this.findMailedCode(recipient));
   }
 
-  stopProcesses(): void {
-    for (const process of this.processes) process.kill();
+  async stopProcesses(): Promise<void> {
+    await Promise.all(this.processes.map((process) => process.kill()));
   }
 
-  private async startProvider(serverUrl: string): Promise<Settings> {
+  private findMailedCode(recipient: string): string | undefined {
+    const output = this.processes.map((process) => process.output).join('');
+    return output.split(`To: ${recipient}`)[1]?.match(/^\w{4}-\w{4}$/m)?.[0];
+  }
+
+  private async startProvider(serverUrl: string): Promise<Environment> {
     const port = await findFreePort();
     const issuerUrl = `http://127.0.0.1:${port}`;
     const callbackUrl = `${serverUrl}/hosted-login/callback`;
@@ -78,15 +77,10 @@ export class ConfiguredServer {
     };
   }
 
-  private async startModule(command: string[], readyUrl: string, env?: Settings): Promise<void> {
-    const child = spawn('.venv/bin/python', ['-m', ...command], {
-      cwd: 'server',
-      env: { ...process.env, ...env },
-      stdio: ['ignore', 'pipe', 'ignore'],
-    });
-    this.processes.push(child);
-    child.stdout.on('data', (text) => (this.output += text));
-    await expect(() => fetch(readyUrl)).toPass({ timeout: STARTUP_TIMEOUT_MS });
+  private async startModule(args: string[], url: string, settings?: Environment): Promise<void> {
+    const process = createPythonProcess(args, url, settings);
+    this.processes.push(process);
+    await process.start();
   }
 }
 
@@ -97,7 +91,7 @@ export async function provideConfiguredServer(
 ): Promise<void> {
   const server = new ConfiguredServer();
   await provide(server);
-  server.stopProcesses();
+  await server.stopProcesses();
 }
 
 /** Starts the hosted login, and returns the provider's page. */

@@ -6,18 +6,19 @@ import {
   type Page,
 } from '@playwright/test';
 
-import { getHomeTitle, signIn, tapButton } from './actions';
+import { getHomeTitle, setHostedServiceUrl, signIn, tapButton } from './actions';
 import { SERVER_URL } from './environment';
-import type { UserDetails } from './users';
+import { waitForPushRegistration } from './notifications';
+import type { Credentials } from './users';
+
+/** Socket.IO's packet that accepts a connection to the main namespace. */
+const CONNECT_PACKET_PREFIX = '40{';
 
 type Fixtures = {
   /** Starts a fresh install of the app on a new phone. */
   installApp: (options?: BrowserContextOptions) => Promise<Page>;
-  /** Starts the app on a new phone and signs `user` in. */
-  openApp: (
-    user: Pick<UserDetails, 'email' | 'password'>,
-    options?: BrowserContextOptions,
-  ) => Promise<Page>;
+  /** Starts the app on a new phone, signs `user` in, and waits until both sockets are connected. */
+  openApp: (user: Credentials, options?: BrowserContextOptions) => Promise<Page>;
 };
 
 export const test = base.extend<Fixtures>({
@@ -28,13 +29,13 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext(options);
       contexts.push(context);
       await context.grantPermissions(['local-network-access', 'clipboard-read', 'clipboard-write']);
-      await context.addInitScript((url) => (globalThis.hostedServiceUrlOverride = url), SERVER_URL);
+      await setHostedServiceUrl(context, SERVER_URL);
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error));
       await page.goto('/');
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(contexts.map(closeContext));
     expect(uncaughtErrors).toEqual([]);
   },
 
@@ -42,7 +43,8 @@ export const test = base.extend<Fixtures>({
     await provide(async (user, options) => {
       const page = await installApp(options);
       await tapButton(page, 'Connect');
-      await signIn(page, user);
+      await Promise.all([waitForSocketConnection(page), signIn(page, user)]);
+      await waitForPushRegistration(page);
       await expect(getHomeTitle(page)).toBeVisible();
       return page;
     });
@@ -50,3 +52,19 @@ export const test = base.extend<Fixtures>({
 });
 
 export { expect };
+
+function waitForSocketConnection(page: Page): Promise<void> {
+  let isConnected = false;
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => {
+      isConnected ||= String(payload).startsWith(CONNECT_PACKET_PREFIX);
+    }),
+  );
+  return expect.poll(() => isConnected, { intervals: [50] }).toBe(true);
+}
+
+async function closeContext(context: BrowserContext): Promise<void> {
+  // Otherwise a route handler that is still fetching would throw, and fail the test.
+  await Promise.all(context.pages().map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })));
+  await context.close();
+}

@@ -15,11 +15,15 @@ export type UserDetails = {
   password: string;
 };
 
+export type Credentials = Pick<UserDetails, 'email' | 'password'>;
+
 /** A registered user, with an API client for arranging a test. */
 export type TestUser = UserDetails & Pick<CurrentUser, 'id'> & { api: Api; accessToken: string };
 
 /** The server admin of the seed data. */
 export const SAM = { email: 'sam.hikes@example.org', password: 'veranda-demo' };
+/** Sam's friend in the seed data. */
+export const MAYA = { ...SAM, email: 'maya@example.org' };
 
 export function buildUserDetails(displayName: string): UserDetails {
   const prefix = displayName
