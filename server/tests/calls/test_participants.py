@@ -10,6 +10,7 @@ from tests.support.calls import (
     start_call,
 )
 from tests.support.clients import get_json
+from tests.support.processes import find_free_port
 from veranda.calls import lifecycle
 
 
@@ -23,6 +24,23 @@ def test_leaving_a_dm_call_logs_its_duration(alice, bob, dm_id, time_machine):
     assert list_call_entries(alice, dm_id) == [
         {"type": "call", "kind": "voice", "outcome": "ended", "durationSeconds": 90}
     ]
+
+
+def test_leaving_a_dm_call_gives_the_partner_no_removal_reason(bob, dm_call):
+    caller, _ = dm_call
+
+    caller.leave()
+
+    assert list_removal_reasons(bob) == []
+
+
+def test_leaving_a_dm_call_tells_the_partner_of_a_relay_failure(bob, dm_call, settings):
+    caller, _ = dm_call
+    settings.janus_url = f"http://127.0.0.1:{find_free_port()}/janus"
+
+    caller.leave()
+
+    assert list_removal_reasons(bob) == ["relay_unavailable"]
 
 
 def test_group_call_continues_after_the_caller_leaves(alice, bob, group_id):

@@ -68,9 +68,19 @@ def update_call_state(call: Call) -> None:
     if call.state == CallState.RINGING and (has_ring_timed_out(call) or not call.participants):
         end_call(call, CallState.MISSED)
     elif call.state == CallState.ACTIVE and len(call.participants) < get_minimum_size(call):
+        # The first device to notice a relay failure leaves. That must not look like a hang-up.
+        remove_participants_without_relay(call)
         end_call(call, CallState.ENDED)
     else:
         publish_call_state(call)
+
+
+def remove_participants_without_relay(call: Call) -> None:
+    for participant in list(call.participants):
+        try:
+            janus.renew_session(participant.relay_session_id)
+        except ApiError:
+            remove_participant(call, participant, CallRemovalReason.RELAY_UNAVAILABLE)
 
 
 def end_call(call: Call, final_state: CallState) -> None:

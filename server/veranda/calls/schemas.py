@@ -28,6 +28,7 @@ class CallRemovalReason(StrEnum):
     DISCONNECTED_BY_MODERATOR = "disconnected_by_moderator"
     ACCESS_LOST = "access_lost"
     CONNECTION_LOST = "connection_lost"
+    RELAY_UNAVAILABLE = "relay_unavailable"
 
 
 class StartCallRequest(RequestSchema):
