@@ -1,19 +1,10 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import * as v from 'valibot';
 
-import { Button } from '@/components/Button';
-import { FormTextField } from '@/components/FormTextField';
-import { InlineError } from '@/components/InlineError';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { useSheetAutoFocus } from '@/hooks/useSheetAutoFocus';
+import { SingleFieldForm } from '@/components/SingleFieldForm';
 import { createTextSchema } from '@/lib/createTextSchema';
 
-const nameSchema = v.object({
-  name: createTextSchema(2, 100, () => t('communities.nameLength')),
-});
+const nameSchema = createTextSchema(2, 100, () => t('communities.nameLength'));
 
 type CommunityNameFormProps = {
   initialName?: string;
@@ -28,26 +19,16 @@ export function CommunityNameForm({
   submitLabel,
   onSubmit,
 }: CommunityNameFormProps): ReactNode {
-  const form = useForm({
-    resolver: valibotResolver(nameSchema),
-    defaultValues: { name: initialName },
-  });
-  useSheetAutoFocus(form, 'name');
-  const { submit, isSubmitting, formError } = useFormSubmit(form, onSubmit);
   return (
-    <>
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={t('communities.nameLabel')}
-        placeholder={t('communities.namePlaceholder')}
-        hint={hint}
-        autoCapitalize="words"
-        returnKeyType="done"
-        onSubmitEditing={submit}
-      />
-      <InlineError message={formError} />
-      <Button label={submitLabel} isLoading={isSubmitting} onPress={submit} />
-    </>
+    <SingleFieldForm
+      schema={nameSchema}
+      initialValue={initialName}
+      label={t('communities.nameLabel')}
+      placeholder={t('communities.namePlaceholder')}
+      hint={hint}
+      autoCapitalize="words"
+      submitLabel={submitLabel}
+      onSubmit={(name) => onSubmit({ name })}
+    />
   );
 }
