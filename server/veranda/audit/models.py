@@ -18,6 +18,7 @@ class AuditAction(StrEnum):
     CHANNEL_REORDER = "channel_reorder"
     CHANNEL_DELETE = "channel_delete"
     CHANNEL_OVERRIDE_UPDATE = "channel_override_update"
+    CATEGORY_RENAME = "category_rename"
     ROLE_CREATE = "role_create"
     ROLE_UPDATE = "role_update"
     ROLE_MOVE = "role_move"
@@ -48,7 +49,7 @@ class AuditEntry(Model):
     target_user_id: Mapped[str | None] = foreign_key_column(
         "users.id", on_delete="SET NULL", index=True
     )
-    # The name that the community, channel or role had at the time.
+    # The name that the community, category, channel or role had at the time.
     subject_name: Mapped[str | None]
     reason: Mapped[str] = mapped_column(default="")
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)

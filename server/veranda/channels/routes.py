@@ -1,11 +1,12 @@
 from apiflask import APIBlueprint, EmptySchema
 
 from veranda.auth.guard import get_current_user_id
-from veranda.channels import service
+from veranda.channels import categories, service
 from veranda.channels.schemas import (
     ChannelOverrideRequest,
     ChannelSchema,
     CreateChannelRequest,
+    RenameCategoryRequest,
     ReorderChannelsRequest,
     UpdateChannelRequest,
 )
@@ -26,6 +27,15 @@ def create_channel(community_id: str, body: CreateChannelRequest) -> ChannelSche
 @blueprint.output(EmptySchema, status_code=204)
 def reorder_channels(community_id: str, body: ReorderChannelsRequest) -> str:
     service.reorder_channels(get_current_user_id(), community_id, body.channels)
+    return ""
+
+
+@blueprint.patch("/communities/<id:community_id>/categories")
+@blueprint.input(RenameCategoryRequest, arg_name="body")
+@blueprint.output(EmptySchema, status_code=204)
+def rename_category(community_id: str, body: RenameCategoryRequest) -> str:
+    """If another category already has the new name, the two are merged."""
+    categories.rename_category(get_current_user_id(), community_id, body.name, body.new_name)
     return ""
 
 

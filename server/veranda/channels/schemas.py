@@ -43,6 +43,11 @@ class ReorderChannelsRequest(RequestSchema):
     channels: Annotated[list[ChannelPlacement], Field(max_length=MAX_CHANNELS_PER_COMMUNITY)]
 
 
+class RenameCategoryRequest(RequestSchema):
+    name: CategoryName
+    new_name: CategoryName
+
+
 class ChannelOverrideRequest(RequestSchema):
     """A permission in neither list is inherited. Two empty lists remove the override."""
 

@@ -35,6 +35,11 @@ export function listCategories(channels: Channel[]): string[] {
   return uniq(compact(channels.map((channel) => channel.category)));
 }
 
+/** Categories are displayed in upper case, so one that differs only in case is the same. */
+export function findCategory(categories: string[], name: string): string | undefined {
+  return categories.find((category) => category.toLowerCase() === name.toLowerCase());
+}
+
 /** Moves the channels of `category` past `offset` other categories. */
 export function moveCategory(channels: Channel[], category: string, offset: number): Channel[] {
   const categories = listCategories(channels);

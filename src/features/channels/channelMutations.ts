@@ -6,6 +6,7 @@ import type {
   Channel,
   ChannelOverride,
   CreateChannelRequest,
+  RenameCategoryRequest,
   UpdateChannelRequest,
 } from '@/api/generated';
 import {
@@ -62,6 +63,16 @@ export function useReorderChannelsMutation(communityId: string): CommunityMutati
       }),
     (community, channels) => ({ ...community, channels }),
   );
+}
+
+export function useRenameCategoryMutation(
+  communityId: string,
+): CommunityMutation<RenameCategoryRequest> {
+  const { api } = useAccount();
+  return useCommunityMutation(communityId, {
+    mutationFn: (body) => api.renameCategory({ path: { communityId }, body }),
+    onError: noop,
+  });
 }
 
 export function useSetOverrideMutation({

@@ -33,6 +33,7 @@ const ACTION_ICONS: Record<AuditAction, [IconComponent, ColorName?]> = {
   channel_create: [HashIcon],
   channel_update: [HashIcon],
   channel_reorder: [HashIcon],
+  category_rename: [HashIcon],
   channel_delete: [HashIcon, 'dangerText'],
   channel_override_update: [HashIcon],
   role_create: [ShieldStarIcon],

@@ -70,6 +70,7 @@ export const moderation = {
       channel_reorder: 'reordered the channels',
       channel_delete: 'deleted the channel “{{subject}}”',
       channel_override_update: 'changed permissions in the channel “{{subject}}”',
+      category_rename: 'renamed a category to “{{subject}}”',
       role_create: 'created the role “{{subject}}”',
       role_update: 'edited the role “{{subject}}”',
       role_move: 'moved the role “{{subject}}”',

@@ -7,6 +7,11 @@ OPERATIONS = [
         PERMISSION,
         {"channels": [{"id": "{channel_id}", "category": None}]},
     ),
+    Route(
+        "PATCH /communities/{community_id}/categories",
+        PERMISSION,
+        {"name": "Text channels", "newName": "a"},
+    ),
     Route("PATCH /communities/{community_id}/channels/{channel_id}", PERMISSION, {"name": "a"}),
     Route("DELETE /communities/{community_id}/channels/{channel_id}", PERMISSION),
     Route(

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +15,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { ItemCard } from '@/features/communities/settings/ItemCard';
 import { DragHandle, SortableList } from '@/features/communities/settings/SortableList';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import { moveItem } from '@/lib/moveItem';
 import { spacing } from '@/theme/metrics';
 
@@ -28,6 +30,7 @@ import { ChannelIcon } from '../ChannelIcon';
 import { useReorderChannelsMutation } from '../channelMutations';
 import { getChannelSettingsHref } from '../channelRoutes';
 import { NoChannelsState } from '../list/NoChannelsState';
+import { RenameCategorySheet } from './RenameCategorySheet';
 
 export function ChannelManagementScreen({ community }: { community: Community }): ReactNode {
   const { t } = useTranslation();
@@ -35,6 +38,13 @@ export function ChannelManagementScreen({ community }: { community: Community })
   const reorderMutation = useReorderChannelsMutation(community.id);
   const rows = buildChannelRows(channels);
   const categories = listCategories(channels);
+  const renameSheet = useDisclosure();
+  const [categoryToRename, setCategoryToRename] = useState('');
+
+  function openRenameSheet(name: string): void {
+    setCategoryToRename(name);
+    renameSheet.open();
+  }
 
   function moveRow(row: ChannelListRow, toIndex: number): void {
     reorderMutation.mutate(extractChannels(moveItem(rows, rows.indexOf(row), toIndex)));
@@ -46,6 +56,13 @@ export function ChannelManagementScreen({ community }: { community: Community })
     return (
       <View style={styles.category}>
         <SectionHeader title={name} style={styles.categoryName} />
+        <IconButton
+          icon={PencilSimpleIcon}
+          label={t('channels.renameCategory', { name })}
+          variant="subtle"
+          circleSize={28}
+          onPress={() => openRenameSheet(name)}
+        />
         <IconButton
           icon={ArrowUpIcon}
           label={t('communities.reorder.up', { name })}
@@ -115,6 +132,12 @@ export function ChannelManagementScreen({ community }: { community: Community })
           }
         />
       )}
+      <RenameCategorySheet
+        community={community}
+        name={categoryToRename}
+        isOpen={renameSheet.isOpen}
+        onClose={renameSheet.close}
+      />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import type { Channel, CreateChannelRequest } from '@/api/generated';
 import { useEditorForm } from '@/features/communities/settings/useEditorForm';
 import { createTextSchema } from '@/lib/createTextSchema';
 
-import { listCategories } from '../channelCategories';
+import { findCategory, listCategories } from '../channelCategories';
 
 const channelSchema = v.object({
   kind: v.picklist(['text', 'voice']),
@@ -31,13 +31,10 @@ export function useChannelForm(channel?: Channel): UseFormReturn<ChannelValues> 
   });
 }
 
-/** Categories are displayed in upper case, so one that differs only in case is the same. */
 export function buildChannelRequest(
   values: ChannelValues,
   channels: Channel[],
 ): CreateChannelRequest {
-  const existingCategory = listCategories(channels).find(
-    (name) => name.toLowerCase() === values.category.toLowerCase(),
-  );
+  const existingCategory = findCategory(listCategories(channels), values.category);
   return { ...values, category: existingCategory ?? (values.category || null) };
 }
