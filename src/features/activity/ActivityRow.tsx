@@ -32,7 +32,13 @@ export function ActivityRow({ kind, message }: ActivityItem): ReactNode {
         avatarOverlay={
           <>
             {isUnread && <View role="img" aria-label={t('activity.unread')} style={styles.dot} />}
-            <View style={[styles.kindBadge, kind === 'missed_call' && styles.missedCallBadge]}>
+            <View
+              style={[
+                styles.kindBadge,
+                isUnread && styles.unreadKindBadge,
+                kind === 'missed_call' && styles.missedCallBadge,
+              ]}
+            >
               <Icon icon={KIND_ICONS[kind]} color="textOnFill" size={12} weight="bold" />
             </View>
           </>
@@ -62,5 +68,6 @@ const themedStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primaryFill,
     boxShadow: `0 0 0 2px ${colors.surfaceBase}`,
   },
+  unreadKindBadge: { boxShadow: `0 0 0 2px ${colors.surfaceCard}` },
   missedCallBadge: { backgroundColor: colors.dangerFill },
 }));

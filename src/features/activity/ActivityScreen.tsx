@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
+import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAccount } from '@/account/Account';
 import { Button } from '@/components/Button';
 import { getPagingProps } from '@/components/getPagingProps';
 import { Screen } from '@/components/Screen';
@@ -13,6 +15,7 @@ import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { QueryContent } from '@/features/connection/QueryContent';
 import { MessageResultList } from '@/features/message-results/MessageResultList';
 import { useUnblockedResults } from '@/features/message-results/messageResults';
+import { markActivityRead, useUnreadActivityCount } from '@/features/sync/readState';
 
 import { type ActivityFilter, useActivityQuery } from './activityQueries';
 import { ActivityRow } from './ActivityRow';
@@ -24,7 +27,7 @@ export function ActivityScreen(): ReactNode {
   const [filter, setFilter] = useState<ActivityFilter>('all');
   return (
     <Screen>
-      <TabHeader title={t('activity.title')} />
+      <TabHeader title={t('activity.title')} action={<MarkAllReadButton />} />
       <TopTabs
         tabs={FILTERS.map((key) => ({ key, label: t(`activity.filters.${key}`) }))}
         selectedKey={filter}
@@ -33,6 +36,22 @@ export function ActivityScreen(): ReactNode {
       <ConnectionBanner />
       <ActivityList key={filter} filter={filter} />
     </Screen>
+  );
+}
+
+function MarkAllReadButton(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const unreadCount = useUnreadActivityCount();
+  if (unreadCount === 0) return null;
+  return (
+    <Button
+      label={t('activity.markAllRead')}
+      icon={ChecksIcon}
+      variant="soft"
+      isCompact
+      onPress={() => markActivityRead(account)}
+    />
   );
 }
 

@@ -40,6 +40,14 @@ export function markScopeRead(account: Account, mark: ReadMark): void {
   queue.enqueue(mark);
 }
 
+/** Activity has no read state of its own, so this marks each scope that has an unread item. */
+export function markActivityRead(account: Account): void {
+  const states = Object.values(getSyncSnapshot(account)?.scopes ?? {});
+  for (const { scopeId, revision, mentionCount } of states) {
+    if (mentionCount > 0) markScopeRead(account, { scopeId, sequenceNumber: revision, revision });
+  }
+}
+
 /** Returns a scope's read state, including a read mark that the server has not yet confirmed. */
 export function useScopeState(scopeId: string): ScopeState | undefined {
   const { writes } = useStore(getReadMarkQueue(useAccount()).store);

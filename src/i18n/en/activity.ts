@@ -3,6 +3,7 @@ export const activity = {
   filters: { all: 'All', mention: 'Mentions', reply: 'Replies', missed_call: 'Calls' },
   actions: { mention: 'mentioned you', reply: 'replied to you', missed_call: 'called you' },
   unread: 'Unread',
+  markAllRead: 'Mark all as read',
   emptyTitles: {
     all: "You're all caught up",
     mention: 'No mentions yet',
