@@ -1,4 +1,5 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,12 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
         title={t('common.crashTitle')}
         description={t('common.crashDescription')}
       >
-        <Button label={t('common.retry')} variant="soft" onPress={retry} />
+        <Button
+          label={t('common.retry')}
+          icon={ArrowClockwiseIcon}
+          variant="soft"
+          onPress={retry}
+        />
       </StateView>
     </Screen>
   );

@@ -82,7 +82,11 @@ function RowLabel({
       {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
       <View style={styles.label}>
         <View style={styles.titleLine}>
-          <Text color={isDestructive ? 'dangerText' : 'textPrimary'} style={styles.title}>
+          <Text
+            font="medium"
+            color={isDestructive ? 'dangerText' : 'textPrimary'}
+            style={styles.title}
+          >
             {title}
           </Text>
           {value !== undefined && (

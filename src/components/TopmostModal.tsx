@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 
 type TopmostModalProps = {
@@ -14,6 +14,7 @@ type TopmostModalProps = {
 /** A transparent modal that also appears over other modals and over system pickers. */
 export function TopmostModal(props: TopmostModalProps): ReactNode {
   const { label, isVisible, onRequestClose, children } = props;
+  const isMotionReduced = useReducedMotion();
   // iOS ignores a `Modal` while its view controller is already presenting another one.
   if (Platform.OS === 'ios') return isVisible && <WindowOverlay {...props} />;
   return (
@@ -21,7 +22,7 @@ export function TopmostModal(props: TopmostModalProps): ReactNode {
       aria-label={label}
       visible={isVisible}
       onRequestClose={onRequestClose}
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -21,6 +21,7 @@ const darkColors = {
   successText: '#3fb950',
   successFill: '#238636',
   successTint: '#3fb95029',
+  onlineDot: '#3fb950',
   warningText: '#e3b341',
   warningTint: '#e3b34129',
 };
@@ -48,6 +49,7 @@ const lightColors: Colors = {
   dangerTint: '#c9202b1a',
   successText: '#17752f',
   successTint: '#17752f1a',
+  onlineDot: '#2da44e',
   warningText: '#855900',
   warningTint: '#d9a32629',
 };

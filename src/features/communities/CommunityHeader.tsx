@@ -84,6 +84,6 @@ const themedStyles = createThemedStyles((colors) => ({
     width: spacing.sm,
     height: spacing.sm,
     borderRadius: radius.full,
-    backgroundColor: colors.successText,
+    backgroundColor: colors.onlineDot,
   },
 }));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Community, Permission } from '@/api/generated';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { ListSkeleton } from '@/components/Skeleton';
+import { SettingsSkeleton } from '@/components/Skeleton';
 import { ErrorState } from '@/features/connection/ErrorState';
 import { useLeaveWhenNotFound } from '@/features/connection/useLeaveWhenNotFound';
 
@@ -29,7 +29,11 @@ export function CommunityRoute({ permission, children }: CommunityRouteProps): R
     return (
       <Screen>
         <ScreenHeader />
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />}
+        {error ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <SettingsSkeleton rowCounts={[4, 3]} />
+        )}
       </Screen>
     );
   }

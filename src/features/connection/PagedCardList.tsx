@@ -53,7 +53,7 @@ export function PagedCardList<Item>({
   );
 }
 
-function CardListSkeleton(): ReactNode {
+export function CardListSkeleton(): ReactNode {
   const styles = useStyles(themedStyles);
   return (
     <Skeleton style={styles.skeleton}>

@@ -11,6 +11,7 @@ import { SideDrawer } from '@/components/SideDrawer';
 import { CallButtons } from '@/features/calls/CallButtons';
 import { ChatFallbackScreen } from '@/features/chat/ChatFallbackScreen';
 import { ChatView } from '@/features/chat/ChatView';
+import { BubbleSkeleton } from '@/features/chat/list/ChatSkeleton';
 import { useLeaveWhenNotFound } from '@/features/connection/useLeaveWhenNotFound';
 import { useBlockedUserIds } from '@/features/privacy/blocks';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -48,7 +49,9 @@ export function ConversationScreen({
   );
   useLeaveWhenNotFound(query.error, t('conversations.noLongerMember'));
 
-  if (!conversation || !scope) return <ChatFallbackScreen query={query} />;
+  if (!conversation || !scope) {
+    return <ChatFallbackScreen query={query} skeleton={<BubbleSkeleton />} />;
+  }
   return (
     <SideDrawer disclosure={drawer} content={<ConversationDrawer conversation={conversation} />}>
       <Screen>

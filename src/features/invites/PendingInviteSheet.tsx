@@ -1,3 +1,4 @@
+import { LinkBreakIcon } from 'phosphor-react-native/src/icons/LinkBreak';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,9 +6,10 @@ import { useAccount } from '@/account/Account';
 import { getErrorCode } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/getErrorMessage';
 import { Button } from '@/components/Button';
-import { InlineError } from '@/components/InlineError';
 import { Sheet } from '@/components/Sheet';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { StateView } from '@/components/StateView';
+import { ErrorState } from '@/features/connection/ErrorState';
 import { radius, sizes, spacing } from '@/theme/metrics';
 
 import { InvitePreviewCard } from './InvitePreviewCard';
@@ -36,18 +38,19 @@ export function PendingInviteSheet(): ReactNode {
 function PendingInvitePreview({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
   const { data: preview, error, refetch } = useInvitePreviewQuery(code);
-  if (error) {
+  if (getErrorCode(error) === 'invalid_invite') {
     return (
-      <>
-        <InlineError message={getErrorMessage(error)} />
-        {getErrorCode(error) === 'invalid_invite' ? (
-          <Button label={t('common.close')} variant="neutral" onPress={clearPendingInvite} />
-        ) : (
-          <Button label={t('common.retry')} variant="soft" onPress={refetch} />
-        )}
-      </>
+      <StateView
+        icon={LinkBreakIcon}
+        tone="warning"
+        title={getErrorMessage(error)}
+        description={t('invites.askForAnother')}
+      >
+        <Button label={t('common.close')} variant="neutral" onPress={clearPendingInvite} />
+      </StateView>
     );
   }
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (preview)
     return <InvitePreviewCard code={code} preview={preview} onJoined={clearPendingInvite} />;
   return (

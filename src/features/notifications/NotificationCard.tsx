@@ -51,7 +51,7 @@ const themedStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surfaceRaised,
-    boxShadow: `0 4px 16px ${colors.tintOnFill}`,
+    boxShadow: `0 2px 8px ${colors.tintOnFill}`,
   },
   text: { flex: 1 },
 }));

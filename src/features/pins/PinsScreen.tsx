@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateView } from '@/components/StateView';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
+import { CardListSkeleton } from '@/features/connection/PagedCardList';
 import { QueryContent } from '@/features/connection/QueryContent';
 import { MessageResultList } from '@/features/message-results/MessageResultList';
 import { useUnblockedResults } from '@/features/message-results/messageResults';
@@ -26,7 +27,7 @@ export function PinsScreen({ scopeId }: { scopeId: string }): ReactNode {
     <Screen>
       <ScreenHeader title={t('pins.title')} />
       <ConnectionBanner />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<CardListSkeleton />}>
         {() =>
           pins.length === 0 ? (
             <StateView

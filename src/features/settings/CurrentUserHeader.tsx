@@ -7,7 +7,7 @@ import { QueryContent } from '@/features/connection/QueryContent';
 import { EditProfileButton } from '@/features/profile/EditProfileButton';
 import { UserAvatar } from '@/features/users/UserAvatar';
 import { useCurrentUserQuery } from '@/features/users/userQueries';
-import { spacing } from '@/theme/metrics';
+import { radius, spacing } from '@/theme/metrics';
 
 const AVATAR_SIZE = 88;
 
@@ -21,6 +21,7 @@ export function CurrentUserHeader(): ReactNode {
           <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} />
           <SkeletonBlock width={140} height={28} />
           <SkeletonBlock width={90} height={14} />
+          <SkeletonBlock width={116} height={36} borderRadius={radius.md} />
         </Skeleton>
       }
     >

@@ -44,7 +44,7 @@ const themedStyles = createThemedStyles((colors) => ({
     bottom: 0,
     aspectRatio: 1,
     borderRadius: radius.full,
-    backgroundColor: colors.successText,
+    backgroundColor: colors.onlineDot,
     boxShadow: `0 0 0 3px ${colors.surfaceBase}`,
   },
 }));

@@ -59,7 +59,7 @@ export const accountSettings = {
     removedTitle: 'Removed for good',
     removedDescription: 'Your profile, friends, direct and group messages, files and reactions.',
     keptTitle: 'Kept without your name',
-    keptDescription: 'What you wrote in communities stays there, from "Deleted user".',
+    keptDescription: 'What you wrote in communities stays there, from “Deleted user”.',
     ownedCommunities: 'Communities you own',
     undecided: 'Choose a new owner, or delete it',
     transferTo: '{{name}} becomes the owner',

@@ -31,6 +31,7 @@ export const invites = {
   inputRequired: 'Enter an invite code or link.',
   continue: 'Continue',
   previewTitle: 'Community invite',
+  askForAnother: 'Ask the person who invited you for a new link.',
   invitedBy: '{{name}} invited you to join',
   alreadyMember: "You're a member of",
   join: 'Join community',

@@ -5,7 +5,7 @@ export const pins = {
   unpin: 'Unpin',
   pinned: 'Pinned',
   unpinTitle: 'Unpin this message?',
-  unpinMessage: 'It leaves the pins for everyone, and stays in the chat.',
+  unpinMessage: 'It will be unpinned for everyone, but will stay in the chat.',
   emptyTitle: 'No pins yet',
   emptyDescription: 'Press and hold a message, then choose Pin to keep it here for everyone.',
   emptyReadOnlyDescription: 'Messages that moderators pin will show up here.',

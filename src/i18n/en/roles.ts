@@ -4,7 +4,7 @@ export const roles = {
   newTitle: 'New role',
   editTitle: 'Edit role',
   emptyHint:
-    'Roles give members a colour and extra permissions. Tap + to create one, such as Moderators.',
+    'Tap + to create a role, such as Moderators. It gives its members a colour and extra permissions.',
   reorderHint:
     'Members take the colour of their highest role, and can manage only the roles below it. Drag to reorder.',
   everyoneDescription: 'What every member can do',
@@ -36,7 +36,7 @@ export const roles = {
     emptyDescription: 'Members who have it get its colour and permissions.',
   },
   deleteAction: 'Delete role',
-  deleteTitle: 'Delete {{name}}?',
+  deleteTitle: 'Delete the role “{{name}}”?',
   deleteMessage: "Its members will lose its colour and permissions. This can't be undone.",
   groups: {
     general: 'General',

@@ -7,6 +7,7 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccount } from '@/account/Account';
@@ -34,6 +35,7 @@ export function VideoPlayerModal({
 }: VideoPlayerModalProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const account = useAccount();
   const uriQuery = useQuery({
     ...TRANSIENT_QUERY_OPTIONS,
@@ -51,7 +53,11 @@ export function VideoPlayerModal({
   }, [isCallRinging, onClose]);
 
   return (
-    <Modal aria-label={attachment.name} animationType="fade" onRequestClose={onClose}>
+    <Modal
+      aria-label={attachment.name}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
       <ThemeContext value="dark">
         <StatusBar style="light" />
         <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>

@@ -13,6 +13,7 @@ import { Touchable } from '@/components/Touchable';
 import { ChannelCallButtons } from '@/features/calls/ChannelCallButtons';
 import { ChatFallbackScreen } from '@/features/chat/ChatFallbackScreen';
 import { ChatView } from '@/features/chat/ChatView';
+import { ChatSkeleton } from '@/features/chat/list/ChatSkeleton';
 import { useCommunityQuery } from '@/features/communities/communityQueries';
 import {
   useLeaveWhenAccessLost,
@@ -48,7 +49,9 @@ export function ChannelScreen({
     t('channels.noLongerAvailable'),
   );
 
-  if (!community || !channel) return <ChatFallbackScreen query={query} />;
+  if (!community || !channel) {
+    return <ChatFallbackScreen query={query} skeleton={<ChatSkeleton />} />;
+  }
   return (
     <CommunityProvider community={community}>
       <ChannelChat

@@ -9,13 +9,14 @@ import { StateView } from '@/components/StateView';
 
 export function NoChannelsState({ community }: { community: Community }): ReactNode {
   const { t } = useTranslation();
+  const canCreate = community.permissions.includes('manage_channels');
   return (
     <StateView
       icon={HashIcon}
       title={t('channels.emptyTitle')}
-      description={t('channels.emptyDescription')}
+      description={t(canCreate ? 'channels.emptyManagerDescription' : 'channels.emptyDescription')}
     >
-      {community.permissions.includes('manage_channels') && (
+      {canCreate && (
         <Button
           label={t('channels.create')}
           onPress={() => router.push(`/communities/${community.id}/settings/channels/new`)}

@@ -19,6 +19,7 @@ const OPTIONS = [
   { state: 'inherit', icon: MinusIcon, background: 'divider', content: 'textPrimary' },
   { state: 'allow', icon: CheckIcon, background: 'successFill', content: 'textOnFill' },
 ] as const;
+const CAPTION_ALIGNMENTS = { deny: 'flex-start', inherit: 'center', allow: 'flex-end' } as const;
 
 type OverrideControlProps = {
   label: string;
@@ -59,7 +60,13 @@ export function OverrideControl({
           </Touchable>
         ))}
       </View>
-      <Text aria-hidden variant="caption" color="textMuted">
+      <Text
+        aria-hidden
+        variant="caption"
+        color="textMuted"
+        isCentered
+        style={[styles.caption, { alignSelf: CAPTION_ALIGNMENTS[value] }]}
+      >
         {t(`channels.overrides.states.${value}`)}
       </Text>
     </View>
@@ -68,6 +75,7 @@ export function OverrideControl({
 
 const themedStyles = createThemedStyles((colors) => ({
   control: { alignItems: 'center', gap: spacing.xs },
+  caption: { minWidth: sizes.touchTarget, marginHorizontal: spacing.xxs },
   track: {
     flexDirection: 'row',
     padding: spacing.xxs,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { InlineError } from '@/components/InlineError';
 import { Text } from '@/components/Text';
@@ -16,7 +16,11 @@ export function LengthNotice({ characterCount }: { characterCount: number }): Re
   if (characterCount < COUNTER_THRESHOLD) return null;
   const values = { length: formatNumber(characterCount), limit: formatNumber(MAX_MESSAGE_LENGTH) };
   if (characterCount > MAX_MESSAGE_LENGTH) {
-    return <InlineError message={t('chat.tooLong', values)} />;
+    return (
+      <View style={styles.error}>
+        <InlineError message={t('chat.tooLong', values)} />
+      </View>
+    );
   }
   return (
     <Text variant="caption" color="textMuted" style={styles.counter}>
@@ -26,5 +30,6 @@ export function LengthNotice({ characterCount }: { characterCount: number }): Re
 }
 
 const styles = StyleSheet.create({
+  error: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
   counter: { alignSelf: 'flex-end', paddingHorizontal: spacing.sm },
 });

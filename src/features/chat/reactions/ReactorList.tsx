@@ -48,7 +48,7 @@ function ReactorRow({
       <Text font="semibold" numberOfLines={1} style={styles.fill}>
         <UserName userId={userId} />
       </Text>
-      <Text variant="headline" style={styles.emoji}>
+      <Text variant="title" font="regular" style={styles.emoji}>
         {ownReactions.map(({ emoji }) => emoji).join(' ')}
       </Text>
     </Touchable>

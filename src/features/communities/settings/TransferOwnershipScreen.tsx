@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/account/Account';
 import type { Community, Member } from '@/api/generated';
+import { Button } from '@/components/Button';
 import { confirmAction } from '@/components/confirmAction';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateView } from '@/components/StateView';
 import { showToast } from '@/components/toast';
+import { InviteSheet } from '@/features/invites/InviteSheet';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import { navigateBack } from '@/lib/navigation';
 
 import { useTransferOwnershipMutation } from '../communityMutations';
@@ -21,6 +24,7 @@ export function TransferOwnershipScreen({ community }: { community: Community })
   const { t } = useTranslation();
   const { userId } = useAccount();
   const transferMutation = useTransferOwnershipMutation(community.id);
+  const inviteSheet = useDisclosure();
 
   async function confirmTransfer(member: Member): Promise<void> {
     const names = { member: getMemberName(member), name: community.name };
@@ -47,7 +51,9 @@ export function TransferOwnershipScreen({ community }: { community: Community })
           icon={CrownIcon}
           title={t('communities.transfer.emptyTitle')}
           description={t('communities.transfer.emptyDescription')}
-        />
+        >
+          <Button label={t('invites.invitePeople')} onPress={inviteSheet.open} />
+        </StateView>
       ) : (
         <SearchableMemberList
           communityId={community.id}
@@ -62,6 +68,7 @@ export function TransferOwnershipScreen({ community }: { community: Community })
           )}
         />
       )}
+      <InviteSheet community={community} isOpen={inviteSheet.isOpen} onClose={inviteSheet.close} />
     </Screen>
   );
 }
