@@ -7,6 +7,8 @@ export default defineConfig({
   ...e2eConfig,
   testMatch: '*.screens.ts',
   timeout: 240_000,
+  // Axe reports low contrast for text that it finds halfway through a fade.
+  use: { ...e2eConfig.use, contextOptions: { reducedMotion: 'reduce' } },
   projects: [
     { name: 'dark', use: { colorScheme: 'dark', deviceScaleFactor: 2 } },
     { name: 'small', use: { viewport: { width: 320, height: 640 }, deviceScaleFactor: 2 } },

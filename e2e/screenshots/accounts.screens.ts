@@ -14,10 +14,13 @@ import { SERVER_URL } from '../support/environment';
 import { buildUserDetails, createUser, SAM } from '../support/users';
 import {
   test as base,
+  captureDialog,
   captureMovingScreen,
   captureQueryStates,
   captureScreen,
+  captureWithText,
   expect,
+  restartWithoutCache,
 } from './support';
 
 const test = base.extend<{ server: ConfiguredServer }>({ server: provideConfiguredServer });
@@ -91,6 +94,10 @@ test('devices and data export', async ({ signInAs }) => {
   const page = await signInAs({ email, password });
   await openAccountSetting(page, /^Devices/);
   await captureScreen(page, 'devices');
+  await tapButton(page, 'Sign out Pixel 9');
+  await captureDialog(page, 'devices-sign-out-dialog');
+  await tapButton(page, 'Sign out all other devices');
+  await captureDialog(page, 'devices-sign-out-all-dialog');
   await tapButton(page, 'Back');
   await tapButton(page, 'Download my data');
   await captureScreen(page, 'data-export');
@@ -104,10 +111,40 @@ test('devices and data export', async ({ signInAs }) => {
   await page.unroute('**/account/export');
   await expect(getButton(page, /^Download ZIP/)).toBeVisible();
   await captureScreen(page, 'data-export-ready');
-  await captureQueryStates(page, 'devices', {
-    path: '/settings/devices',
-    apiUrl: /account\/devices/,
-  });
+  await captureQueryStates(page, 'devices', /account\/devices/, () =>
+    restartWithoutCache(page, '/settings/devices'),
+  );
+});
+
+test('account settings without data', async ({ signInAs }) => {
+  const page = await signInAs(await createUser('Robin'));
+  await captureQueryStates(page, 'data-export', /account\/export/, () =>
+    openAccountSetting(page, 'Download my data'),
+  );
+  const pathsByName = {
+    you: '/you',
+    account: '/settings/account',
+    'edit-profile': '/settings/profile',
+    'delete-account': '/settings/delete-account',
+  };
+  for (const [name, path] of Object.entries(pathsByName)) {
+    await captureQueryStates(page, name, /users\/me$/, () => restartWithoutCache(page, path));
+  }
+});
+
+test('crash and ended session', async ({ signInAs }) => {
+  const robin = await createUser('Robin');
+  const page = await signInAs(robin);
+  // Rendering a null device throws.
+  await page.route(/account\/devices/, (route) => route.fulfill({ json: { items: [null] } }));
+  await openAccountSetting(page, /^Devices/);
+  await captureWithText(page, 'Your messages and drafts are safe', 'crash');
+  await page.unroute(/account\/devices/);
+  await tapButton(page, 'Retry');
+  await captureScreen(page, 'crash-retried');
+  await robin.api.signOutOtherDevices();
+  await expect(page.getByText('You were signed out').first()).toBeVisible();
+  await captureMovingScreen(page, 'session-ended');
 });
 
 test('account deletion', async ({ signInAs }) => {
@@ -116,7 +153,10 @@ test('account deletion', async ({ signInAs }) => {
   await tapButton(page, DELETE_ACCOUNT_LABEL);
   await captureScreen(page, 'delete-account-invalid');
   const undecidedRows = getButton(page, /Choose a new owner/);
-  await undecidedRows.first().tap();
+  await captureQueryStates(page, 'delete-account-new-owner', /v1\/communities\/\w+\/members/, () =>
+    undecidedRows.first().tap(),
+  );
+  await tapButton(page, 'Retry');
   await expect(page.getByRole('radio').first()).toBeVisible();
   await captureScreen(page, 'delete-account-new-owner');
   await page.getByRole('radio').first().tap();

@@ -1,14 +1,23 @@
 import { getButton, goOffline, longPress, tapButton, tapTab } from '../support/actions';
 import { attachFiles, NOTES, PHOTO, VIDEO } from '../support/attachments';
+import { denyCapture } from '../support/calls';
 import { openConversation, sendFromComposer } from '../support/chat';
-import { captureMovingScreen, captureQueryStates, captureScreen, expect, test } from './support';
+import {
+  captureDialog,
+  captureMovingScreen,
+  captureQueryStates,
+  captureScreen,
+  captureSheet,
+  expect,
+  restartWithoutCache,
+  test,
+} from './support';
 
 test('sending attachments', async ({ signInAs }) => {
   const page = await signInAs();
   await openConversation(page, /^(Online )?Maya/);
   await tapButton(page, 'Add attachment');
-  await captureScreen(page, 'attachments-sheet');
-  await page.reload();
+  await captureSheet(page, 'attachments-sheet');
   await attachFiles(page, 'Files', [PHOTO, NOTES, VIDEO]);
   await captureScreen(page, 'attachments-draft');
   await goOffline(page);
@@ -16,12 +25,15 @@ test('sending attachments', async ({ signInAs }) => {
   await captureScreen(page, 'attachments-pending');
 });
 
-test('attachment menu', async ({ signInAs }) => {
+test('photos', async ({ signInAs }) => {
   const page = await signInAs();
   await openConversation(page, /^(Online )?Maya/);
   await captureScreen(page, 'attachments-grid');
   await longPress(page.getByRole('img', { name: 'shore.jpg' }).last(), page.getByRole('dialog'));
-  await captureScreen(page, 'attachments-menu');
+  await captureSheet(page, 'attachments-menu');
+  await page.getByRole('img', { name: 'shore.jpg' }).last().tap();
+  await expect(page.locator('[galeria-popup] img')).toBeVisible();
+  await captureScreen(page, 'photo-viewer');
 });
 
 test('voice messages', async ({ signInAs }) => {
@@ -33,6 +45,10 @@ test('voice messages', async ({ signInAs }) => {
   await tapButton(page, 'Record a voice message');
   await expect(page.getByRole('timer')).toHaveText(/0:0[3-9]/);
   await captureMovingScreen(page, 'voice-recording');
+  await tapButton(page, 'Discard recording');
+  await denyCapture(page, 'getUserMedia');
+  await tapButton(page, 'Record a voice message');
+  await captureDialog(page, 'voice-permission-dialog');
 });
 
 test('shared media', async ({ signInAs }) => {
@@ -49,5 +65,7 @@ test('shared media', async ({ signInAs }) => {
   await captureScreen(page, 'shared-files');
   await tapTab(page, 'Voice');
   await captureScreen(page, 'shared-empty');
-  await captureQueryStates(page, 'shared-media', { path, apiUrl: /v1\/scopes\/\w+\/attachments/ });
+  await captureQueryStates(page, 'shared-media', /v1\/scopes\/\w+\/attachments/, () =>
+    restartWithoutCache(page, path),
+  );
 });

@@ -137,7 +137,11 @@ test('voice channel', async ({ signInAs, openApp }) => {
   await tapDialogButton(page, /^Mute Bob/);
   await expect(page.getByText('Muted by a moderator')).toBeVisible();
   await captureMovingScreen(page, 'voice-participants');
-  await page.touchscreen.tap(100, 100);
+  await tapDialogButton(page, /^Disconnect Bob/);
+  await expect(page.getByText('can join it again')).toBeVisible();
+  await captureMovingScreen(page, 'voice-disconnect-dialog');
+  await tapDialogButton(page, 'Cancel');
+  await getButton(page, 'Close').tap({ position: { x: 5, y: 2 } });
 
   await tapButton(page, 'Mute');
   await tapButton(page, 'Minimise call');

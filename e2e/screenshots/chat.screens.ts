@@ -1,4 +1,4 @@
-import { goOffline, tapButton, tapDialogButton } from '../support/actions';
+import { goOffline, tapButton } from '../support/actions';
 import {
   getComposer,
   openConversation,
@@ -7,7 +7,17 @@ import {
   sendFromComposer,
 } from '../support/chat';
 import { createDm, createUser, sendMessages } from '../support/users';
-import { captureMovingScreen, captureQueryStates, captureScreen, expect, test } from './support';
+import {
+  captureDialog,
+  captureMovingScreen,
+  captureQueryStates,
+  captureScreen,
+  captureSheet,
+  captureWithText,
+  expect,
+  restartWithoutCache,
+  test,
+} from './support';
 
 test('direct message', async ({ signInAs }) => {
   const page = await signInAs();
@@ -41,7 +51,9 @@ test('message actions', async ({ signInAs }) => {
   await page.reload();
   await selectMessageAction(page, '212 GB', 'View reactions');
   await captureScreen(page, 'chat-reactions');
-  await captureQueryStates(page, 'chat', { path: page.url(), apiUrl: /v1\/scopes\/\w+\/messages/ });
+  await captureQueryStates(page, 'chat', /v1\/scopes\/\w+\/messages/, () =>
+    restartWithoutCache(page),
+  );
 });
 
 test('formatted messages and dialogs', async ({ signInAs }) => {
@@ -54,11 +66,9 @@ test('formatted messages and dialogs', async ({ signInAs }) => {
   const page = await signInAs(alice);
   await openConversation(page, 'Bob');
   await page.getByText('the reading list', { exact: true }).tap();
-  await captureScreen(page, 'chat-link-dialog');
-  await tapDialogButton(page, 'Cancel');
+  await captureDialog(page, 'chat-link-dialog');
   await selectMessageAction(page, 'Thursday works', 'Delete');
-  await captureScreen(page, 'chat-delete-dialog');
-  await tapDialogButton(page, 'Cancel');
+  await captureDialog(page, 'chat-delete-dialog');
   await selectMessageAction(page, 'Thursday works', 'Edit');
   await captureScreen(page, 'chat-editing');
   await tapButton(page, 'Details');
@@ -74,6 +84,11 @@ test('refused and oversized messages', async ({ signInAs }) => {
   await expect(page.getByText('Not sent')).toBeVisible();
   await getComposer(page).fill('A very long story. '.repeat(220));
   await captureScreen(page, 'chat-refused');
+  await tapButton(page, 'Delete');
+  await captureDialog(page, 'chat-discard-dialog');
+  await captureQueryStates(page, 'conversation', /v1\/conversations/, () =>
+    restartWithoutCache(page),
+  );
 });
 
 test('group', async ({ signInAs }) => {
@@ -85,9 +100,9 @@ test('group', async ({ signInAs }) => {
   await tapButton(page, 'Details');
   await captureScreen(page, 'group-drawer');
   await tapButton(page, 'Rename group');
-  await captureScreen(page, 'group-rename-sheet');
-  await page.reload();
-  await tapButton(page, 'Details');
+  await captureSheet(page, 'group-rename-sheet');
+  await tapButton(page, 'Leave group');
+  await captureDialog(page, 'group-leave-dialog');
   await tapButton(page, 'Add friends');
   await captureScreen(page, 'group-add-members');
 });
@@ -100,4 +115,9 @@ test('new conversation', async ({ signInAs }) => {
   await page.getByRole('checkbox', { name: 'Jonas' }).tap();
   await page.getByRole('checkbox', { name: 'Maya' }).tap();
   await captureScreen(page, 'new-group');
+  await page.getByRole('searchbox').fill('zz');
+  await captureWithText(page, 'No matches', 'new-group-no-matches');
+  await captureQueryStates(page, 'new-message', /v1\/friendships/, () =>
+    restartWithoutCache(page, '/conversations/new'),
+  );
 });

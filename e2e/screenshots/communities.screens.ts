@@ -13,7 +13,16 @@ import {
 } from '../support/communities';
 import { SERVER_URL } from '../support/environment';
 import { SAM, sendMessages } from '../support/users';
-import { captureQueryStates, captureScreen, expect, test } from './support';
+import {
+  captureDialog,
+  captureQueryStates,
+  captureScreen,
+  captureSheet,
+  captureWithText,
+  expect,
+  restartWithoutCache,
+  test,
+} from './support';
 
 const CLUB_NAME = 'Ridge Trail Club';
 const ONLINE_USERNAMES = ['maya', 'noor', 'priya', 'theo', 'kenji', 'amara'];
@@ -52,7 +61,9 @@ test('community and channels', async ({ signInAs }) => {
   await tapButton(page, 'Back');
   await tapButton(page, 'Add a community');
   await captureScreen(page, 'community-add-sheet');
-  await captureQueryStates(page, 'community', { path: '/', apiUrl: /v1\/communities\/\w+$/ });
+  await captureQueryStates(page, 'community', /v1\/communities\/\w+$/, () =>
+    restartWithoutCache(page, '/'),
+  );
 });
 
 test('channel during a timeout', async ({ signInAs }) => {
@@ -65,10 +76,12 @@ test('channel during a timeout', async ({ signInAs }) => {
   const page = await signInAs(bob);
   await openChannel(page);
   await captureScreen(page, 'channel-timed-out');
-  await captureQueryStates(page, 'channel', {
-    path: page.url(),
-    apiUrl: /v1\/scopes\/\w+\/messages/,
-  });
+  await captureQueryStates(page, 'channel-drawer', /v1\/communities\/\w+\/members(\?|$)/, () =>
+    tapButton(page, 'Members'),
+  );
+  await captureQueryStates(page, 'channel', /v1\/scopes\/\w+\/messages/, () =>
+    restartWithoutCache(page),
+  );
 });
 
 test('community settings', async ({ signInAs }) => {
@@ -76,7 +89,9 @@ test('community settings', async ({ signInAs }) => {
   await openCommunitySettings(page, 'Photo Society');
   await captureScreen(page, 'community-settings-member');
   await tapButton(page, /^Nickname/);
-  await captureScreen(page, 'community-nickname-sheet');
+  await captureSheet(page, 'community-nickname-sheet');
+  await tapButton(page, 'Leave community');
+  await captureDialog(page, 'community-leave-dialog');
   await page.goto(`${page.url()}/roles`);
   await expect(getButton(page, 'Go back')).toBeVisible();
   await captureScreen(page, 'community-no-permission');
@@ -85,24 +100,49 @@ test('community settings', async ({ signInAs }) => {
   await captureScreen(page, 'community-settings');
   await tapButton(page, /^Transfer ownership/);
   await captureScreen(page, 'community-transfer');
+  await tapButton(page, /@maya/);
+  await captureDialog(page, 'community-transfer-dialog');
   await tapButton(page, 'Back');
   await tapButton(page, 'Delete community');
-  await captureScreen(page, 'community-delete-sheet');
-  await page.reload();
+  await captureSheet(page, 'community-delete-sheet');
   await tapButton(page, 'Rename');
   await captureScreen(page, 'community-rename-sheet');
+  await captureQueryStates(page, 'community-settings', /v1\/communities\/\w+$/, () =>
+    restartWithoutCache(page),
+  );
 });
 
-test('community icon', async ({ signInAs }) => {
-  const { alice, communityId } = await createCommunity();
+test('community with an icon and nothing else', async ({ signInAs }) => {
+  const { alice, bob, communityId, generalId, voiceId } = await createCommunity();
+  await bob.api.leaveCommunity({ path: { communityId } });
+  for (const channelId of [generalId, voiceId]) {
+    await alice.api.deleteChannel({ path: { communityId, channelId } });
+  }
   await alice.api.setCommunityIcon({
     path: { communityId },
     body: { file: new Blob([PHOTO.buffer]) },
   });
   const page = await signInAs(alice);
+  await getRailItem(page).tap();
+  await captureWithText(page, 'No channels to show', 'community-empty');
   await openCommunitySettings(page);
   await tapButton(page, 'Change icon');
-  await captureScreen(page, 'community-icon-sheet');
+  await captureSheet(page, 'community-icon-sheet');
+  await tapButton(page, /^Transfer ownership/);
+  await captureWithText(page, 'Nobody else is here yet', 'community-transfer-empty');
+  await tapButton(page, 'Back');
+  await tapButton(page, /^Channels/);
+  await captureWithText(page, 'No channels to show', 'channels-empty');
+  await tapButton(page, 'Back');
+  await tapButton(page, /^Roles/);
+  await captureScreen(page, 'roles-empty');
+  await alice.api.createRole({
+    path: { communityId },
+    body: { name: 'Hosts', color: 'green', permissions: [] },
+  });
+  await tapButton(page, 'Edit Hosts');
+  await tapButton(page, /^Members/);
+  await captureWithText(page, 'Nobody has this role yet', 'roles-members-empty');
 });
 
 test('channel management', async ({ signInAs }) => {
@@ -110,11 +150,15 @@ test('channel management', async ({ signInAs }) => {
   await openCommunitySettings(page, CLUB_NAME);
   await tapButton(page, /^Channels/);
   await captureScreen(page, 'channels');
+  await tapButton(page, 'Rename Start here');
+  await captureSheet(page, 'channels-rename-category-sheet');
   await tapButton(page, 'Create channel');
   await captureScreen(page, 'channels-new');
   await tapButton(page, 'Back');
   await tapButton(page, 'Edit announcements');
   await captureScreen(page, 'channels-edit');
+  await tapButton(page, 'Delete channel');
+  await captureDialog(page, 'channels-delete-dialog');
   await tapButton(page, /^@everyone/);
   await captureScreen(page, 'channels-override');
 });
@@ -136,5 +180,7 @@ test('role management', async ({ signInAs }) => {
   await captureScreen(page, 'roles-members');
   await tapButton(page, 'Back');
   await tapButton(page, /^Position/);
-  await captureScreen(page, 'roles-position-sheet');
+  await captureSheet(page, 'roles-position-sheet');
+  await tapButton(page, 'Delete role');
+  await captureDialog(page, 'roles-delete-dialog');
 });

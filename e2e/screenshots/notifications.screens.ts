@@ -9,11 +9,10 @@ import {
   waitForPushRegistration,
 } from '../support/notifications';
 import { sendMessages } from '../support/users';
-import { captureScreen, expect, test } from './support';
+import { captureDialog, captureScreen, captureSheet, expect, test } from './support';
 
 test('notification settings', async ({ signInAs }) => {
   const page = await signInAs();
-  await captureScreen(page, 'notifications-muted-conversation');
   await openNotificationSettings(page);
   await captureScreen(page, 'notifications-android');
   await page.goto('/settings/notifications?ios');
@@ -23,7 +22,7 @@ test('notification settings', async ({ signInAs }) => {
 test('notification permission', async ({ signInAs }) => {
   const page = await signInAs();
   await resetPermission(page, 'refuse');
-  await openConversation(page, /^Priya/);
+  await openConversation(page, /^(Online )?Priya/);
   await captureScreen(page, 'notifications-prompt');
   await tapButton(page, 'Back');
   await openNotificationSettings(page);
@@ -32,11 +31,13 @@ test('notification permission', async ({ signInAs }) => {
   await captureScreen(page, 'notifications-blocked');
 });
 
-test('muted group', async ({ signInAs }) => {
+test('muted group that the user owns', async ({ signInAs }) => {
   const page = await signInAs();
   await openConversation(page, /^Family/);
   await openMuteSheet(page);
-  await captureScreen(page, 'notifications-unmute-sheet');
+  await captureSheet(page, 'notifications-unmute-sheet');
+  await tapButton(page, /^Remove Kenji/);
+  await captureDialog(page, 'group-remove-dialog');
 });
 
 test('banner and channel mute', async ({ signInAs }) => {

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit/function';
 
 import { fillField, goOffline, tapButton, tapTab } from '../support/actions';
+import { PHOTO } from '../support/attachments';
 import { openChannel } from '../support/communities';
 import {
   blockFromProfile,
@@ -11,7 +12,14 @@ import {
   openPrivacySettings,
 } from '../support/profiles';
 import { createUser } from '../support/users';
-import { captureQueryStates, captureScreen, test } from './support';
+import {
+  captureDialog,
+  captureQueryStates,
+  captureScreen,
+  captureWithText,
+  restartWithoutCache,
+  test,
+} from './support';
 
 test('profile in a community', async ({ signInAs }) => {
   const page = await signInAs();
@@ -30,7 +38,9 @@ test('profiles from Friends', async ({ signInAs }) => {
   await openFriendProfile(page, 'Oscar');
   await captureScreen(page, 'profile-request');
   await tapButton(getProfileSheet(page), 'Block');
-  await captureScreen(page, 'profile-block-dialog');
+  await captureDialog(page, 'profile-block-dialog');
+  await tapButton(getProfileSheet(page), 'Report');
+  await captureWithText(page, 'Send report', 'reports-user-sheet');
 });
 
 test('private profile', async ({ signInAs }) => {
@@ -69,10 +79,23 @@ test('edit profile', async ({ signInAs }) => {
   await captureScreen(page, 'edit-profile-invalid');
 });
 
+test('profile photo', async ({ signInAs }) => {
+  const robin = await createUser('Robin');
+  await robin.api.setAvatar({ body: { file: new Blob([PHOTO.buffer]) } });
+  const page = await signInAs(robin);
+  await tapTab(page, 'You');
+  await tapButton(page, 'Edit profile');
+  await tapButton(page, 'Remove photo');
+  await captureDialog(page, 'edit-profile-remove-photo-dialog');
+});
+
 test('privacy', async ({ signInAs }) => {
   const page = await signInAs();
   await openPrivacySettings(page);
   await captureScreen(page, 'privacy');
+  await tapButton(page, /^Blocked users/);
+  await captureWithText(page, 'Unblock', 'blocked');
+  await tapButton(page, 'Back');
   await goOffline(page);
   await getDmPrivacyOption(page, 'Friends').tap();
   await captureScreen(page, 'privacy-pending');
@@ -83,7 +106,10 @@ test('privacy without data', async ({ signInAs }) => {
   await openPrivacySettings(page);
   await tapButton(page, 'Blocked users');
   await captureScreen(page, 'blocked-empty');
-  await captureQueryStates(page, 'privacy', { path: '/settings/privacy', apiUrl: /me\/privacy/ });
+  await captureQueryStates(page, 'blocked', /v1\/blocks/, () => restartWithoutCache(page));
+  await captureQueryStates(page, 'privacy', /me\/privacy/, () =>
+    restartWithoutCache(page, '/settings/privacy'),
+  );
 });
 
 test('server switcher', async ({ signInAs }) => {

@@ -1,9 +1,16 @@
-import { goOffline, tapButton, tapDialogButton, tapTab } from '../support/actions';
-import { openConversation } from '../support/chat';
-import { getRailItem, openChannel } from '../support/communities';
+import { getButton, goOffline, tapButton, tapDialogButton, tapTab } from '../support/actions';
+import { getChannelRow, getRailItem, openChannel } from '../support/communities';
 import { getResultRows, startSearch } from '../support/search';
 import { createDm } from '../support/users';
-import { captureQueryStates, captureScreen, expect, test } from './support';
+import {
+  captureDialog,
+  captureQueryStates,
+  captureScreen,
+  captureWithText,
+  expect,
+  restartWithoutCache,
+  test,
+} from './support';
 
 const COMMUNITY_NAME = 'Ridge Trail Club';
 
@@ -33,7 +40,7 @@ test('search in direct messages', async ({ signInAs }) => {
 test('search in a community', async ({ signInAs }) => {
   const page = await signInAs();
   await getRailItem(page, COMMUNITY_NAME).tap();
-  await captureScreen(page, 'search-entry');
+  await expect(getChannelRow(page, 'general')).toBeVisible();
   await startSearch(page, 'p');
   await expect(page.getByRole('heading', { name: 'People' })).toBeVisible();
   await captureScreen(page, 'search-community');
@@ -41,22 +48,21 @@ test('search in a community', async ({ signInAs }) => {
 
 test('pins', async ({ signInAs }) => {
   const page = await signInAs();
-  await openConversation(page, /^Maya/);
-  await captureScreen(page, 'pins-in-dm');
-  await tapButton(page, 'Back');
   await openChannel(page, 'general', COMMUNITY_NAME);
-  await captureScreen(page, 'pins-in-channel');
   await tapButton(page, 'Members');
-  await captureScreen(page, 'pins-drawer');
   await tapButton(page, 'Pins');
   await captureScreen(page, 'pins');
+  await getButton(page, 'Unpin').first().tap();
+  await captureDialog(page, 'pins-unpin-dialog');
 });
 
 test('activity', async ({ signInAs }) => {
   const page = await signInAs();
   await tapTab(page, 'Activity');
   await captureScreen(page, 'activity');
-  await captureQueryStates(page, 'activity', { path: '/activity', apiUrl: /v1\/activity/ });
+  await captureQueryStates(page, 'activity', /v1\/activity/, () =>
+    restartWithoutCache(page, '/activity'),
+  );
 });
 
 test('no activity or pins', async ({ signInAs }) => {
@@ -64,8 +70,13 @@ test('no activity or pins', async ({ signInAs }) => {
   const page = await signInAs(alice);
   await tapTab(page, 'Activity');
   await captureScreen(page, 'activity-empty');
+  await page.goto(`/scopes/${dmId}/search`);
+  await captureWithText(page, 'Search this chat', 'search-chat');
+  await captureQueryStates(page, 'search', /v1\/scopes\/\w+\/search/, () =>
+    page.getByRole('searchbox').fill('lake'),
+  );
   await page.goto(`/scopes/${dmId}/pins`);
   await expect(page.getByText('No pins yet')).toBeVisible();
   await captureScreen(page, 'pins-empty');
-  await captureQueryStates(page, 'pins', { path: page.url(), apiUrl: /v1\/scopes\/\w+\/pins/ });
+  await captureQueryStates(page, 'pins', /v1\/scopes\/\w+\/pins/, () => restartWithoutCache(page));
 });

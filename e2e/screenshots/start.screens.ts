@@ -1,6 +1,6 @@
 import { connectToCustomServer, fillField, signIn, tapButton, tapTab } from '../support/actions';
 import { createUser, SAM } from '../support/users';
-import { captureScreen, expect, test } from './support';
+import { captureScreen, captureWithText, expect, test } from './support';
 
 test('server picker', async ({ phone }) => {
   await expect(phone.getByText('Hosted service')).toBeVisible();
@@ -14,8 +14,9 @@ test('server picker', async ({ phone }) => {
 
 test('sign-in and sign-up', async ({ phone }) => {
   await tapButton(phone, 'Connect');
+  await captureWithText(phone, 'Welcome back', 'sign-in');
   await signIn(phone, { ...SAM, password: 'wrong password' });
-  await captureScreen(phone, 'sign-in-error');
+  await captureWithText(phone, "don't match", 'sign-in-error');
   await tapButton(phone, 'Create an account');
   await tapButton(phone, 'Sign up');
   await captureScreen(phone, 'sign-up-invalid');
@@ -29,6 +30,9 @@ test('sign-in and sign-up', async ({ phone }) => {
 test('a new account', async ({ signInAs }) => {
   const page = await signInAs(await createUser('Robin'));
   await captureScreen(page, 'home-empty');
+  await tapButton(page, 'New message');
+  await captureWithText(page, 'No friends yet', 'new-message-empty');
+  await tapButton(page, 'Back');
   await tapTab(page, 'Friends');
   await captureScreen(page, 'friends-empty');
   await tapTab(page, 'Pending');

@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { noop } from 'es-toolkit/function';
 
 import { getButton, getHomeTitle, signIn, tapButton } from '../support/actions';
@@ -55,6 +55,29 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await captureMovingScreen(page, name);
 }
 
+export async function captureWithText(page: Page, text: string, name: string): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+/** Captures the confirmation dialog, then cancels it. */
+export async function captureDialog(page: Page, name: string): Promise<void> {
+  const cancelButton = getButton(page.getByRole('dialog'), 'Cancel');
+  await expect(cancelButton).toBeVisible();
+  await captureScreen(page, name);
+  await cancelButton.tap();
+  await expect(cancelButton).toBeHidden();
+}
+
+/** Captures the only open sheet, then closes it by tapping its backdrop. */
+export async function captureSheet(page: Page, name: string): Promise<void> {
+  const backdrop = getButton(page, 'Close').last();
+  await expect(backdrop).toBeVisible();
+  await captureScreen(page, name);
+  await backdrop.tap({ position: { x: 5, y: 2 } });
+  await expect(backdrop).toBeHidden();
+}
+
 /** For a screen that never stops changing, such as a video call. */
 export async function captureMovingScreen(page: Page, name: string): Promise<void> {
   await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
@@ -63,6 +86,8 @@ export async function captureMovingScreen(page: Page, name: string): Promise<voi
     .options({ resultTypes: ['violations'] })
     // The browser's version of the long-press menu hides the app behind it with this attribute.
     .exclude('[data-aria-hidden]')
+    // Galeria's browser viewer takes no alt text. Phones run its native viewer instead.
+    .exclude('[galeria-popup] img')
     // These rules are about a browser's tab title and keyboard scrolling, which phones lack.
     .disableRules(['document-title', 'scrollable-region-focusable'])
     .analyze();
@@ -72,27 +97,33 @@ export async function captureMovingScreen(page: Page, name: string): Promise<voi
   expect.soft(problems, `accessibility of ${name}`).toEqual([]);
 }
 
-/** Captures the loading and error states of the screen at `path`, whose data is at `apiUrl`. */
+/** Captures the loading and error states of what `open` shows, whose data is at `apiUrl`. */
 export async function captureQueryStates(
   page: Page,
   name: string,
-  { path, apiUrl }: { path: string; apiUrl: RegExp },
+  apiUrl: RegExp,
+  open: () => Promise<unknown>,
 ): Promise<void> {
+  const pendingRoutes: Route[] = [];
+  await page.route(apiUrl, (route) => pendingRoutes.push(route));
+  await open();
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await captureScreen(page, `${name}-loading`);
+
+  await page.route(apiUrl, (route) => route.abort());
+  await Promise.all(pendingRoutes.map((route) => route.abort()));
+  await captureWithText(page, 'Retry', `${name}-error`);
+  await page.unroute(apiUrl);
+}
+
+/** Restarts the app at `path`. This and every later start of `page` has an empty cache. */
+export async function restartWithoutCache(page: Page, path = page.url()): Promise<void> {
   await page.addInitScript(() => {
     for (const key of Object.keys(localStorage)) {
       if (key.includes('/cache/')) localStorage.removeItem(key);
     }
   });
-  await page.route(apiUrl, noop);
   await page.goto(path);
-  await expect(page.getByRole('progressbar').first()).toBeVisible();
-  await captureScreen(page, `${name}-loading`);
-
-  await page.route(apiUrl, (route) => route.abort());
-  await page.goto(path);
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(page, `${name}-error`);
-  await page.unroute(apiUrl);
 }
 
 async function emulateSafeArea(page: Page, insets: { top: number; bottom: number }): Promise<void> {

@@ -1,5 +1,11 @@
-import { fillField, goOffline, tapButton, tapDialogButton, tapTab } from '../support/actions';
-import { captureQueryStates, captureScreen, test } from './support';
+import { fillField, goOffline, tapButton, tapTab } from '../support/actions';
+import {
+  captureDialog,
+  captureQueryStates,
+  captureScreen,
+  restartWithoutCache,
+  test,
+} from './support';
 
 test('home', async ({ signInAs }) => {
   const page = await signInAs();
@@ -10,8 +16,10 @@ test('home', async ({ signInAs }) => {
 
 test('lists without data', async ({ signInAs }) => {
   const page = await signInAs();
-  await captureQueryStates(page, 'home', { path: '/', apiUrl: /v1\/conversations/ });
-  await captureQueryStates(page, 'friends', { path: '/friends', apiUrl: /v1\/friendships/ });
+  await captureQueryStates(page, 'home', /v1\/conversations/, () => restartWithoutCache(page, '/'));
+  await captureQueryStates(page, 'friends', /v1\/friendships/, () =>
+    restartWithoutCache(page, '/friends'),
+  );
 });
 
 test('friends', async ({ signInAs }) => {
@@ -19,8 +27,7 @@ test('friends', async ({ signInAs }) => {
   await tapTab(page, 'Friends');
   await captureScreen(page, 'friends');
   await tapButton(page, /^Remove Maya/);
-  await captureScreen(page, 'friends-remove-dialog');
-  await tapDialogButton(page, 'Cancel');
+  await captureDialog(page, 'friends-remove-dialog');
   await tapTab(page, 'Pending');
   await tapButton(page, 'Add friend');
   await fillField(page, 'Username', 'lucia');
