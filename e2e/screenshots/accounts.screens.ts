@@ -140,8 +140,8 @@ test('crash and ended session', async ({ signInAs }) => {
   await openAccountSetting(page, /^Devices/);
   await captureWithText(page, 'Your messages and drafts are safe', 'crash');
   await page.unroute(/account\/devices/);
-  await tapButton(page, 'Retry');
-  await captureScreen(page, 'crash-retried');
+  await tapButton(page, 'Go to Home');
+  await expect(page.getByText('Add a friend or create a community')).toBeVisible();
   await robin.api.signOutOtherDevices();
   await expect(page.getByText('You were signed out').first()).toBeVisible();
   await captureMovingScreen(page, 'session-ended');

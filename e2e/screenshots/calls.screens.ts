@@ -12,7 +12,7 @@ import {
 } from '../support/communities';
 import { SERVER_URL } from '../support/environment';
 import { createDm, createFriendship, createUser, sendMessages } from '../support/users';
-import { captureMovingScreen, captureScreen, expect, test } from './support';
+import { captureMovingScreen, captureScreen, closeSheet, expect, test } from './support';
 
 const NAMES = ['Maya', 'Theo', 'Priya', 'Kenji', 'Noor'];
 
@@ -141,7 +141,7 @@ test('voice channel', async ({ signInAs, openApp }) => {
   await expect(page.getByText('can join it again')).toBeVisible();
   await captureMovingScreen(page, 'voice-disconnect-dialog');
   await tapDialogButton(page, 'Cancel');
-  await getButton(page, 'Close').tap({ position: { x: 5, y: 2 } });
+  await closeSheet(page);
 
   await tapButton(page, 'Mute');
   await tapButton(page, 'Minimise call');

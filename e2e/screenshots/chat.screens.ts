@@ -32,12 +32,13 @@ test('direct message', async ({ signInAs }) => {
 
 test('typing indicator', async ({ signInAs, openApp }) => {
   const { alice, bob, dmId } = await createDm();
+  await sendMessages(bob, dmId, ['Lunch this week?']);
   await sendMessages(alice, dmId, ['Does Thursday work for you?']);
   const [alicePage, bobPage] = await Promise.all([signInAs(alice), openApp(bob)]);
   await openConversation(alicePage, 'Bob');
   await openConversation(bobPage, 'Alice');
   await getComposer(bobPage).fill('It does');
-  await expect(alicePage.getByText(/is typing…/)).toBeVisible();
+  await expect(alicePage.getByText(/^Bob.* is typing…/)).toBeVisible();
   await captureMovingScreen(alicePage, 'chat-typing');
 });
 

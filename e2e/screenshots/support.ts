@@ -69,13 +69,18 @@ export async function captureDialog(page: Page, name: string): Promise<void> {
   await expect(cancelButton).toBeHidden();
 }
 
-/** Captures the only open sheet, then closes it by tapping its backdrop. */
+/** Captures the only open sheet, then closes it. */
 export async function captureSheet(page: Page, name: string): Promise<void> {
-  const backdrop = getButton(page, 'Close').last();
-  await expect(backdrop).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeInViewport();
   await captureScreen(page, name);
+  await closeSheet(page);
+}
+
+export async function closeSheet(page: Page): Promise<void> {
+  // An open drawer's backdrop has the same label.
+  const backdrop = getButton(page, 'Close').last();
   await backdrop.tap({ position: { x: 5, y: 2 } });
-  await expect(backdrop).toBeHidden();
+  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 /** For a screen that never stops changing, such as a video call. */

@@ -1,5 +1,4 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,7 @@ import { Button } from './Button';
 import { Screen } from './Screen';
 import { StateView } from './StateView';
 
-/** What a layout's error boundary shows. */
+/** What a layout's error boundary shows. `retry` remounts the navigator, which starts at Home. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
   return (
@@ -19,12 +18,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
         title={t('common.crashTitle')}
         description={t('common.crashDescription')}
       >
-        <Button
-          label={t('common.retry')}
-          icon={ArrowClockwiseIcon}
-          variant="soft"
-          onPress={retry}
-        />
+        <Button label={t('common.goHome')} variant="soft" onPress={retry} />
       </StateView>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +16,8 @@ export function SideDrawer({ disclosure, content, children }: SideDrawerProps): 
   const { t } = useTranslation();
   const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
+  // On a narrow phone, the backdrop must stay wide enough to tap.
+  const width = Math.min(sizes.drawer, useWindowDimensions().width - sizes.touchTarget);
   const [isOnScreen, setIsOnScreen] = useState(false);
   useScreenBackHandler(disclosure.isOpen, disclosure.close);
   return (
@@ -32,7 +34,7 @@ export function SideDrawer({ disclosure, content, children }: SideDrawerProps): 
       overlayAccessibilityLabel={t('common.close')}
       style={styles.container}
       overlayStyle={styles.overlay}
-      drawerStyle={styles.drawer}
+      drawerStyle={[styles.drawer, { width }]}
       renderDrawerContent={() =>
         (disclosure.isOpen || isOnScreen) && (
           <View
@@ -53,7 +55,6 @@ const themedStyles = createThemedStyles((colors) => ({
   container: { overflow: 'hidden' },
   overlay: { backgroundColor: colors.scrim },
   drawer: {
-    width: sizes.drawer,
     borderLeftWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,
     backgroundColor: colors.surfaceBase,

@@ -1,6 +1,7 @@
 import { GavelIcon } from 'phosphor-react-native/src/icons/Gavel';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Ban } from '@/api/generated';
 import { Button } from '@/components/Button';
@@ -8,12 +9,15 @@ import { confirmAction } from '@/components/confirmAction';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateView } from '@/components/StateView';
-import { Span } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { PagedCardList } from '@/features/connection/PagedCardList';
+import { ProfileLink } from '@/features/users/ProfileLink';
+import { UserAvatar } from '@/features/users/UserAvatar';
 import { formatDay } from '@/i18n/formatters';
+import { sizes, spacing } from '@/theme/metrics';
 
-import { LogEntry } from './LogEntry';
+import { EntryDetails } from './LogEntry';
 import { useBanListQuery, useUnbanMutation } from './moderationQueries';
 
 export function BanListScreen({ communityId }: { communityId: string }): ReactNode {
@@ -55,15 +59,19 @@ function BanItem({ ban }: { ban: Ban }): ReactNode {
   }
 
   return (
-    <LogEntry
-      user={ban.user}
-      summary={<Span color="textMuted">@{ban.user.username}</Span>}
-      reason={ban.reason}
-      footnote={t('moderation.bans.bannedBy', {
-        name: ban.moderator.displayName,
-        date: formatDay(ban.createdAt),
-      })}
-      trailing={
+    <>
+      <View style={styles.row}>
+        <ProfileLink userId={ban.user.id}>
+          <UserAvatar user={ban.user} size={sizes.messageAvatar} />
+        </ProfileLink>
+        <View style={styles.names}>
+          <Text font="semibold" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="footnote" color="textMuted" numberOfLines={1}>
+            @{ban.user.username}
+          </Text>
+        </View>
         <Button
           label={t('moderation.bans.unban')}
           accessibilityLabel={t('moderation.bans.unbanLabel', { name })}
@@ -72,7 +80,19 @@ function BanItem({ ban }: { ban: Ban }): ReactNode {
           isLoading={unbanMutation.isPending}
           onPress={confirmUnban}
         />
-      }
-    />
+      </View>
+      <EntryDetails
+        reason={ban.reason}
+        footnote={t('moderation.bans.bannedBy', {
+          name: ban.moderator.displayName,
+          date: formatDay(ban.createdAt),
+        })}
+      />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  names: { flex: 1 },
+});

@@ -8,17 +8,17 @@ import { ProfileLink } from '@/features/users/ProfileLink';
 import { UserAvatar } from '@/features/users/UserAvatar';
 import { sizes, spacing } from '@/theme/metrics';
 
-type LogEntryProps = {
+type EntryDetailsProps = { reason: string; footnote: string };
+
+type LogEntryProps = EntryDetailsProps & {
   user: UserSummary | null;
   /** Follows the user's name. */
   summary: ReactNode;
-  reason: string;
-  footnote: string;
   trailing: ReactNode;
 };
 
-/** An entry of the bans list or the audit log. */
-export function LogEntry({ user, summary, reason, footnote, trailing }: LogEntryProps): ReactNode {
+/** An entry of the audit log. */
+export function LogEntry({ user, summary, trailing, ...details }: LogEntryProps): ReactNode {
   const { t } = useTranslation();
   const avatar = <UserAvatar user={user} size={sizes.messageAvatar} />;
   return (
@@ -31,13 +31,22 @@ export function LogEntry({ user, summary, reason, footnote, trailing }: LogEntry
           </Text>
           {trailing}
         </View>
-        {reason !== '' && (
-          <Text variant="footnote">{t('moderation.quotedText', { text: reason })}</Text>
-        )}
-        <Text variant="footnote" color="textMuted">
-          {footnote}
-        </Text>
+        <EntryDetails {...details} />
       </View>
+    </View>
+  );
+}
+
+export function EntryDetails({ reason, footnote }: EntryDetailsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.details}>
+      {reason !== '' && (
+        <Text variant="footnote">{t('moderation.quotedText', { text: reason })}</Text>
+      )}
+      <Text variant="footnote" color="textMuted">
+        {footnote}
+      </Text>
     </View>
   );
 }
@@ -47,4 +56,5 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   summary: { flex: 1, minWidth: 0, alignSelf: 'center' },
   text: { flex: 1, gap: spacing.xxs },
+  details: { gap: spacing.xxs },
 });

@@ -22,7 +22,7 @@ export const common = {
   unreachableDescription: 'Check your connection and try again.',
   loadFailedTitle: "Couldn't load this",
   crashTitle: 'Something went wrong',
-  crashDescription: 'Your messages and drafts are safe. Try opening this screen again.',
+  crashDescription: "This screen couldn't be shown. Your messages and drafts are safe.",
   notFoundTitle: "This link doesn't lead anywhere",
   notFoundDescription: 'It may be mistyped or out of date.',
   backgroundActivity: 'Running in the background',
