@@ -40,9 +40,9 @@ const relay = new ManagedProcess({
   url: `${environment.JANUS_URL}/info`,
 });
 
-const test = base.extend<{ callerPage: Page }>({
-  /** The caller's page in a connected call between two seeded users. */
-  callerPage: async ({ installApp }, provide) => {
+const test = base.extend<{ call: { callerPage: Page; calleePage: Page } }>({
+  /** A connected call between two seeded users. */
+  call: async ({ installApp }, provide) => {
     async function openDm(user: Credentials): Promise<Page> {
       const page = await installApp();
       await setHostedServiceUrl(page, API_URL);
@@ -54,9 +54,9 @@ const test = base.extend<{ callerPage: Page }>({
       return page;
     }
 
-    const [alicePage, bobPage] = await Promise.all([openDm(SAM), openDm(MAYA)]);
-    await connectCall({ alicePage, bobPage });
-    await provide(alicePage);
+    const [callerPage, calleePage] = await Promise.all([openDm(SAM), openDm(MAYA)]);
+    await connectCall({ alicePage: callerPage, bobPage: calleePage });
+    await provide({ callerPage, calleePage });
   },
 });
 
@@ -78,7 +78,9 @@ test.beforeEach(async () => {
 
 test.afterEach(() => Promise.all([server.kill(), relay.kill()]));
 
-test('a call continues through a server restart, and restarts ICE', async ({ callerPage }) => {
+test('a call continues through a server restart, and restarts ICE', async ({
+  call: { callerPage },
+}) => {
   const previousUsernames = await readIceUsernames(callerPage);
 
   await server.kill();
@@ -94,12 +96,13 @@ test('a call continues through a server restart, and restarts ICE', async ({ cal
   await expectAudio(callerPage);
 });
 
-test('a dead relay ends the call with a message, and the user can try again', async ({
-  callerPage,
+test('a dead relay ends the call with a message for both users, who can try again', async ({
+  call: { callerPage, calleePage },
 }) => {
   await relay.kill();
 
   await expect(callerPage.getByText('call service stopped responding')).toBeVisible();
+  await expect(calleePage.getByText('call service stopped responding')).toBeVisible();
   await relay.start();
   await tapButton(callerPage, 'Try again');
   await expect(callerPage.getByText('Ringing…').filter({ visible: true })).toBeVisible();
