@@ -33,8 +33,9 @@ def server_url(stack, settings):
         "DATABASE_URL": settings.database_url,
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "STORAGE_DIRECTORY": str(settings.storage_directory),
-        # The stack's worker must not receive this server's tasks.
+        # No worker reads this server's tasks, which would change rows after `snapshot.restore`.
         "REDIS_URL": f"redis://127.0.0.1:{stack.redis.port}/1",
+        "CELERY_BROKER_READ_URL": f"redis://127.0.0.1:{stack.redis.port}/2",
         "AUTH_MODE": "password_and_oidc",
         "OIDC_PROVIDER_NAME": "Unreachable",
         "OIDC_CLIENT_ID": "veranda",

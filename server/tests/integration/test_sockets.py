@@ -26,6 +26,8 @@ LARGE_TEXT = "a" * 200_000
 ECHOED_PACKET = f"{CONNECT_PREFIX}/{LARGE_TEXT},"
 # 100 MB in total.
 FLOOD_EVENT_COUNT = 500
+# The task worker shares the server's log, and may be retrying the mail of an earlier test.
+TASK_LOGGER_PREFIXES = ("celery", "kombu", "veranda.durable_tasks")
 
 linux_only = pytest.mark.skipif(sys.platform != "linux", reason="reads memory use from /proc")
 
@@ -142,7 +144,8 @@ def test_closed_socket_logs_no_traceback(stack, user, connection, end_connection
     wait_until(lambda: not is_connected(stack, user))
     user.request("GET", "/users/me")
     entries = [json.loads(line) for line in stack.servers[0].read_log().splitlines()]
-    assert [entry for entry in entries if "exceptions" in entry] == []
+    failures = [entry for entry in entries if "exceptions" in entry]
+    assert [item for item in failures if not item["logger"].startswith(TASK_LOGGER_PREFIXES)] == []
 
 
 @linux_only
