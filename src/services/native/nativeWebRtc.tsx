@@ -1,37 +1,48 @@
-import { type ComponentRef, createRef, type ReactNode, useEffect, useState } from 'react';
+import { type ComponentRef, createRef, type ReactNode } from 'react';
 import { findNodeHandle, NativeModules, Platform, StyleSheet } from 'react-native';
 import {
   mediaDevices,
   MediaStream,
-  MediaStreamTrack,
   RTCPeerConnection,
   RTCView,
   ScreenCapturePickerView,
 } from 'react-native-webrtc';
 
-import type { VideoViewProps, WebRtc } from '../WebRtc';
+import type { MediaTrack, VideoViewProps, WebRtc } from '../WebRtc';
 
 const pickerRef = createRef<ComponentRef<typeof ScreenCapturePickerView>>();
+
+/**
+ * RTCView shows the first video track of a stream, so each track has a stream of its own. It must
+ * not belong to a view: Android crashes when a stream is released after its track.
+ */
+const streamUrlsByTrack = new WeakMap<MediaTrack, string>();
+
+function registerStream(stream: MediaStream): MediaStream {
+  stream.getTracks().forEach((track) => streamUrlsByTrack.set(track, stream.toURL()));
+  return stream;
+}
+
+function registerRemoteVideoTracks(peerConnection: RTCPeerConnection): void {
+  const streams: MediaStream[] = [];
+  peerConnection.addEventListener('track', ({ track }) => {
+    if (track?.kind === 'video') streams.push(registerStream(new MediaStream([track])));
+  });
+  // The library disposes of the remote tracks immediately after this event.
+  peerConnection.addEventListener('signalingstatechange', () => {
+    if (peerConnection.signalingState !== 'closed') return;
+    streams.forEach((stream) => stream.release(false));
+  });
+}
 
 function BroadcastPicker(): ReactNode {
   return <ScreenCapturePickerView ref={pickerRef} />;
 }
 
 function NativeVideoView({ track, fit, isMirrored, isOverlay }: VideoViewProps): ReactNode {
-  const [streamUrl, setStreamUrl] = useState<string>();
-
-  // RTCView shows the first video track of a stream, so each view needs a stream of its own.
-  useEffect(() => {
-    if (!(track instanceof MediaStreamTrack)) return;
-    const stream = new MediaStream([track]);
-    // oxlint-disable-next-line react/set-state-in-effect -- Rendering must not allocate natively.
-    setStreamUrl(stream.toURL());
-    return () => stream.release(false);
-  }, [track]);
-
   return (
     <RTCView
-      streamURL={streamUrl}
+      streamURL={streamUrlsByTrack.get(track)}
       objectFit={fit}
       mirror={isMirrored}
       zOrder={isOverlay ? 1 : 0}
@@ -41,8 +52,13 @@ function NativeVideoView({ track, fit, isMirrored, isOverlay }: VideoViewProps):
 }
 
 export const nativeWebRtc: WebRtc = {
-  createPeerConnection: (configuration) => new RTCPeerConnection(configuration),
-  getUserMedia: (constraints) => mediaDevices.getUserMedia(constraints),
+  createPeerConnection(configuration) {
+    const peerConnection = new RTCPeerConnection(configuration);
+    registerRemoteVideoTracks(peerConnection);
+    return peerConnection;
+  },
+
+  getUserMedia: async (constraints) => registerStream(await mediaDevices.getUserMedia(constraints)),
 
   async getDisplayMedia() {
     // On iOS this opens the socket to which the broadcast extension then connects.
@@ -50,7 +66,7 @@ export const nativeWebRtc: WebRtc = {
     if (pickerRef.current) {
       NativeModules.ScreenCapturePickerViewManager.show(findNodeHandle(pickerRef.current));
     }
-    return stream;
+    return registerStream(stream);
   },
 
   releaseStream(stream: MediaStream) {
