@@ -69,7 +69,11 @@ export default function getConfig(): ExpoConfig {
       ],
       [
         'expo-build-properties',
-        { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+        {
+          android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+          // An app that Xcode 27 builds without the scene life cycle does not launch.
+          ios: { enableSceneSupport: true },
+        },
       ],
       [
         '@config-plugins/react-native-webrtc',
@@ -84,7 +88,8 @@ export default function getConfig(): ExpoConfig {
         'expo-asset',
         {
           assets: [
-            './assets/images/notification_icon.png',
+            // react-native-webrtc's screen sharing notification looks its icon up by this name.
+            './assets/images/ic_notification.png',
             './assets/sounds/incallmanager_ringtone.mp3',
             './assets/sounds/incallmanager_ringback.mp3',
           ],

@@ -29,6 +29,10 @@ test('Info.plist describes exactly the permissions that the app uses', () => {
   expect(permissions).toEqual(['Camera', 'LocalNetwork', 'Microphone', 'PhotoLibrary']);
 });
 
+test('the app adopts the scene life cycle', () => {
+  expect(readInfoValue('UISceneDelegateClassName')).toBe('EXExpoAppSceneDelegate');
+});
+
 test('audio continues in the background', () => {
   expect(readInfoValue('UIBackgroundModes')).toContain('<string>audio</string>');
 });

@@ -17,7 +17,7 @@ import type { LocalNotification, NotificationTarget } from '../Notifier';
 
 /** `smallIcon` and the ringtone are resources that the expo-asset plugin embeds. */
 export const ANDROID_ICON = {
-  smallIcon: 'notification_icon',
+  smallIcon: 'ic_notification',
   color: colorsByScheme.dark.primaryFill,
 };
 const ANDROID_RINGTONE = 'incallmanager_ringtone';
