@@ -80,7 +80,10 @@ function deleteIfExists(entry: File | Directory): void {
 function downloadFile({ uri, name }: FileSource): Promise<File> {
   const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY);
   directory.create({ idempotent: true });
-  return File.downloadFileAsync(uri, new File(directory, name), { idempotent: true });
+  // `new File(directory, name)` leaves "[", "]" and "|" unencoded, which Android rejects in a URI.
+  const encodedName = encodeURIComponent(name.replaceAll('/', '_'));
+  const destination = new File(`${directory.uri}/${encodedName}`);
+  return File.downloadFileAsync(uri, destination, { idempotent: true });
 }
 
 /** Returns "map.pdf", or else "map (2).pdf" and so on. */
