@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import type { Tone } from '@/theme/colors';
 import { durationsMs, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/ThemeContext';
@@ -13,6 +14,7 @@ type BannerProps = { tone: Tone; icon: IconComponent; message: string };
 
 export function Banner({ tone, icon, message }: BannerProps): ReactNode {
   const backgroundColor = useColors()[`${tone}Tint`];
+  useVoiceOverAnnouncement(message);
   return (
     <Animated.View
       entering={FadeIn.duration(durationsMs.short)}

@@ -9,6 +9,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { showErrorToast } from '@/components/toast';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 
@@ -42,6 +43,7 @@ export function CallNotice({ session }: { session: CallSession }): ReactNode {
 
 function Notice({ message, children }: { message: string; children?: ReactNode }): ReactNode {
   const styles = useStyles(themedStyles);
+  useVoiceOverAnnouncement(message);
   return (
     <View role="status" aria-live="polite" style={styles.notice}>
       <Icon icon={WarningCircleIcon} color="warningText" weight="fill" />
