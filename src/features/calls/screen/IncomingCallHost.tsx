@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { noop } from 'es-toolkit/function';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,7 @@ export function IncomingCallHost(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const { callAudio } = account.services;
+  const sheets = useBottomSheetModal();
   const [dismissedIds, setDismissedIds] = useState<string[]>([]);
   const call = useMatchingCall(({ id, isRinging }) => isRinging && !dismissedIds.includes(id));
   const callId = call?.id;
@@ -42,6 +44,8 @@ export function IncomingCallHost(): ReactNode {
   }, [callId]);
 
   async function handleAccept({ id }: Call, kind: CallKind): Promise<void> {
+    // An open sheet would cover the call screen.
+    sheets.dismissAll();
     await acceptCall(account, id, kind);
     setDismissedIds((ids) => [...ids, id]);
   }

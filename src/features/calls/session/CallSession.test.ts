@@ -1,7 +1,9 @@
+import { focusManager } from '@tanstack/react-query';
 import { buildCall, buildParticipant, PARTICIPANT_ID } from '@test/callFactories';
 import { createFakeStream, createFakeWebRtc, FakePeerConnection } from '@test/createFakeWebRtc';
 import { createTestAccount } from '@test/createTestAccount';
 import { FakeSocket } from '@test/FakeSocket';
+import { Platform } from 'react-native';
 
 import type { Call } from '@/api/generated';
 import type { Services } from '@/services/Services';
@@ -48,11 +50,20 @@ beforeEach(async () => {
 
 afterEach(() => {
   session.end('left');
+  focusManager.setFocused(true);
   jest.useRealTimers();
 });
 
 test('a video call reports its microphone and camera', () => {
   expect(listPayloads('call.update').at(-1).activeSources).toEqual(['microphone', 'camera']);
+});
+
+test('in the background, only Android reports its camera', async () => {
+  focusManager.setFocused(false);
+  await jest.advanceTimersByTimeAsync(0);
+
+  const { activeSources } = listPayloads('call.update').at(-1);
+  expect(activeSources.includes('camera')).toBe(Platform.OS === 'android');
 });
 
 test('the foreground service has a type for each captured device', () => {

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
-import { xor } from 'es-toolkit/array';
+import { without, xor } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
+import { Platform } from 'react-native';
 
 import type { Account } from '@/account/Account';
 import { getErrorCode } from '@/api/ApiError';
@@ -154,7 +155,12 @@ export class CallSession {
 
   private async reportActiveSources(): Promise<void> {
     const state = this.store.getState();
-    const { participantId, activeSources } = state;
+    const { participantId } = state;
+    // iOS pauses the camera in the background, which would leave the others with a frozen frame.
+    const isCameraPaused = Platform.OS === 'ios' && !focusManager.isFocused();
+    const activeSources = isCameraPaused
+      ? without(state.activeSources, 'camera')
+      : state.activeSources;
     const reported = findOwnParticipant(state);
     const isCurrent =
       reported?.isConnected && xor(reported.activeSources, activeSources).length === 0;
