@@ -1,20 +1,17 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { type BottomSheetBackdropProps, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/useBackButton';
 import { SheetSettledContext } from '@/hooks/useSheetAutoFocus';
-import { radius, spacing } from '@/theme/metrics';
-import { createThemedStyles, useStyles } from '@/theme/themedStyles';
+import { SheetUnsavedTextContext } from '@/hooks/useSheetDiscardConfirmation';
+import { spacing } from '@/theme/metrics';
 
+import { confirmDiscard } from './confirmDiscard';
+import { Backdrop, Background, FloatingHandle, Handle, VoiceOverContainer } from './sheetParts';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 // The library's spring on iOS. Its default on Android is a timing curve.
@@ -48,13 +45,21 @@ function SheetModal({
   hasFloatingHandle,
   children,
 }: SheetFrameProps): ReactNode {
-  const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const [isSettled, setIsSettled] = useState(false);
+  const [hasUnsavedText, setHasUnsavedText] = useState(false);
 
-  useBackButton(isOpen, onClose);
+  async function confirmClose(): Promise<void> {
+    if (await confirmDiscard()) onClose();
+  }
+
+  function renderConfirmingBackdrop(props: BottomSheetBackdropProps): ReactNode {
+    return <Backdrop {...props} onPress={confirmClose} />;
+  }
+
+  useBackButton(isOpen, hasUnsavedText ? confirmClose : onClose);
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
     isPresentedRef.current = isOpen;
@@ -81,6 +86,7 @@ function SheetModal({
       onDismiss={handleDismiss}
       snapPoints={height && [height]}
       enableDynamicSizing={!height}
+      enablePanDownToClose={!hasUnsavedText}
       stackBehavior="push"
       animationConfigs={SPRING_CONFIG}
       topInset={insets.top + spacing.sm}
@@ -89,12 +95,14 @@ function SheetModal({
       accessibilityRole={null}
       accessibilityLabel={null}
       containerComponent={Platform.OS === 'ios' ? VoiceOverContainer : undefined}
-      backdropComponent={Backdrop}
+      backdropComponent={hasUnsavedText ? renderConfirmingBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={hasFloatingHandle ? FloatingHandle : Handle}
       style={styles.sheet}
     >
-      <SheetSettledContext value={isOpen && isSettled}>{children}</SheetSettledContext>
+      <SheetSettledContext value={isOpen && isSettled}>
+        <SheetUnsavedTextContext value={setHasUnsavedText}>{children}</SheetUnsavedTextContext>
+      </SheetSettledContext>
     </BottomSheetModal>
   );
 }
@@ -103,10 +111,9 @@ type SheetProps = SheetControlProps & { title: string; children: ReactNode };
 
 /** A titled bottom sheet that fits its content and stays above the keyboard. */
 export function Sheet({ title, children, ...controlProps }: SheetProps): ReactNode {
-  const styles = useStyles(themedStyles);
   return (
     <SheetFrame {...controlProps}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView>
         <View role="dialog" aria-label={title} aria-modal style={styles.content}>
           <Text role="heading" variant="headline" isCentered>
             {title}
@@ -114,7 +121,7 @@ export function Sheet({ title, children, ...controlProps }: SheetProps): ReactNo
           {children}
         </View>
         <SheetBottomSpacer />
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </SheetFrame>
   );
 }
@@ -126,66 +133,7 @@ export function SheetBottomSpacer(): ReactNode {
   return <View style={{ height: Math.max(keyboardHeight, insets.bottom) }} />;
 }
 
-/** iOS hides only the siblings of a modal view, so `aria-modal` inside the sheet is not enough. */
-function VoiceOverContainer({ children }: { children?: ReactNode }): ReactNode {
-  return (
-    <View accessibilityViewIsModal style={useStyles(themedStyles).container}>
-      {children}
-    </View>
-  );
-}
-
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles(themedStyles);
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      accessibilityLabel={t('common.close')}
-      style={[props.style, styles.backdrop]}
-    />
-  );
-}
-
-function Background(): ReactNode {
-  return <View style={useStyles(themedStyles).background} />;
-}
-
-function Handle(): ReactNode {
-  const styles = useStyles(themedStyles);
-  return (
-    <View style={styles.handle}>
-      <View style={styles.handleIndicator} />
-    </View>
-  );
-}
-
-function FloatingHandle(): ReactNode {
-  const styles = useStyles(themedStyles);
-  return <View style={[styles.handleIndicator, styles.floatingIndicator]} />;
-}
-
-const themedStyles = createThemedStyles((colors) => ({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+const styles = StyleSheet.create({
   sheet: { overflow: 'hidden', borderTopLeftRadius: 24, borderTopRightRadius: 24 },
-  backdrop: { backgroundColor: colors.scrim },
-  background: { position: 'absolute', inset: 0, backgroundColor: colors.surfaceBase },
-  handle: { alignItems: 'center', padding: spacing.sm },
-  handleIndicator: {
-    width: 36,
-    height: 4,
-    borderRadius: radius.full,
-    opacity: 0.6,
-    backgroundColor: colors.textMuted,
-  },
-  floatingIndicator: {
-    position: 'absolute',
-    top: spacing.sm,
-    alignSelf: 'center',
-    backgroundColor: colors.textOnFill,
-  },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
-}));
+});

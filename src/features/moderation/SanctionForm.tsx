@@ -1,6 +1,6 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
@@ -11,6 +11,7 @@ import { InlineError } from '@/components/InlineError';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useSheetDiscardConfirmation } from '@/hooks/useSheetDiscardConfirmation';
 import { spacing } from '@/theme/metrics';
 
 import type { Sanction, SanctionOptions } from './moderationQueries';
@@ -60,6 +61,8 @@ export function SanctionForm({
     resolver: valibotResolver(sanctionSchema),
     defaultValues: { reason: '', timeoutMinutes: 60, purgeHours: 0 },
   });
+  const reason = useWatch({ control: form.control, name: 'reason' });
+  useSheetDiscardConfirmation(reason.trim() !== '');
   const { submit, isSubmitting, formError } = useFormSubmit(form, onSubmit);
   const durationField = DURATION_FIELDS[sanction];
   return (

@@ -5,7 +5,7 @@ import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import { ScalesIcon } from 'phosphor-react-native/src/icons/Scales';
 import { SmileyAngryIcon } from 'phosphor-react-native/src/icons/SmileyAngry';
 import { type ReactNode, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { useAccount } from '@/account/Account';
@@ -20,6 +20,7 @@ import { noteSchema } from '@/features/moderation/noteSchema';
 import { UnformattedText } from '@/features/moderation/UnformattedText';
 import { useUser } from '@/features/users/userQueries';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useSheetDiscardConfirmation } from '@/hooks/useSheetDiscardConfirmation';
 
 import type { ReportSubject } from './openReportSheet';
 import { AttachmentNames, ReportedContent } from './ReportedContent';
@@ -52,6 +53,8 @@ export function ReportForm({ subject, isAboutOwner = false, onSent }: ReportForm
     mode: 'onChange',
     defaultValues: { note: '' },
   });
+  const note = useWatch({ control: form.control, name: 'note' });
+  useSheetDiscardConfirmation(note.trim() !== '');
   const { submit, isSubmitting } = useFormSubmit(form, async (values) => {
     enqueueReport(account, {
       ...values,
