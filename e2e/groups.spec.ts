@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { fillField, getButton, getHomeTitle, tapButton, tapDialogButton } from './support/actions';
-import { getMessageRow, openConversation } from './support/chat';
+import { getComposer, getMessageRow, openConversation } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { createDm, createFriendship, createUser, type TestUser } from './support/users';
 
@@ -63,6 +63,19 @@ groupTest('a removed member loses the group at once', async ({ group: { alicePag
   await expect(getHomeTitle(bobPage)).toBeVisible();
   await expect(getButton(bobPage, /Carol/)).toHaveCount(0);
 });
+
+groupTest(
+  'a removed member finds their draft on Home',
+  async ({ group: { alicePage, bobPage } }) => {
+    await getComposer(bobPage).fill('See you at noon');
+
+    await tapButton(alicePage, 'Remove Bob');
+    await tapDialogButton(alicePage, 'Remove');
+    await tapButton(bobPage, '1 unsent message');
+
+    await expect(bobPage.getByRole('dialog')).toContainText('See you at noon');
+  },
+);
 
 groupTest('an owner who leaves passes the group on', async ({ group: { alicePage, bobPage } }) => {
   await tapButton(alicePage, 'Leave group');

@@ -1,4 +1,4 @@
-import type { Conversation, Message, ScopeState, SyncState } from '@/api/generated';
+import type { Attachment, Conversation, Message, ScopeState, SyncState } from '@/api/generated';
 import type { MessageWindow } from '@/features/messages/messageWindow';
 
 export const ALICE_ID = 'A'.repeat(26);
@@ -25,6 +25,24 @@ export function buildMessage(sequenceNumber: number, overrides?: Partial<Message
     editedAt: null,
     pinnedAt: null,
     deletedAt: null,
+    ...overrides,
+  };
+}
+
+export function buildAttachment(overrides?: Partial<Attachment>): Attachment {
+  return {
+    id: 'attachment',
+    kind: 'file',
+    name: 'map.pdf',
+    mime: 'application/pdf',
+    size: 1000,
+    url: '/attachments/attachment',
+    width: null,
+    height: null,
+    thumbnailUrl: null,
+    placeholder: null,
+    durationMs: null,
+    waveform: null,
     ...overrides,
   };
 }

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { type Account, useAccount } from '@/account/Account';
+import { requestSync } from '@/features/sync/syncQueries';
 
 import { cacheConversation, getCachedConversations } from './conversationQueries';
 import { getConversationHref } from './conversationRoutes';
@@ -24,5 +25,7 @@ export async function getOrCreateDmId(account: Account, userId: string): Promise
   if (cachedDm) return cachedDm.id;
   const { data: conversation } = await account.api.openDm({ body: { userId } });
   cacheConversation(account, conversation);
+  // An empty DM causes no event, and a scope that the sync snapshot lacks counts as lost.
+  requestSync(account);
   return conversation.id;
 }

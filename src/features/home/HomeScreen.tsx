@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { UndeliverableMessagesButton } from '@/features/chat/undeliverable/UndeliverableMessagesButton';
 import { CommunityPanel } from '@/features/communities/CommunityPanel';
 import { useSelectedCommunity } from '@/features/communities/communitySelection';
 import { ConversationListPanel } from '@/features/conversations/ConversationListPanel';
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactNode {
         ) : (
           <ConversationListPanel />
         )}
+        <UndeliverableMessagesButton />
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit/object';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { type Account, defineAccountResource, useAccount } from '@/account/Account';
 import { UNSENT_KEY_PREFIX } from '@/account/AccountStorage';
@@ -27,6 +28,18 @@ export function getDraft(account: Account, scopeId: string): Draft {
 
 export function useDraft(scopeId: string): Draft {
   return useStore(getDraftStore(useAccount()), ({ drafts }) => drafts[scopeId] ?? EMPTY_DRAFT);
+}
+
+/** Returns drafts by scope id. Typing in any other scope causes no render. */
+export function useMatchingDrafts(
+  matchesScope: (scopeId: string) => boolean,
+): Record<string, Draft> {
+  return useStore(
+    getDraftStore(useAccount()),
+    useShallow(({ drafts }) =>
+      Object.fromEntries(Object.entries(drafts).filter(([scopeId]) => matchesScope(scopeId))),
+    ),
+  );
 }
 
 export function updateDraft(account: Account, scopeId: string, changes: Partial<Draft>): void {

@@ -30,6 +30,13 @@ export const chat = {
   deleteMessage: "It will be deleted for everyone. This can't be undone.",
   discardTitle: 'Delete this unsent message?',
   discardMessage: "It hasn't been sent, and will be removed from this phone.",
+  undeliverable: {
+    count_one: '{{count}} unsent message',
+    count_other: '{{count}} unsent messages',
+    title: 'Unsent messages',
+    description:
+      'You wrote these in chats that you can no longer open. Copy what you want to keep.',
+  },
   addReaction: 'Add reaction',
   viewReactions: 'View reactions',
   reactions: 'Reactions',

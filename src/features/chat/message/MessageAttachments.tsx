@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/account/Account';
-import { confirmAction } from '@/components/confirmAction';
 import { AttachmentGroup } from '@/features/attachments/display/AttachmentGroup';
 import { UploadProgress } from '@/features/attachments/display/UploadProgress';
+import { confirmUnsentMessageDeletion } from '@/features/messages/confirmUnsentMessageDeletion';
 import { getOutbox } from '@/features/messages/outbox';
 
 import type { ChatRow } from '../list/chatRows';
@@ -17,19 +16,13 @@ export function MessageAttachments({
   row,
   isOutgoing = false,
 }: MessageAttachmentsProps): ReactNode {
-  const { t } = useTranslation();
   const account = useAccount();
   const messageActions = useMessageActions(row);
   const { id, scopeId, attachments, deletedAt } = row.message;
   if (attachments.length === 0 || deletedAt) return null;
 
   async function confirmCancellation(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('chat.discardTitle'),
-      message: t('chat.discardMessage'),
-      confirmLabel: t('common.delete'),
-    });
-    if (isConfirmed) getOutbox(account).remove(id);
+    if (await confirmUnsentMessageDeletion()) getOutbox(account).remove(id);
   }
 
   return (

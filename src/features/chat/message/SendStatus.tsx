@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '@/account/Account';
 import { getErrorCodeMessage } from '@/api/getErrorMessage';
-import { confirmAction } from '@/components/confirmAction';
+import { confirmDiscard } from '@/components/confirmDiscard';
 import { Icon } from '@/components/Icon';
 import { InlineError } from '@/components/InlineError';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
+import { confirmUnsentMessageDeletion } from '@/features/messages/confirmUnsentMessageDeletion';
 import { getMessageChangeQueue } from '@/features/messages/messageChanges';
 import { getOutbox } from '@/features/messages/outbox';
 import { spacing } from '@/theme/metrics';
@@ -42,12 +43,8 @@ function FailureStatus({ failure, alignment }: FailureStatusProps): ReactNode {
   const queue = isEdit ? getMessageChangeQueue(account) : getOutbox(account);
   const discardLabel = t(isEdit ? 'common.discard' : 'common.delete');
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t(isEdit ? 'common.discardTitle' : 'chat.discardTitle'),
-      message: t(isEdit ? 'common.discardMessage' : 'chat.discardMessage'),
-      confirmLabel: discardLabel,
-    });
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await (isEdit ? confirmDiscard() : confirmUnsentMessageDeletion());
     if (isConfirmed) queue.remove(writeId);
   }
 
@@ -64,7 +61,7 @@ function FailureStatus({ failure, alignment }: FailureStatusProps): ReactNode {
           label={discardLabel}
           variant="footnote"
           color="textMuted"
-          onPress={confirmDiscard}
+          onPress={confirmRemoval}
         />
       </View>
       <Text
