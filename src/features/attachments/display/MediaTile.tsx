@@ -18,7 +18,7 @@ import { useImageUris } from '../attachmentUris';
 import { isInCall } from '../audioSession';
 import { formatAttachmentDuration } from '../describeAttachments';
 import type { AttachmentViewProps } from './AttachmentViewProps';
-import { getMenuTriggerProps } from './getMenuTriggerProps';
+import { getMenuActionProps, getMenuTriggerProps } from './getMenuTriggerProps';
 import type { Size } from './mediaLayout';
 import { Thumbnail, useThumbnailSource } from './Thumbnail';
 import { VideoPlayerModal } from './VideoPlayerModal';
@@ -41,7 +41,14 @@ function ImageTile({ scopeId, attachment, size, gallery, onLongPress }: MediaTil
   const uri = uris[images.findIndex(({ id }) => id === attachment.id)];
   const viewerUris = compact(uris);
   const source = useThumbnailSource(attachment);
-  const thumbnail = <Thumbnail attachment={attachment} source={source} size={size} />;
+  const thumbnail = (
+    <Thumbnail
+      attachment={attachment}
+      source={source}
+      size={size}
+      {...getMenuActionProps(onLongPress)}
+    />
+  );
 
   return (
     // Galeria listens for taps on the image view itself, so screen readers must reach that view.

@@ -4,14 +4,19 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { type Account, useAccount } from '@/account/Account';
 import { resolveServerUrl } from '@/account/Server';
 import type { Attachment } from '@/api/generated';
+import type { AccessibilityActionProps } from '@/lib/accessibilityActions';
 import { useColors } from '@/theme/ThemeContext';
 
 import { getLocalUri, isLocalAttachment } from '../localAttachments';
 import type { Size } from './mediaLayout';
 
-type ThumbnailProps = { attachment: Attachment; source: ImageSource | null; size: Size };
+type ThumbnailProps = AccessibilityActionProps & {
+  attachment: Attachment;
+  source: ImageSource | null;
+  size: Size;
+};
 
-export function Thumbnail({ attachment, source, size }: ThumbnailProps): ReactNode {
+export function Thumbnail({ attachment, source, size, ...actionProps }: ThumbnailProps): ReactNode {
   const { connection } = useAccount();
   const colors = useColors();
   const [hasFailed, setHasFailed] = useState(false);
@@ -20,6 +25,7 @@ export function Thumbnail({ attachment, source, size }: ThumbnailProps): ReactNo
     <Image
       accessible
       accessibilityLabel={attachment.name}
+      {...actionProps}
       source={hasFailed ? null : source}
       placeholder={attachment.placeholder}
       placeholderContentFit="cover"

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Attachment, SharedAttachment, SharedAttachmentPage } from '@/api/generated';
+import type { Attachment, SharedAttachment } from '@/api/generated';
 import { getPagingProps } from '@/components/getPagingProps';
 import { Text } from '@/components/Text';
 import { UserName } from '@/features/users/UserName';
@@ -23,7 +23,7 @@ export const COLUMN_COUNT = 3;
 type SharedAttachmentListProps = {
   scopeId: string;
   isGrid: boolean;
-  pages: SharedAttachmentPage[];
+  pages: SharedAttachment[][];
   query: UseInfiniteQueryResult;
 };
 
@@ -37,8 +37,8 @@ export function SharedAttachmentList({
   const tileSize = getRowTileSize(COLUMN_COUNT, useWindowDimensions().width);
   const menu = useAttachmentMenu(scopeId);
   const rows = pages.flatMap((page) => {
-    const gallery = page.items.map(({ attachment }) => attachment);
-    return chunk(page.items, isGrid ? COLUMN_COUNT : 1).map((items) => ({ items, gallery }));
+    const gallery = page.map(({ attachment }) => attachment);
+    return chunk(page, isGrid ? COLUMN_COUNT : 1).map((items) => ({ items, gallery }));
   });
 
   function renderItem(

@@ -20,6 +20,7 @@ import { navigateBack } from '@/lib/navigation';
 import { getRowTileSize, TILE_GAP } from '../display/mediaLayout';
 import { COLUMN_COUNT, SharedAttachmentList } from './SharedAttachmentList';
 import { useSharedAttachmentsQuery } from './useSharedAttachmentsQuery';
+import { useVisibleAttachmentPages } from './useVisibleAttachmentPages';
 
 const CATEGORIES: AttachmentCategory[] = ['media', 'files', 'voice'];
 const EMPTY_STATE_ICONS = { media: ImagesIcon, files: FilesIcon, voice: MicrophoneIcon };
@@ -28,6 +29,7 @@ export function SharedMediaScreen({ scopeId }: { scopeId: string }): ReactNode {
   const { t } = useTranslation();
   const [category, setCategory] = useState<AttachmentCategory>('media');
   const query = useSharedAttachmentsQuery(scopeId, category);
+  const visiblePages = useVisibleAttachmentPages(scopeId, category, query);
   return (
     <Screen>
       <ScreenHeader title={t('attachments.shared.title')} />
@@ -37,9 +39,12 @@ export function SharedMediaScreen({ scopeId }: { scopeId: string }): ReactNode {
         selectedKey={category}
         onSelect={setCategory}
       />
-      <QueryContent query={query} skeleton={category === 'media' ? <GridSkeleton /> : undefined}>
-        {({ pages }) =>
-          pages[0]?.items.length ? (
+      <QueryContent
+        query={{ data: visiblePages, error: query.error, refetch: query.refetch }}
+        skeleton={category === 'media' ? <GridSkeleton /> : undefined}
+      >
+        {(pages) =>
+          pages.flat().length > 0 ? (
             <SharedAttachmentList
               key={category}
               scopeId={scopeId}
