@@ -3,7 +3,7 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 
 import { TextField, type TextFieldProps } from './TextField';
 
-type FormTextFieldProps<Values extends FieldValues> = TextFieldProps & {
+export type FormTextFieldProps<Values extends FieldValues> = TextFieldProps & {
   control: Control<Values>;
   name: FieldPath<Values>;
 };

@@ -21,7 +21,7 @@ type SearchFieldProps = {
 
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(searchFieldStyles);
   return (
     <View style={styles.frame}>
       <Icon icon={MagnifyingGlassIcon} color="textMuted" size={18} />
@@ -48,7 +48,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+export const searchFieldStyles = createThemedStyles((colors) => ({
   frame: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,11 +11,8 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { showToast } from '@/components/toast';
 import { currentPasswordSchema, emailSchema, mailedCodeSchema } from '@/features/auth/authSchemas';
-import {
-  EMAIL_INPUT_PROPS,
-  getNextFieldProps,
-  MAILED_CODE_INPUT_PROPS,
-} from '@/features/auth/inputProps';
+import { CurrentPasswordField, EmailField } from '@/features/auth/credentialFields';
+import { getNextFieldProps, MAILED_CODE_INPUT_PROPS } from '@/features/auth/inputProps';
 import { cacheCurrentUser, useCurrentUserQuery } from '@/features/users/userQueries';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { navigateBack } from '@/lib/navigation';
@@ -75,23 +72,14 @@ function NewEmailForm({ onSubmit }: NewEmailFormProps): ReactNode {
       submitLabel={t('accountSettings.email.title')}
       onSubmit={submit}
     >
-      <FormTextField
+      <EmailField
         control={form.control}
         name="email"
         label={t('accountSettings.email.newEmail')}
         hint={email ? t('accountSettings.email.currentEmail', { email }) : undefined}
-        {...EMAIL_INPUT_PROPS}
         {...getNextFieldProps(() => form.setFocus('password'))}
       />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={t('accountSettings.currentPassword')}
-        isPassword
-        autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={submit}
-      />
+      <CurrentPasswordField control={form.control} name="password" onSubmitEditing={submit} />
     </AccountFormScreen>
   );
 }

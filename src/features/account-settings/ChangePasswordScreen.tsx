@@ -6,11 +6,10 @@ import * as v from 'valibot';
 
 import { useAccount } from '@/account/Account';
 import type { ChangePasswordRequest } from '@/api/generated';
-import { FormTextField } from '@/components/FormTextField';
 import { showToast } from '@/components/toast';
 import { currentPasswordSchema, newPasswordSchema } from '@/features/auth/authSchemas';
+import { CurrentPasswordField, NewPasswordField } from '@/features/auth/credentialFields';
 import { getNextFieldProps } from '@/features/auth/inputProps';
-import { NewPasswordField } from '@/features/auth/NewPasswordField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { navigateBack } from '@/lib/navigation';
 
@@ -48,20 +47,12 @@ export function ChangePasswordScreen(): ReactNode {
       submitLabel={t('accountSettings.password.title')}
       onSubmit={submit}
     >
-      <FormTextField
+      <CurrentPasswordField
         control={form.control}
         name="currentPassword"
-        label={t('accountSettings.currentPassword')}
-        isPassword
-        autoComplete="current-password"
         {...getNextFieldProps(() => form.setFocus('newPassword'))}
       />
-      <NewPasswordField
-        control={form.control}
-        name="newPassword"
-        label={t('auth.newPassword')}
-        onSubmitEditing={submit}
-      />
+      <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={submit} />
     </AccountFormScreen>
   );
 }

@@ -10,7 +10,6 @@ import { useAccount } from '@/account/Account';
 import type { CommunitySummary, CurrentUser } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { FormTextField } from '@/components/FormTextField';
 import { IconTile } from '@/components/Icon';
 import { InlineError } from '@/components/InlineError';
 import { Screen, ScreenScrollView } from '@/components/Screen';
@@ -18,6 +17,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsRow } from '@/components/SettingsRow';
 import { SettingsSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { CurrentPasswordField } from '@/features/auth/credentialFields';
 import { useCommunityListQuery } from '@/features/communities/communityQueries';
 import { QueryContent } from '@/features/connection/QueryContent';
 import { useCurrentUserQuery } from '@/features/users/userQueries';
@@ -76,14 +76,7 @@ function DeleteAccountForm({ user, communities }: DeleteAccountFormProps): React
       )}
       <InlineError message={choiceError?.message} />
       {user.hasPassword && (
-        <FormTextField
-          control={control}
-          name="password"
-          label={t('accountSettings.currentPassword')}
-          isPassword
-          autoComplete="current-password"
-          returnKeyType="done"
-        />
+        <CurrentPasswordField control={control} name="password" returnKeyType="done" />
       )}
       <InlineError message={formError} />
       <Button

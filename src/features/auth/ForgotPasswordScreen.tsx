@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { Button } from '@/components/Button';
-import { FormTextField } from '@/components/FormTextField';
 import { InlineError } from '@/components/InlineError';
 import { StateView } from '@/components/StateView';
 import { useSelectedServer } from '@/features/servers/serverSelection';
@@ -16,7 +15,7 @@ import { navigateBack } from '@/lib/navigation';
 
 import { emailSchema } from './authSchemas';
 import { AuthScreenLayout } from './AuthScreenLayout';
-import { EMAIL_INPUT_PROPS } from './inputProps';
+import { EmailField } from './credentialFields';
 import { useAuthActions } from './useAuthActions';
 
 const codeRequestSchema = v.object({ email: emailSchema });
@@ -60,11 +59,9 @@ function CodeRequestForm({ initialEmail }: ForgotPasswordScreenProps): ReactNode
       description={t('auth.resetDescription')}
       submitButton={<Button label={t('auth.sendCode')} isLoading={isSubmitting} onPress={submit} />}
     >
-      <FormTextField
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
-        {...EMAIL_INPUT_PROPS}
         returnKeyType="send"
         onSubmitEditing={submit}
       />

@@ -12,8 +12,8 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import { mailedCodeSchema, newPasswordSchema } from './authSchemas';
 import { AuthScreenLayout } from './AuthScreenLayout';
+import { NewPasswordField } from './credentialFields';
 import { getNextFieldProps, MAILED_CODE_INPUT_PROPS } from './inputProps';
-import { NewPasswordField } from './NewPasswordField';
 import { useAuthActions } from './useAuthActions';
 
 const resetSchema = v.object({ code: mailedCodeSchema, newPassword: newPasswordSchema });
@@ -56,12 +56,7 @@ export function ResetPasswordScreen({ email }: { email: string }): ReactNode {
         {...MAILED_CODE_INPUT_PROPS}
         {...getNextFieldProps(() => form.setFocus('newPassword'))}
       />
-      <NewPasswordField
-        control={form.control}
-        name="newPassword"
-        label={t('auth.newPassword')}
-        onSubmitEditing={submit}
-      />
+      <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={submit} />
       <InlineError message={formError} />
     </AuthScreenLayout>
   );

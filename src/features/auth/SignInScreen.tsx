@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { FormTextField } from '@/components/FormTextField';
 import { InlineError } from '@/components/InlineError';
 import { StateView } from '@/components/StateView';
 import { TextButton } from '@/components/TextButton';
@@ -16,8 +15,9 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import { signInSchema } from './authSchemas';
 import { AuthScreenLayout } from './AuthScreenLayout';
+import { CurrentPasswordField, EmailField } from './credentialFields';
 import { HostedLoginButton } from './HostedLoginButton';
-import { EMAIL_INPUT_PROPS, getNextFieldProps } from './inputProps';
+import { getNextFieldProps } from './inputProps';
 import { useAuthActions } from './useAuthActions';
 
 export function SignInScreen(): ReactNode {
@@ -67,20 +67,15 @@ function PasswordSignInScreen(): ReactNode {
         onPress: () => router.push('/sign-up'),
       }}
     >
-      <FormTextField
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
-        {...EMAIL_INPUT_PROPS}
         {...getNextFieldProps(() => form.setFocus('password'))}
       />
-      <FormTextField
+      <CurrentPasswordField
         control={form.control}
         name="password"
         label={t('auth.password')}
-        isPassword
-        autoComplete="current-password"
-        returnKeyType="go"
         onSubmitEditing={submit}
       />
       <InlineError message={formError} />

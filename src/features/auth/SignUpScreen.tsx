@@ -5,17 +5,16 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { FormTextField } from '@/components/FormTextField';
 import { InlineError } from '@/components/InlineError';
 import { useSelectedServer } from '@/features/servers/serverSelection';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import { signUpSchema } from './authSchemas';
 import { AuthScreenLayout } from './AuthScreenLayout';
+import { EmailField, NewPasswordField } from './credentialFields';
 import { HostedLoginButton } from './HostedLoginButton';
-import { EMAIL_INPUT_PROPS, getNextFieldProps } from './inputProps';
+import { getNextFieldProps } from './inputProps';
 import { NewcomerFields } from './NewcomerFields';
-import { NewPasswordField } from './NewPasswordField';
 import { useAuthActions } from './useAuthActions';
 import { useInitialInviteCode } from './useInitialInviteCode';
 
@@ -62,11 +61,9 @@ function PasswordSignUpScreen(): ReactNode {
           returnKeyProps={getNextFieldProps(() => form.setFocus('email'))}
         />
       </FormProvider>
-      <FormTextField
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
-        {...EMAIL_INPUT_PROPS}
         {...getNextFieldProps(() => form.setFocus('password'))}
       />
       <NewPasswordField

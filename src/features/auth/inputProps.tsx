@@ -1,15 +1,6 @@
 import { Text } from '@/components/Text';
 import type { TextFieldProps } from '@/components/TextField';
 
-export const EMAIL_INPUT_PROPS: Partial<TextFieldProps> = {
-  inputMode: 'email',
-  autoComplete: 'email',
-  // iOS offers a saved password only for a field of this type.
-  textContentType: 'username',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-};
-
 export const USERNAME_INPUT_PROPS: Partial<TextFieldProps> = {
   leading: <Text color="textMuted">@</Text>,
   autoComplete: 'off',
