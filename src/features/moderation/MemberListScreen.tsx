@@ -36,14 +36,12 @@ export function MemberListScreen({ community }: { community: Community }): React
       />
       <ConnectionBanner />
       <SearchableMemberList
-        communityId={community.id}
-        renderMember={(member) => (
+        community={community}
+        renderRow={(props) => (
           <MemberRow
-            community={community}
-            member={member}
-            showsUsername
+            {...props}
             trailing={<Icon icon={CaretRightIcon} color="textMuted" size={16} />}
-            onPress={() => openMember(member.user.id)}
+            onPress={() => openMember(props.member.user.id)}
           />
         )}
       />

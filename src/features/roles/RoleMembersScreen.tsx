@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/account/Account';
-import type { Community, Member, Role } from '@/api/generated';
+import type { Community, Role } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -11,7 +11,10 @@ import { SelectionMark } from '@/components/SelectionMark';
 import { StateView } from '@/components/StateView';
 import { TopTabs } from '@/components/TopTabs';
 import { MemberRow } from '@/features/communities/members/MemberRow';
-import { SearchableMemberList } from '@/features/communities/members/SearchableMemberList';
+import {
+  type ListedMemberProps,
+  SearchableMemberList,
+} from '@/features/communities/members/SearchableMemberList';
 
 import { useRoleAssignmentMutation } from './roleMutations';
 
@@ -33,11 +36,9 @@ export function RoleMembersScreen({ community, role }: RoleMembersScreenProps): 
       />
       <SearchableMemberList
         key={tab}
-        communityId={community.id}
+        community={community}
         roleId={tab === 'holders' ? role.id : undefined}
-        renderMember={(member) => (
-          <AssignmentRow key={member.user.id} community={community} role={role} member={member} />
-        )}
+        renderRow={(props) => <AssignmentRow key={props.member.user.id} {...props} role={role} />}
         emptyState={
           <StateView
             icon={UsersIcon}
@@ -52,19 +53,14 @@ export function RoleMembersScreen({ community, role }: RoleMembersScreenProps): 
   );
 }
 
-function AssignmentRow({
-  community,
-  role,
-  member,
-}: RoleMembersScreenProps & { member: Member }): ReactNode {
+function AssignmentRow({ role, ...rowProps }: ListedMemberProps & { role: Role }): ReactNode {
+  const { community, member } = rowProps;
   const isSelf = member.user.id === useAccount().userId;
   const { mutate, isPending, variables } = useRoleAssignmentMutation(community.id);
   const isAssigned = isPending ? variables.isAssigned : member.roleIds.includes(role.id);
   return (
     <MemberRow
-      community={community}
-      member={member}
-      showsUsername
+      {...rowProps}
       role="checkbox"
       aria-checked={isAssigned}
       disabled={!member.isBelowViewer && !isSelf}

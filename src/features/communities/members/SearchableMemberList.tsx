@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Member } from '@/api/generated';
+import type { Community, Member } from '@/api/generated';
 import { NoMatchesState } from '@/components/NoMatchesState';
 import { SearchField } from '@/components/SearchField';
 import { QueryContent } from '@/features/connection/QueryContent';
@@ -13,26 +13,29 @@ import { spacing } from '@/theme/metrics';
 import { useMemberListQuery } from '../memberQueries';
 import { PagedMemberList } from './PagedMemberList';
 
+/** The props of `MemberRow` that are the same in every searchable list. */
+export type ListedMemberProps = { community: Community; member: Member; showsUsername: true };
+
 type SearchableMemberListProps = {
-  communityId: string;
+  community: Community;
   /** Lists only the members who hold this role. */
   roleId?: string;
   /** Shown when the list is empty without a search. */
   emptyState?: ReactNode;
-  renderMember: (member: Member) => ReactElement;
+  renderRow: (props: ListedMemberProps) => ReactElement;
 };
 
 export function SearchableMemberList({
-  communityId,
+  community,
   roleId,
   emptyState,
-  renderMember,
+  renderRow,
 }: SearchableMemberListProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
-  const query = useMemberListQuery(communityId, { search, roleId });
+  const query = useMemberListQuery(community.id, { search, roleId });
   return (
     <>
       <View style={styles.search}>
@@ -49,7 +52,7 @@ export function SearchableMemberList({
             <PagedMemberList
               query={query}
               rows={members}
-              renderMember={renderMember}
+              renderMember={(member) => renderRow({ community, member, showsUsername: true })}
               bottomInset={insets.bottom}
             />
           );

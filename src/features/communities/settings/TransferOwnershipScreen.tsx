@@ -56,14 +56,12 @@ export function TransferOwnershipScreen({ community }: { community: Community })
         </StateView>
       ) : (
         <SearchableMemberList
-          communityId={community.id}
-          renderMember={(member) => (
+          community={community}
+          renderRow={(props) => (
             <MemberRow
-              community={community}
-              member={member}
-              showsUsername
-              disabled={member.user.id === userId || transferMutation.isPending}
-              onPress={() => confirmTransfer(member)}
+              {...props}
+              disabled={props.member.user.id === userId || transferMutation.isPending}
+              onPress={() => confirmTransfer(props.member)}
             />
           )}
         />
