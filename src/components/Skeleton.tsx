@@ -19,7 +19,12 @@ export function Skeleton({ children, style }: SkeletonProps): ReactNode {
     opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
   return (
-    <Animated.View role="progressbar" aria-label={t('common.loading')} style={[style, { opacity }]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[style, { opacity }]}
+    >
       {children}
     </Animated.View>
   );
