@@ -35,6 +35,8 @@ services:
       PATH_PREFIX: ${PATH_PREFIX:-}
       TLS_MODE: ${TLS_MODE:-public}
       UPSTREAMS: ${UPSTREAMS:-server:8000}
+      # Collects garbage twice as often as Go's default, for a smaller heap.
+      GOGC: 50
     ports:
       - '80:80'
       - '${HTTPS_PORT:-443}:${HTTPS_PORT:-443}'
@@ -65,6 +67,7 @@ services:
     image: postgres:15-bookworm
     # Terse errors leave out the failing row, which can hold message text.
     command: postgres -c shared_buffers=${POSTGRES_SHARED_BUFFERS:-32MB} -c log_error_verbosity=terse
+      -c max_logical_replication_workers=0
     environment:
       POSTGRES_USER: veranda
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}

@@ -19,6 +19,9 @@ COPY --from=build /app /app
 WORKDIR /app
 ENV PATH=/app/.venv/bin:$PATH FLASK_APP=veranda.manage STORAGE_DIRECTORY=/data/files
 # Writes the bytecode cache, which the unprivileged user cannot.
-RUN python -m compileall -q veranda && python -c 'import veranda.app'
+RUN python -m compileall -q -o 0 -o 2 veranda .venv/lib \
+    && python -c 'import veranda.app' \
+    && python -OO -c 'import veranda.app'
 USER veranda
-CMD ["gunicorn", "--bind=0.0.0.0:8000"]
+# -OO leaves out docstrings, which take 9 MiB. The `flask` command needs them for its help.
+CMD ["python", "-OO", "-m", "gunicorn", "--bind=0.0.0.0:8000"]

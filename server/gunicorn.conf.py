@@ -4,10 +4,14 @@ The master process loads the app once, then forks the web workers and one task w
 its memory, which is about 100 MiB. Loading the app must open no connection and start no greenlet.
 """
 
+import gc
+
 from gevent import monkey
 
 # Before any other import, or psycopg blocks the event loop.
 monkey.patch_all()
+# Until `prepare_shared_memory`. Workers would fill the freed gaps, and so copy the shared pages.
+gc.disable()
 
 from veranda.operations import gunicorn_hooks
 from veranda.wsgi import settings
@@ -28,7 +32,7 @@ graceful_timeout = 20
 control_socket_disable = True
 
 logger_class = gunicorn_hooks.JsonLogger
-when_ready = gunicorn_hooks.prepare_shared_memory
+when_ready = on_reload = gunicorn_hooks.prepare_shared_memory
 pre_fork = gunicorn_hooks.assign_role
 post_fork = gunicorn_hooks.renew_host_id
 post_request = gunicorn_hooks.discard_unread_body

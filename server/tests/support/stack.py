@@ -22,6 +22,9 @@ from tests.support.compose import (
 from tests.support.processes import find_free_port, require_program, wait_until
 from tests.support.service import TIMEOUT_SECONDS, GunicornService, Service
 
+# The command of server/Dockerfile.
+GUNICORN_COMMAND = [sys.executable, "-OO", "-m", "gunicorn"]
+
 
 class Stack:
     def __init__(self, directory, *, server_count=1, **variables):
@@ -81,7 +84,7 @@ class Stack:
     def create_server(self, index):
         port = find_free_port()
         return GunicornService(
-            [sys.executable, "-m", "gunicorn", f"--bind=127.0.0.1:{port}"],
+            [*GUNICORN_COMMAND, f"--bind=127.0.0.1:{port}"],
             self.directory / f"server-{index}.log",
             port=port,
             cwd=SERVER_DIRECTORY,
@@ -123,6 +126,9 @@ class Stack:
         wait_until(self.is_database_ready, TIMEOUT_SECONDS)
         result = self.run_command(*self.definitions["migrate"]["command"])
         assert result.returncode == 0, result.stderr
+        # Writes the bytecode cache for -OO, as building the image does.
+        check_command = [*GUNICORN_COMMAND, "--check-config"]
+        subprocess.check_call(check_command, cwd=SERVER_DIRECTORY, env=self.environment)
         self.start_stopped_services()
 
     def start_stopped_services(self):

@@ -32,6 +32,7 @@ def prepare_shared_memory(_arbiter: Arbiter) -> None:
     # A collection writes to each object that it visits, which would copy the shared pages. It also
     # blocks the event loop for less time when it skips these objects.
     gc.freeze()
+    gc.enable()
 
 
 def assign_role(arbiter: Arbiter, worker: Worker) -> None:

@@ -1,20 +1,18 @@
 """Runs the Celery worker and its schedule."""
 
-import logging
-
 import gevent
 from celery import current_app, signals
 from celery.apps.worker import Worker
 from celery.beat import Scheduler, Service
 from flask import Flask
+from gevent.event import Event
 from sqlalchemy import QueuePool
 
 from veranda.core.database import db
 
-logger = logging.getLogger(__name__)
-
 CONCURRENT_TASK_COUNT = 4
-POOL_TRIM_INTERVAL_SECONDS = 15
+# Shorter than the interval of the most frequent periodic task.
+POOL_IDLE_TIMEOUT_SECONDS = 2
 
 
 def run_task_worker(app: Flask) -> None:
@@ -55,8 +53,11 @@ def trim_connection_pool_forever(app: Flask) -> None:
     """Close the connections that a burst of tasks opened. Each takes 3 MiB in PostgreSQL."""
     with app.app_context():
         engine = db.engine
+    task_finished = Event()
+    signals.task_postrun.connect(lambda **_details: task_finished.set(), weak=False)
     while True:
-        gevent.sleep(POOL_TRIM_INTERVAL_SECONDS)
+        while task_finished.wait(POOL_IDLE_TIMEOUT_SECONDS):
+            task_finished.clear()
         pool = engine.pool
         if isinstance(pool, QueuePool) and pool.checkedin() > 1 and pool.checkedout() == 0:
             engine.dispose()
