@@ -62,7 +62,8 @@ def continue_deletion(user_id: str) -> None:
     request = db.session.scalar(
         select(DeletionRequest)
         .filter_by(user_id=user_id, state=DeletionState.REQUESTED)
-        .with_for_update(skip_locked=True)
+        # Waits instead of skipping, because the holder may be the transaction of a killed worker.
+        .with_for_update()
     )
     if request is None:
         return
