@@ -22,6 +22,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,

@@ -53,7 +53,7 @@ export function MessageResultRow(props: MessageResultRowProps): ReactNode {
       </View>
       <View style={styles.content}>
         <View style={styles.heading}>
-          <Text color="textMuted" numberOfLines={authorAction ? 2 : 1} style={styles.content}>
+          <Text color="textMuted" numberOfLines={authorAction ? 4 : 1} style={styles.content}>
             <Span font="semibold" color="textPrimary">
               <MentionName kind="user" id={authorId} />
             </Span>
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   avatar: { marginTop: spacing.xxs },
-  content: { flex: 1 },
+  content: { flex: 1, minWidth: 0 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   time: { flexShrink: 0 },
 });

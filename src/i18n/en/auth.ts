@@ -10,7 +10,7 @@ export const auth = {
   displayNameInvalid: 'Enter a name of up to 32 characters.',
   username: 'Username',
   usernameHint: '3–32 lowercase letters, numbers, _ or .',
-  usernameInvalid: 'Use 3–32 lowercase letters, numbers, _ or .',
+  usernameInvalid: 'Use 3–32 lowercase letters, numbers, underscores or dots.',
   email: 'Email',
   emailInvalid: 'Enter an email address, like sam@example.org.',
   password: 'Password',
