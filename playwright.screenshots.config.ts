@@ -7,11 +7,12 @@ export default defineConfig({
   ...e2eConfig,
   testMatch: '*.screens.ts',
   timeout: 240_000,
+  workers: '100%',
   // Axe reports low contrast for text that it finds halfway through a fade.
   use: { ...e2eConfig.use, contextOptions: { reducedMotion: 'reduce' } },
   projects: [
-    { name: 'dark', use: { colorScheme: 'dark', deviceScaleFactor: 2 } },
-    { name: 'small', use: { viewport: { width: 320, height: 640 }, deviceScaleFactor: 2 } },
-    { name: 'light', use: { colorScheme: 'light', deviceScaleFactor: 2 } },
+    { name: 'dark', use: { colorScheme: 'dark' } },
+    { name: 'small', use: { viewport: { width: 320, height: 640 } } },
+    { name: 'light', use: { colorScheme: 'light' } },
   ],
 });

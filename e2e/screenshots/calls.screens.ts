@@ -36,10 +36,7 @@ test('one-to-one calls', async ({ signInAs, openApp }) => {
     });
   }
   await sendMessages(bob, dmId, ['Call me when you can']);
-  const [page, bobPage] = await Promise.all([
-    signInAs(alice),
-    openApp(bob, { deviceScaleFactor: 1 }),
-  ]);
+  const [page, bobPage] = await Promise.all([signInAs(alice), openApp(bob)]);
   await Promise.all([openConversation(page, 'Bob'), openConversation(bobPage, 'Alice')]);
 
   await tapButton(page, 'Start voice call');
@@ -72,11 +69,7 @@ test('group call', async ({ signInAs, openApp }) => {
   const [{ alice, bob }, carol] = await Promise.all([createDm(), createUser('Carol')]);
   await createFriendship(bob, carol);
   await bob.api.createGroup({ body: { userIds: [alice.id, carol.id] } });
-  const pages = await Promise.all([
-    signInAs(alice),
-    openApp(bob, { deviceScaleFactor: 1 }),
-    openApp(carol, { deviceScaleFactor: 1 }),
-  ]);
+  const pages = await Promise.all([signInAs(alice), openApp(bob), openApp(carol)]);
   const [page, bobPage, carolPage] = pages;
   await Promise.all(pages.map((item) => openConversation(item, /created the group/)));
   await tapButton(bobPage, 'Start voice call');
@@ -125,10 +118,7 @@ test('voice channel', async ({ signInAs, openApp }) => {
     path: { communityId },
     body: { name: 'Quiet room', kind: 'voice', category: 'Voice channels' },
   });
-  const [page, bobPage] = await Promise.all([
-    signInAs(alice),
-    openApp(bob, { deviceScaleFactor: 1 }),
-  ]);
+  const [page, bobPage] = await Promise.all([signInAs(alice), openApp(bob)]);
   await joinVoiceChannel(page);
   await captureMovingScreen(page, 'voice-alone');
 

@@ -47,12 +47,12 @@ export { expect };
 export async function captureScreen(page: Page, name: string): Promise<void> {
   let previousImage: Buffer | undefined;
   await expect(async () => {
-    const image = await page.screenshot({ mask: [page.getByRole('progressbar')], scale: 'css' });
+    const image = await saveScreenshot(page, name);
     const isStable = previousImage?.equals(image);
     previousImage = image;
     expect(isStable).toBe(true);
   }).toPass({ intervals: [300], timeout: 45_000 });
-  await captureMovingScreen(page, name);
+  await checkAccessibility(page, name);
 }
 
 export async function captureWithText(page: Page, text: string, name: string): Promise<void> {
@@ -85,7 +85,16 @@ export async function closeSheet(page: Page): Promise<void> {
 
 /** For a screen that never stops changing, such as a video call. */
 export async function captureMovingScreen(page: Page, name: string): Promise<void> {
-  await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
+  await saveScreenshot(page, name);
+  await checkAccessibility(page, name);
+}
+
+function saveScreenshot(page: Page, name: string): Promise<Buffer> {
+  const path = `screenshots/${test.info().project.name}/${name}.png`;
+  return page.screenshot({ path, animations: 'disabled' });
+}
+
+async function checkAccessibility(page: Page, name: string): Promise<void> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })

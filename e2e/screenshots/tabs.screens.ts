@@ -3,6 +3,7 @@ import {
   captureDialog,
   captureQueryStates,
   captureScreen,
+  expect,
   restartWithoutCache,
   test,
 } from './support';
@@ -30,6 +31,7 @@ test('friends', async ({ signInAs }) => {
   await captureDialog(page, 'friends-remove-dialog');
   await tapTab(page, 'Pending');
   await tapButton(page, 'Add friend');
+  await expect(page.getByRole('textbox', { name: 'Username' })).toBeFocused();
   await fillField(page, 'Username', 'lucia');
   await captureScreen(page, 'friends-add-sheet');
   await tapButton(page, 'Send request');
