@@ -35,7 +35,7 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     database_url: str
     # For all of this machine's web workers together.
-    database_max_connections: int = Field(default=60, ge=1)
+    database_max_connections: int = Field(default=40, ge=1)
     # gunicorn reads the same variable.
     web_concurrency: int = Field(default=1, ge=1)
     public_url: str
