@@ -13,6 +13,7 @@ from veranda.core.background import create_celery
 from veranda.core.database import commit_transaction, db, parse_database_url
 from veranda.core.domains import import_domain_modules
 from veranda.core.error_handling import create_error_response, register_error_handlers
+from veranda.core.fair_pool import FairQueuePool
 from veranda.core.ids import IdConverter
 from veranda.core.json_provider import JsonProvider
 from veranda.core.settings import Settings
@@ -40,6 +41,7 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
         SQLALCHEMY_ENGINE_OPTIONS={
+            "poolclass": FairQueuePool,
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
             # The last used connection already has the frequent statements prepared.
