@@ -28,6 +28,9 @@ class Worker(GeventWorker):
     def serve_requests(self) -> None:
         gevent.spawn(run_heartbeat, self.wsgi)
         gevent.spawn(close_sockets_on_shutdown, self.wsgi, lambda: not self.alive)
+        # With several workers, gunicorn accepts one connection per loop iteration, so requests
+        # time out in the backlog of a mass reconnect. No web worker shares its listening socket.
+        self.cfg.set("workers", 1)
         super().run()
 
     def run_tasks(self) -> None:
