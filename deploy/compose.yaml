@@ -66,7 +66,8 @@ services:
     <<: *service
     image: postgres:15-bookworm
     # Terse errors leave out the failing row, which can hold message text.
-    command: postgres -c shared_buffers=${POSTGRES_SHARED_BUFFERS:-32MB} -c log_error_verbosity=terse
+    command:
+      postgres -c shared_buffers=${POSTGRES_SHARED_BUFFERS:-32MB} -c log_error_verbosity=terse
       -c max_logical_replication_workers=0
     environment:
       POSTGRES_USER: veranda
