@@ -10,7 +10,14 @@ import { SheetUnsavedTextContext } from '@/hooks/useSheetDiscardConfirmation';
 import { spacing } from '@/theme/metrics';
 
 import { confirmDiscard } from './confirmDiscard';
-import { Backdrop, Background, FloatingHandle, Handle, VoiceOverContainer } from './sheetParts';
+import {
+  Backdrop,
+  Background,
+  CORNER_RADII,
+  FloatingHandle,
+  Handle,
+  VoiceOverContainer,
+} from './sheetParts';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
@@ -134,6 +141,6 @@ export function SheetBottomSpacer(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sheet: { overflow: 'hidden', borderTopLeftRadius: 24, borderTopRightRadius: 24 },
+  sheet: { overflow: 'hidden', ...CORNER_RADII },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
 });

@@ -6,6 +6,8 @@ import { View } from 'react-native';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 
+export const CORNER_RADII = { borderTopLeftRadius: 24, borderTopRightRadius: 24 };
+
 /** iOS hides only the siblings of a modal view, so `aria-modal` inside the sheet is not enough. */
 export function VoiceOverContainer({ children }: { children?: ReactNode }): ReactNode {
   return (
@@ -57,7 +59,14 @@ export function FloatingHandle(): ReactNode {
 const themedStyles = createThemedStyles((colors) => ({
   container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },
-  background: { position: 'absolute', inset: 0, backgroundColor: colors.surfaceBase },
+  background: {
+    ...CORNER_RADII,
+    position: 'absolute',
+    inset: 0,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surfaceBase,
+  },
   handle: { alignItems: 'center', padding: spacing.sm },
   handleIndicator: {
     width: 36,
