@@ -84,6 +84,19 @@ test('channel during a timeout', async ({ signInAs }) => {
   );
 });
 
+test('draft of a deleted channel', async ({ signInAs }) => {
+  const { alice, bob, communityId, generalId } = await createCommunity();
+  const page = await signInAs(bob);
+  await openChannel(page);
+  await getComposer(page).fill('Chapter two was my favourite so far');
+  await alice.api.deleteChannel({ path: { communityId, channelId: generalId } });
+  // A trial waits until the toast about the channel no longer covers the button.
+  await getButton(page, '1 unsent message').tap({ trial: true });
+  await captureScreen(page, 'home-unsent');
+  await tapButton(page, '1 unsent message');
+  await captureWithText(page, 'Copy what you want to keep', 'home-unsent-sheet');
+});
+
 test('community settings', async ({ signInAs }) => {
   const page = await signInAs();
   await openCommunitySettings(page, 'Photo Society');
