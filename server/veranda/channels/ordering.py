@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 from itertools import chain
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, func, select, update
 
 from veranda.channels.models import Channel
 from veranda.core.database import db
@@ -22,6 +22,23 @@ def renumber_channels(channels: Iterable[Channel]) -> None:
         channels_by_category.setdefault(channel.category, []).append(channel)
     for position, channel in enumerate(chain.from_iterable(channels_by_category.values())):
         channel.position = position
+
+
+def reserve_position(community_id: str, category: str | None) -> int:
+    """Return a free position at the end of `category`, without loading the channels."""
+    end = func.max(Channel.position) + 1
+    category_end = func.max(Channel.position).filter(Channel.category == category) + 1
+    position = db.session.execute(
+        select(func.coalesce(category_end, 0 if category is None else end, 0)).where(
+            Channel.community_id == community_id
+        )
+    ).scalar_one()
+    db.session.execute(
+        update(Channel)
+        .where(Channel.community_id == community_id, Channel.position >= position)
+        .values(position=Channel.position + 1)
+    )
+    return position
 
 
 def move_to_category(channel: Channel, category: str | None) -> None:

@@ -6,7 +6,12 @@ from veranda.audit.models import AuditAction
 from veranda.audit.service import record_audit_entry
 from veranda.channels.errors import TooManyChannelsError
 from veranda.channels.models import Channel
-from veranda.channels.ordering import list_channels, move_to_category, renumber_channels
+from veranda.channels.ordering import (
+    list_channels,
+    move_to_category,
+    renumber_channels,
+    reserve_position,
+)
 from veranda.channels.overrides import change_override, change_privacy
 from veranda.channels.schemas import (
     MAX_CHANNELS_PER_COMMUNITY,
@@ -28,6 +33,7 @@ from veranda.communities.changes import (
 )
 from veranda.core.database import db, is_any_of
 from veranda.core.errors import NotFoundError
+from veranda.core.pagination import count_rows
 from veranda.roles.permissions import Override, Permission
 from veranda.scopes.errors import MissingPermissionError
 from veranda.scopes.models import Scope
@@ -45,9 +51,9 @@ def list_visible_channels(access: CommunityAccess) -> list[ChannelSchema]:
 def create_channel(user_id: str, community_id: str, request: CreateChannelRequest) -> ChannelSchema:
     access = lock_community_for_edit(user_id, community_id)
     require_community_permission(access, Permission.MANAGE_CHANNELS)
-    channels = list_channels(community_id)
-    if len(channels) >= MAX_CHANNELS_PER_COMMUNITY:
-        raise TooManyChannelsError(f"community {community_id} has {len(channels)} channels")
+    channel_count = count_rows(select(Channel.id).filter_by(community_id=community_id))
+    if channel_count >= MAX_CHANNELS_PER_COMMUNITY:
+        raise TooManyChannelsError(f"community {community_id} has {channel_count} channels")
     channel = Channel(
         id=create_scope(),
         community_id=community_id,
@@ -56,8 +62,8 @@ def create_channel(user_id: str, community_id: str, request: CreateChannelReques
         category=request.category,
         topic=request.topic,
         slow_mode_seconds=request.slow_mode_seconds,
+        position=reserve_position(community_id, request.category),
     )
-    renumber_channels([*channels, channel])
     if request.is_private:
         change_privacy(access, channel, is_private=True)
     db.session.add(channel)

@@ -5,8 +5,9 @@ from sqlalchemy.dialects.postgresql import insert
 
 from veranda.communities.models import Membership
 from veranda.core.clock import get_utc_now
-from veranda.core.database import db, is_any_of
+from veranda.core.database import db
 from veranda.core.errors import ValidationFailedError
+from veranda.core.id_sets import encode_ids, select_ids
 from veranda.notifications.models import Notification, NotificationSetting
 from veranda.notifications.push_queue import enqueue_pushes
 from veranda.notifications.schemas import (
@@ -29,11 +30,12 @@ def build_mute_condition() -> ColumnElement[bool]:
 def list_settings(user_id: str) -> NotificationSettingList:
     """Return at most one setting for each of the user's current scopes and communities."""
     community_ids = select(Membership.community_id).filter_by(user_id=user_id)
+    scope_ids = select_ids(encode_ids(list_visible_scope_ids(user_id)))
     settings = db.session.scalars(
         select(NotificationSetting).where(
             NotificationSetting.user_id == user_id,
             NotificationSetting.target_id.in_(community_ids)
-            | is_any_of(NotificationSetting.target_id, list_visible_scope_ids(user_id)),
+            | NotificationSetting.target_id.in_(scope_ids),
         )
     )
     return NotificationSettingList(
