@@ -1,5 +1,6 @@
 from sqlalchemy import select
 
+from veranda.core.database import disable_generic_plans
 from veranda.core.pagination import count_rows, fetch_newest_page
 from veranda.reports.models import Report, ReportAction
 from veranda.reports.reviewers import get_reviewer
@@ -13,6 +14,8 @@ def list_reports(user_id: str, query: ReportListQuery) -> ReportPage:
         reviewer.build_visibility_condition(), Report.status == query.status
     )
     reports, next_cursor = fetch_newest_page(statement, Report.id, query)
+    # The cached plan for the reported members reads every member of the community.
+    disable_generic_plans()
     actions_by_report_id = reviewer.compute_actions(reports)
     return ReportPage(
         items=[serialize_report(report, actions_by_report_id[report.id]) for report in reports],
