@@ -1,4 +1,5 @@
-from contextlib import ExitStack
+from contextlib import ExitStack, suppress
+from unittest.mock import Mock, patch
 
 import gevent
 import pytest
@@ -49,3 +50,14 @@ def test_handshake_of_a_closed_socket_runs_no_query(alice, release_handshakes, c
     manager.pre_disconnect(manager.sid_from_eio_sid(socket.client.eio_sid, "/"), "/")
 
     assert count_queries(release_handshakes) == 0
+
+
+def test_timeout_closes_only_the_socket_without_a_handshake(app, alice, monkeypatch):
+    server = app.extensions["socketio"].server
+    sockets = {alice.connect_socket().client.eio_sid: Mock(), "anonymous": Mock()}
+    monkeypatch.setattr(server.eio, "sockets", sockets)
+
+    with patch("gevent.sleep", side_effect=[None, InterruptedError]), suppress(InterruptedError):
+        admission.enforce_handshake_timeout_forever(server)
+
+    assert [name for name, socket in sockets.items() if socket.close.called] == ["anonymous"]

@@ -2,6 +2,7 @@ import gevent
 from gunicorn.workers.ggevent import GeventWorker
 
 from veranda.operations.task_worker import run_task_worker
+from veranda.realtime.admission import enforce_handshake_timeout_forever
 from veranda.realtime.setup import close_sockets_on_shutdown, run_heartbeat
 
 NOTIFY_INTERVAL_SECONDS = 1
@@ -27,6 +28,7 @@ class Worker(GeventWorker):
 
     def serve_requests(self) -> None:
         gevent.spawn(run_heartbeat, self.wsgi)
+        gevent.spawn(enforce_handshake_timeout_forever, self.wsgi.extensions["socketio"].server)
         gevent.spawn(close_sockets_on_shutdown, self.wsgi, lambda: not self.alive)
         # With several workers, gunicorn accepts one connection per loop iteration, so requests
         # time out in the backlog of a mass reconnect. No web worker shares its listening socket.

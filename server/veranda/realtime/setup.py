@@ -16,7 +16,7 @@ from veranda.core.error_handling import convert_exception
 from veranda.core.errors import UnauthorizedError
 from veranda.realtime import admission, connections
 from veranda.realtime.dispatch import client_events, dispatch_event
-from veranda.realtime.websocket import install_transport
+from veranda.realtime.transport import install_transport
 
 logger = logging.getLogger(__name__)
 
@@ -78,7 +78,7 @@ def handle_handshake(accept_token: Callable[[str], None], _environ: object, auth
             if connections.is_socket_closed():
                 raise UnauthorizedError("socket closed while its handshake was queued")
             accept_token(AccessTokenRequest.model_validate(auth).token)
-        commit_transaction()
+            commit_transaction()
     except Exception as exception:
         error = convert_exception(exception)
         raise HandshakeRefusedError(error.code, error.body.model_dump(exclude_none=True)) from None
@@ -88,7 +88,7 @@ def handle_disconnect(_reason: str) -> None:
     try:
         with admission.disconnect_semaphore:
             connections.close_connection()
-        commit_transaction()
+            commit_transaction()
     except Exception:
         # Socket.IO would never free the socket if this raised. Its row expires by itself.
         logger.exception("connection was not deleted")

@@ -1,50 +1,22 @@
-"""Connects Engine.IO to a TCP socket through wsproto.
+"""The server's end of a WebSocket, on wsproto."""
 
-Engine.IO's default, simple-websocket, reads ahead without a limit, in one more greenlet for each
-socket. This class reads only when Engine.IO asks for a packet, so TCP slows a fast client down.
-"""
-
-from collections.abc import Callable
 from contextlib import suppress
 from functools import lru_cache
-from wsgiref.types import StartResponse, WSGIEnvironment
+from wsgiref.types import WSGIEnvironment
 
-import engineio
-import socketio
-from engineio.packet import Packet
 from gevent import sleep
 from werkzeug.datastructures import EnvironHeaders
 from wsproto import ConnectionType, WSConnection
 from wsproto.connection import Connection
-from wsproto.events import (
-    AcceptConnection,
-    BytesMessage,
-    CloseConnection,
-    Event,
-    Ping,
-    TextMessage,
-)
+from wsproto.events import AcceptConnection, BytesMessage, CloseConnection, Event, Ping, TextMessage
 from wsproto.frame_protocol import CloseReason
-from wsproto.utilities import LocalProtocolError, RemoteProtocolError
+from wsproto.utilities import LocalProtocolError
 
 from veranda.realtime.socket_writer import SocketWriter
 
-# The entries of the WSGI environment that hold the client's TCP socket and its `WebSocket`.
+# The entry of the WSGI environment that holds the client's TCP socket.
 SOCKET_ENVIRON_KEY = "gunicorn.socket"
-WEBSOCKET_ENVIRON_KEY = "veranda.websocket"
 READ_SIZE_BYTES = 4096
-
-
-def install_transport(server: socketio.Server) -> None:
-    def send_packet(engineio_id: str, packet: Packet) -> None:
-        """Bypass Engine.IO's unbounded queue for the socket, which then carries only pings."""
-        environ = server.environ.get(engineio_id)
-        if environ:
-            environ[WEBSOCKET_ENVIRON_KEY].send(packet.encode())
-
-    # Engine.IO has no option for either. tests/integration/test_sockets.py covers both.
-    server.eio._async = server.eio._async | {"websocket": WebSocket}
-    server.eio.send_packet = send_packet
 
 
 @lru_cache(maxsize=16)
@@ -61,42 +33,31 @@ def build_handshake_response(environ: WSGIEnvironment) -> bytes:
 
 
 class WebSocket:
-    """Engine.IO calls `wait` in the request's greenlet. `send` and `close` never block."""
+    """Reads only in `receive`, so TCP slows a fast client down. `send` and `close` never block."""
 
-    def __init__(self, handler: Callable[["WebSocket"], object], server: engineio.Server) -> None:
-        self.handler = handler
-        self.server = server
+    def __init__(self, environ: WSGIEnvironment, timeout_seconds: float, max_length: int) -> None:
+        """Raise wsproto's `RemoteProtocolError` unless `environ` is a valid upgrade request."""
+        handshake_response = build_handshake_response(environ)
+        self.max_length = max_length
         self.protocol = Connection(ConnectionType.SERVER)
-
-    def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> list[bytes]:
-        try:
-            handshake_response = build_handshake_response(environ)
-        except RemoteProtocolError:
-            start_response("400 Bad Request", [])
-            return []
         self.tcp_socket = environ[SOCKET_ENVIRON_KEY]
-        self.tcp_socket.settimeout(self.server.ping_interval + self.server.ping_timeout)
+        self.tcp_socket.settimeout(timeout_seconds)
         self.writer = SocketWriter(self.tcp_socket)
         self.writer.write(handshake_response)
-        environ[WEBSOCKET_ENVIRON_KEY] = self
-        self.handler(self)
-        # WSGI requires a response. It is not delivered, because `close` has shut the socket down.
-        start_response("200 OK", [])
-        return []
 
-    def wait(self) -> str | None:
-        """Return the next Engine.IO text packet. None ends the connection."""
+    def receive(self) -> str | None:
+        """Return the next message, or None for a close frame or a binary or oversized message."""
         text = ""
         while True:
             match event := self.read_event():
                 case TextMessage():
                     text += event.data
-                    if len(text) > self.server.max_http_buffer_size:
+                    if len(text) > self.max_length:
                         return None
                     if event.message_finished:
-                        return text if text[:1].isdecimal() else None
+                        return text
                 case Ping():
-                    self.writer.write(self.protocol.send(event.response()))
+                    self.send_control_frame(event.response())
                 case BytesMessage() | CloseConnection():
                     return None
 
@@ -104,9 +65,13 @@ class WebSocket:
         self.writer.write(encode_text_frame(text))
 
     def close(self) -> None:
-        with suppress(LocalProtocolError):
-            self.writer.write(self.protocol.send(CloseConnection(CloseReason.NORMAL_CLOSURE)))
+        self.send_control_frame(CloseConnection(CloseReason.NORMAL_CLOSURE))
         self.writer.close()
+
+    def send_control_frame(self, event: Event) -> None:
+        # wsproto raises this once the connection is closed.
+        with suppress(LocalProtocolError):
+            self.writer.write(self.protocol.send(event))
 
     def read_event(self) -> Event:
         while (event := next(self.protocol.events(), None)) is None:
