@@ -61,7 +61,7 @@ test('a wrong current password keeps the user signed in', async ({ openApp }) =>
 test('a mailed code confirms a new email', async ({ installApp, server }) => {
   const [alice, { email }] = [buildUserDetails('Alice'), buildUserDetails('New')];
   const page = await installApp();
-  await server.connectApp(page);
+  await server.connectAppWithOwnDatabase(page);
   await signUp(page, alice);
 
   await openAccountSetting(page, /^Email/);
@@ -75,8 +75,9 @@ test('a mailed code confirms a new email', async ({ installApp, server }) => {
 });
 
 test('a mailed code resets a forgotten password', async ({ installApp, server }) => {
-  const [alice, page] = await Promise.all([createUser('Alice'), installApp()]);
-  await server.connectApp(page);
+  const alice = buildUserDetails('Alice');
+  const page = await installApp();
+  await createAnonymousApi(await server.connectAppWithOwnDatabase(page)).signUp({ body: alice });
 
   await fillField(page, 'Email', alice.email);
   await tapButton(page, 'Forgot your password?');

@@ -27,9 +27,14 @@ export class ConfiguredServer {
       ...(settings.AUTH_MODE?.includes('oidc') && (await this.startProvider(serverUrl))),
       ...settings,
     });
-    await setHostedServiceUrl(page, serverUrl);
-    await page.goto('/');
-    await tapButton(page, 'Connect');
+    await openSignIn(page, serverUrl);
+    return serverUrl;
+  }
+
+  /** For a test that reads the mail, which any server on the same database could send. */
+  async connectAppWithOwnDatabase(page: Page): Promise<string> {
+    const serverUrl = `http://127.0.0.1:${await this.startWithOwnDatabase('Hillside')}`;
+    await openSignIn(page, serverUrl);
     return serverUrl;
   }
 
@@ -92,6 +97,12 @@ export async function provideConfiguredServer(
   const server = new ConfiguredServer();
   await provide(server);
   await server.stopProcesses();
+}
+
+async function openSignIn(page: Page, serverUrl: string): Promise<void> {
+  await setHostedServiceUrl(page, serverUrl);
+  await page.goto('/');
+  await tapButton(page, 'Connect');
 }
 
 /** Starts the hosted login, and returns the provider's page. */
