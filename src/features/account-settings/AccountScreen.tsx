@@ -13,6 +13,7 @@ import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsRow } from '@/components/SettingsRow';
 import { SettingsSkeleton } from '@/components/Skeleton';
+import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { QueryContent } from '@/features/connection/QueryContent';
 import { SignOutRow } from '@/features/settings/SignOutRow';
 import { UserAvatar } from '@/features/users/UserAvatar';
@@ -27,6 +28,7 @@ export function AccountScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('accountSettings.title')} />
+      <ConnectionBanner />
       <QueryContent query={query} skeleton={<SettingsSkeleton rowCounts={[1, 3, 1]} />}>
         {(user) => (
           <ScreenScrollView>

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SettingsRow } from '@/components/SettingsRow';
+import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { FriendPicker } from '@/features/friends/FriendPicker';
 import { UserRow } from '@/features/users/UserRow';
 import { spacing } from '@/theme/metrics';
@@ -21,6 +22,7 @@ export function NewMessageScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('conversations.newMessage')} />
+      <ConnectionBanner />
       <FriendPicker
         header={
           <>

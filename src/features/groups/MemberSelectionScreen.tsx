@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SelectionMark } from '@/components/SelectionMark';
+import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { FriendPicker } from '@/features/friends/FriendPicker';
 import { UserRow } from '@/features/users/UserRow';
 import { spacing } from '@/theme/metrics';
@@ -55,6 +56,7 @@ export function MemberSelectionScreen({
           />
         }
       />
+      <ConnectionBanner />
       <FriendPicker
         header={<SectionHeader title={instruction} style={styles.instruction} />}
         renderFriend={(friend) => {

@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { ItemCard } from '@/features/communities/settings/ItemCard';
 import { DragHandle, SortableList } from '@/features/communities/settings/SortableList';
+import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { spacing } from '@/theme/metrics';
 
 import { isEveryoneRole } from './roleDetails';
@@ -40,6 +41,7 @@ export function RoleListScreen({ community }: { community: Community }): ReactNo
           />
         }
       />
+      <ConnectionBanner />
       <SortableList
         items={movableRoles}
         getItemKey={(role) => role.id}

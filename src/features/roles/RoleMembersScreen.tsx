@@ -15,6 +15,7 @@ import {
   type ListedMemberProps,
   SearchableMemberList,
 } from '@/features/communities/members/SearchableMemberList';
+import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 
 import { useRoleAssignmentMutation } from './roleMutations';
 
@@ -26,6 +27,7 @@ export function RoleMembersScreen({ community, role }: RoleMembersScreenProps): 
   return (
     <Screen>
       <ScreenHeader title={role.name} />
+      <ConnectionBanner />
       <TopTabs
         tabs={[
           { key: 'holders', label: t('roles.members.tabs.holders') },

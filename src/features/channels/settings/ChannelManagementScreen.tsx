@@ -15,6 +15,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { ItemCard } from '@/features/communities/settings/ItemCard';
 import { DragHandle, SortableList } from '@/features/communities/settings/SortableList';
+import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { moveItem } from '@/lib/moveItem';
 import { spacing } from '@/theme/metrics';
@@ -117,6 +118,7 @@ export function ChannelManagementScreen({ community }: { community: Community })
           />
         }
       />
+      <ConnectionBanner />
       {channels.length === 0 ? (
         <NoChannelsState community={community} />
       ) : (

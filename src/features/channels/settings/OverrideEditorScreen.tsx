@@ -7,6 +7,7 @@ import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsRow } from '@/components/SettingsRow';
 import { Text } from '@/components/Text';
+import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 
 import { useSetOverrideMutation } from '../channelMutations';
 import {
@@ -54,6 +55,7 @@ export function OverrideEditorScreen({ channel, role }: OverrideEditorScreenProp
       <ScreenHeader
         title={t('channels.overrides.editorTitle', { role: role.name, channel: channel.name })}
       />
+      <ConnectionBanner />
       <ScreenScrollView>
         <Text variant="footnote" color="textMuted">
           {t('channels.overrides.description')}

@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingsRow } from '@/components/SettingsRow';
+import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { ModerationCard } from '@/features/moderation/ModerationCard';
 import { CommunityNotificationsRow } from '@/features/notifications/mutes/CommunityNotificationsRow';
 
@@ -24,6 +25,7 @@ export function CommunitySettingsScreen({ community }: { community: Community })
   return (
     <Screen>
       <ScreenHeader title={t('communities.settings.title')} />
+      <ConnectionBanner />
       <ScreenScrollView>
         <CommunityOverview community={community} isOwner={isOwner} />
         <SetUpCard community={community} />

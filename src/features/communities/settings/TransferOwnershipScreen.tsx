@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateView } from '@/components/StateView';
 import { showToast } from '@/components/toast';
+import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { InviteSheet } from '@/features/invites/InviteSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { navigateBack } from '@/lib/navigation';
@@ -46,6 +47,7 @@ export function TransferOwnershipScreen({ community }: { community: Community })
   return (
     <Screen>
       <ScreenHeader title={t('communities.transfer.action')} />
+      <ConnectionBanner />
       {community.memberCount === 1 ? (
         <StateView
           icon={CrownIcon}
