@@ -8,6 +8,7 @@ import {
   captureQueryStates,
   captureScreen,
   captureSheet,
+  captureWithText,
   expect,
   restartWithoutCache,
   test,
@@ -60,6 +61,17 @@ test('shared media', async ({ signInAs }) => {
   await captureScreen(page, 'shared-media');
   await tapButton(page, 'Play ridge.mp4');
   await captureScreen(page, 'video-player');
+  await tapButton(page, 'Close');
+  await page.route(/signed-attachment/, (route) => route.abort());
+  await page.reload();
+  // In a browser, expo-video leaves the rejection of a failed `play()` unhandled.
+  await page.evaluate(() =>
+    addEventListener('unhandledrejection', (event) => {
+      if (event.reason.name === 'NotSupportedError') event.preventDefault();
+    }),
+  );
+  await tapButton(page, 'Play ridge.mp4');
+  await captureWithText(page, "This can't be played", 'video-player-error');
   await tapButton(page, 'Close');
   await tapTab(page, 'Files');
   await captureScreen(page, 'shared-files');

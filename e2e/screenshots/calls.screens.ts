@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { io } from 'socket.io-client';
 
-import { getButton, tapButton, tapDialogButton } from '../support/actions';
+import { getButton, tapButton, tapDialogButton, tapTab } from '../support/actions';
 import { denyCapture, getTile, joinVoiceChannel, requireRelay } from '../support/calls';
 import { openConversation } from '../support/chat';
 import {
@@ -12,7 +12,14 @@ import {
 } from '../support/communities';
 import { SERVER_URL } from '../support/environment';
 import { createDm, createFriendship, createUser, sendMessages } from '../support/users';
-import { captureMovingScreen, captureScreen, closeSheet, expect, test } from './support';
+import {
+  captureDialog,
+  captureMovingScreen,
+  captureScreen,
+  closeSheet,
+  expect,
+  test,
+} from './support';
 
 const NAMES = ['Maya', 'Theo', 'Priya', 'Kenji', 'Noor'];
 
@@ -137,6 +144,13 @@ test('voice channel', async ({ signInAs, openApp }) => {
   await tapButton(page, 'Minimise call');
   await expect(getButton(page, 'Return to call')).toBeVisible();
   await captureMovingScreen(page, 'voice-channel-list');
+
+  await tapTab(page, 'You');
+  await tapButton(page, 'Switch');
+  await tapButton(page, 'Add a server');
+  await captureDialog(page, 'server-switch-leave-call-dialog');
+  await closeSheet(page);
+  await tapTab(page, 'Home');
 
   await getChannelRow(page, 'general').tap();
   await tapButton(page, 'Join voice channel');

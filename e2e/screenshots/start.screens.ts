@@ -1,4 +1,5 @@
 import { connectToCustomServer, fillField, signIn, tapButton, tapTab } from '../support/actions';
+import { SERVER_URL } from '../support/environment';
 import { createUser, SAM } from '../support/users';
 import { captureScreen, captureWithText, expect, test } from './support';
 
@@ -10,6 +11,17 @@ test('server picker', async ({ phone }) => {
   await phone.goto('/missing');
   await expect(phone.getByText('Go to Home')).toBeVisible();
   await captureScreen(phone, 'not-found');
+});
+
+test('recent servers', async ({ phone }) => {
+  await phone.route('https://chat.example.org/.well-known', async (route) =>
+    route.fulfill({ response: await route.fetch({ url: `${SERVER_URL}/.well-known` }) }),
+  );
+  await connectToCustomServer(phone, 'chat.example.org');
+  await expect(phone.getByText('Welcome back')).toBeVisible();
+  await phone.goto('/');
+  await phone.getByRole('radio', { name: 'Custom server URL' }).tap();
+  await captureScreen(phone, 'server-picker-recent');
 });
 
 test('sign-in and sign-up', async ({ phone }) => {

@@ -4,9 +4,7 @@ import { noop } from 'es-toolkit/function';
 
 import { getButton, getHomeTitle, signIn, tapButton } from '../support/actions';
 import { test as base, expect } from '../support/fixtures';
-import { SAM, type UserDetails } from '../support/users';
-
-type Credentials = Pick<UserDetails, 'email' | 'password'>;
+import { type Credentials, SAM } from '../support/users';
 
 const LONG_NAME_SUFFIX = ' Wolfeschlegelsteinhausen-Bergerdorff';
 const MAX_NAME_LENGTH = 32;
