@@ -25,6 +25,17 @@ test('a query is restored after a restart', async () => {
   expect(keys).toEqual(['list']);
 });
 
+test('a query that was cached before persistence started is restored', async () => {
+  const account = await createTestAccount();
+  account.queryClient.setQueryData(['currentUser'], 'alice');
+
+  const stopPersistence = startQueryPersistence(account);
+  stopPersistence();
+
+  const { queryClient } = await createTestAccount();
+  expect(queryClient.getQueryData(['currentUser'])).toBe('alice');
+});
+
 test('a query is not restored for another account', async () => {
   const keys = await listRestoredKeys(
     ({ queryClient }) => queryClient.setQueryData(['list'], []),

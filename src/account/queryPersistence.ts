@@ -40,7 +40,9 @@ export function restoreQueries({ storage, queryClient }: Account): void {
 /** Writes each changed query under its own key, and evicts the least recently updated. */
 export function startQueryPersistence({ storage, queryClient }: Account): Unsubscribe {
   const queryCache = queryClient.getQueryCache();
-  const changedHashes = new Set<string>();
+  // Restored queries are invalidated. Any other was cached since, as the user is at sign-in.
+  const unstoredQueries = queryCache.getAll().filter(({ state }) => !state.isInvalidated);
+  const changedHashes = new Set(unstoredQueries.map(({ queryHash }) => queryHash));
   const byteCounts = new Map(
     storage
       .getEntries(KEY_PREFIX)
@@ -79,6 +81,7 @@ export function startQueryPersistence({ storage, queryClient }: Account): Unsubs
   }
 
   const scheduleWrite = throttle(writeChanges, WRITE_INTERVAL_MS, { edges: ['trailing'] });
+  scheduleWrite();
   return combineSubscriptions(
     queryCache.subscribe((event) => {
       const hasNewData =
