@@ -20,7 +20,6 @@ from sqlalchemy import (
     Enum,
     ForeignKey,
     MetaData,
-    Row,
     SQLColumnExpression,
     Text,
     any_,
@@ -39,7 +38,6 @@ logger = logging.getLogger(__name__)
 # The "C" collation compares bytes, which is faster than a locale and keeps ULIDs in time order.
 IdType = Text(collation="C")
 IdExpression = str | SQLColumnExpression[str]
-AnyRow = Row[*tuple[Any, ...]]
 
 
 def create_enum_type(enum_class: type[StrEnum]) -> Enum:

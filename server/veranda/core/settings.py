@@ -36,7 +36,6 @@ class Settings(BaseSettings):
     database_url: str
     # For all of this machine's web workers together.
     database_max_connections: int = Field(default=40, ge=1)
-    # gunicorn reads the same variable.
     web_concurrency: int = Field(default=1, ge=1)
     public_url: str
     redis_url: str = "redis://localhost:6379/0"

@@ -77,7 +77,7 @@ def find_conversation_access(user_id: str, scope_id: str) -> ConversationAccess 
     return ConversationAccess(
         scope_id=scope_id,
         user_id=user_id,
-        kind=members[0].kind,
+        kind=ConversationKind(members[0].kind),
         member_ids=member_ids,
         revision=members[0].revision,
         hidden_user_ids=set(members[0].hidden_user_ids),
@@ -89,7 +89,7 @@ def find_conversation_access(user_id: str, scope_id: str) -> ConversationAccess 
 @cache
 def select_members() -> ClauseElement:
     refuses_dm = and_(
-        Conversation.dm_key.is_not(None),
+        Conversation.kind == ConversationKind.DM,
         User.id != bindparam("user_id"),
         ~build_admission_condition(User.dm_from, bindparam("user_id")),
     )
