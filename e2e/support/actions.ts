@@ -122,8 +122,8 @@ export async function goOnline(page: Page): Promise<void> {
 async function getCenter(target: Locator): Promise<{ x: number; y: number }> {
   // A trial waits until the target is stable and uncovered.
   await target.hover({ trial: true });
-  return target.evaluate((element) => {
-    const { x, y, width, height } = element.getBoundingClientRect();
-    return { x: x + width / 2, y: y + height / 2 };
-  });
+  const box = await target.boundingBox();
+  // The element was replaced while it was being measured, as an image is when it loads.
+  if (box === null) return getCenter(target);
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
