@@ -128,6 +128,16 @@ def test_tiff_photo_keeps_its_pixels(alice, dm_id):
     assert download_image(alice, attachment["url"]).tobytes() == expected_pixels
 
 
+def test_canon_raw_photo_loses_its_location(alice, dm_id):
+    latitude = struct.pack("<6I", 48, 1, 51, 1, 30, 1)
+    gps_tiff = b"II*\0" + struct.pack("<IHHHIII", 8, 1, 2, 5, 3, 26, 0) + latitude
+    content = b"\0\0\0\x0cftypcrx " + struct.pack(">I", 8 + len(gps_tiff)) + b"CMT4" + gps_tiff
+
+    attachment = send_attachment(alice, dm_id, content, "photo.cr3")
+
+    assert latitude not in download_file(alice, attachment["url"]).data
+
+
 def test_damaged_photo_loses_its_exif_coordinates(alice, dm_id):
     content = encode_image(exif=build_camera_exif())[:-200]
     latitude = struct.pack(">6I", 48, 1, 51, 1, 30, 1)

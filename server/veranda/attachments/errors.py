@@ -11,3 +11,10 @@ class UploadExpiredError(ApiError):
 
     status_code = 409
     code = "upload_expired"
+
+
+class DamagedRecordingError(ApiError):
+    """A video or audio file is too damaged for its location to be removed."""
+
+    status_code = 422
+    code = "damaged_recording"

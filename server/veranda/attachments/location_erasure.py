@@ -11,14 +11,10 @@ from io import BytesIO
 from itertools import islice
 from typing import IO
 
-MEDIA_SIGNATURE = re.compile(
-    # JPEG, PNG, WebP, and TIFF (and so DNG).
-    rb"\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP|II\*\0|MM\0\*"
-    # ISO base media (HEIC, MP4, MOV), older MOV, Matroska, AVI and FLV.
-    rb"|.{4}ftyp|[\0\x01].{3}(?:moov|mdat|wide|free)|\x1a\x45\xdf\xa3|RIFF.{4}AVI |FLV\x01",
-    re.DOTALL,
-)
-SIGNATURE_LENGTH = 12
+from veranda.attachments.containers import has_signature
+
+# JPEG, PNG, WebP, TIFF (and so DNG), and ISO base media (HEIC, AVIF and CR3).
+PHOTO_SIGNATURE = rb"\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP|II\*\0|MM\0\*|.{4}ftyp"
 # Group 1 of each pattern is the text to overwrite.
 LOCATION_TEXT_PATTERNS = (
     # An XMP attribute or element.
@@ -32,6 +28,8 @@ LOCATION_TEXT_PATTERNS = (
 # EXIF data has the structure of a TIFF file, whichever format embeds it.
 BYTE_ORDER_BY_TIFF_HEADER = {b"II*\0": "<", b"MM\0*": ">"}
 GPS_DIRECTORY_TAG = 0x8825
+# In Canon's CR3, this box holds a TIFF structure whose root is the GPS directory.
+CR3_GPS_BOX_TYPE = b"CMT4"
 RATIONAL_TYPE = 5
 RATIONAL_BYTES = 8
 ENTRY_BYTES = 12
@@ -40,35 +38,40 @@ MAX_TIFF_HEADER_COUNT = 4
 MAX_RATIONAL_COUNT = 3
 
 
-def erase_location(content: IO[bytes]) -> IO[bytes]:
-    """Return a copy without the location, or `content` itself if it is not a photo or video."""
-    content.seek(0)
-    if not MEDIA_SIGNATURE.match(content.read(SIGNATURE_LENGTH)):
+def erase_photo_location(content: IO[bytes]) -> IO[bytes]:
+    """Return a copy without the location, or `content` itself if it is not a photo."""
+    if not has_signature(content, PHOTO_SIGNATURE):
         return content
     content.seek(0)
     data = bytearray(content.read())
-    for header, byte_order in BYTE_ORDER_BY_TIFF_HEADER.items():
-        for match in islice(re.finditer(re.escape(header), data), MAX_TIFF_HEADER_COUNT):
-            # An offset past the end means that the header's bytes occurred by chance.
-            with suppress(struct.error):
-                erase_gps_directory(memoryview(data)[match.start() :], byte_order)
-    for pattern in LOCATION_TEXT_PATTERNS:
-        for match in pattern.finditer(data):
-            data[match.start(1) : match.end(1)] = b" " * len(match[1])
+    erase_location(data)
     return BytesIO(data)
 
 
-def erase_gps_directory(tiff: memoryview, byte_order: str) -> None:
+def erase_location(data: bytearray) -> None:
+    for header, byte_order in BYTE_ORDER_BY_TIFF_HEADER.items():
+        for match in islice(re.finditer(re.escape(header), data), MAX_TIFF_HEADER_COUNT):
+            tiff = memoryview(data)[match.start() :]
+            is_gps_root = data.endswith(CR3_GPS_BOX_TYPE, 0, match.start())
+            # An offset past the end means that the header's bytes occurred by chance.
+            with suppress(struct.error):
+                erase_gps_directory(tiff, byte_order, is_root=is_gps_root)
+    for pattern in LOCATION_TEXT_PATTERNS:
+        for match in pattern.finditer(data):
+            data[match.start(1) : match.end(1)] = b" " * len(match[1])
+
+
+def erase_gps_directory(tiff: memoryview, byte_order: str, *, is_root: bool) -> None:
     (root_offset,) = struct.unpack_from(f"{byte_order}I", tiff, 4)
     root_values = {tag: value for tag, _, _, value in read_entries(tiff, byte_order, root_offset)}
-    if GPS_DIRECTORY_TAG not in root_values:
+    gps_offset = root_offset if is_root else root_values.get(GPS_DIRECTORY_TAG)
+    if gps_offset is None:
         return
-    gps_offset = root_values[GPS_DIRECTORY_TAG]
     entries = read_entries(tiff, byte_order, gps_offset)
     for _, value_type, value_count, value_offset in entries:
         if value_type == RATIONAL_TYPE and value_count <= MAX_RATIONAL_COUNT:
-            fill_with_zeros(tiff[value_offset : value_offset + value_count * RATIONAL_BYTES])
-    fill_with_zeros(tiff[gps_offset : gps_offset + 2 + len(entries) * ENTRY_BYTES])
+            fill_with_zeros(tiff, value_offset, value_offset + value_count * RATIONAL_BYTES)
+    fill_with_zeros(tiff, gps_offset, gps_offset + 2 + len(entries) * ENTRY_BYTES)
 
 
 def read_entries(tiff: memoryview, byte_order: str, offset: int) -> list[tuple[int, ...]]:
@@ -78,5 +81,5 @@ def read_entries(tiff: memoryview, byte_order: str, offset: int) -> list[tuple[i
     return list(struct.iter_unpack(f"{byte_order}HHII", entries))
 
 
-def fill_with_zeros(view: memoryview) -> None:
-    view[:] = bytes(len(view))
+def fill_with_zeros(data: bytearray | memoryview, start: int, end: int) -> None:
+    data[start:end] = bytes(len(data[start:end]))

@@ -6,14 +6,13 @@ from contextlib import suppress
 from pathlib import PurePosixPath
 from typing import IO
 
-from veranda.attachments.location_erasure import erase_location
+from veranda.attachments.containers import detect_container_format
+from veranda.attachments.location_erasure import erase_photo_location
 from veranda.attachments.models import AttachmentKind
 from veranda.attachments.processed_file import ProcessedFile
 from veranda.pictures.errors import InvalidImageError
 
 BINARY_MIME = "application/octet-stream"
-MATROSKA_SIGNATURE = b"\x1a\x45\xdf\xa3"
-QUICKTIME_WITHOUT_BRAND = re.compile(rb"[\0\x01].{3}(?:moov|mdat|wide|free)", re.DOTALL)
 # Path separators, control characters, and the bidirectional controls that disguise an extension.
 UNSAFE_NAME_CHARACTER = re.compile(r"[/\\\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]|^\.+$")
 
@@ -32,22 +31,10 @@ def process_file(content: IO[bytes], name: str, *, is_voice: bool) -> ProcessedF
         if recording := process_recording(content, container_format, is_voice=is_voice):
             return recording
         content = erase_video_location(content, container_format)
+    else:
+        content = erase_photo_location(content)
     mime = mimetypes.guess_type(f"file{PurePosixPath(name).suffix}")[0] or BINARY_MIME
-    return ProcessedFile(AttachmentKind.FILE, mime, erase_location(content))
-
-
-def detect_container_format(content: IO[bytes]) -> str | None:
-    """Return FFmpeg's name of the audio or video container, if `content` is one."""
-    content.seek(0)
-    header = content.read(64)
-    if header.startswith(MATROSKA_SIGNATURE):
-        return "webm" if b"webm" in header else "matroska"
-    # HEIC and AVIF images share the MP4 container, under the brand `mif1`.
-    if header[4:8] == b"ftyp" and b"mif1" not in header:
-        return "mov" if header[8:12] == b"qt  " else "mp4"
-    if QUICKTIME_WITHOUT_BRAND.match(header):
-        return "mov"
-    return "avi" if header[:4] == b"RIFF" and header[8:12] == b"AVI " else None
+    return ProcessedFile(AttachmentKind.FILE, mime, content)
 
 
 def build_file_name(client_name: str, processed: ProcessedFile) -> str:
