@@ -1,4 +1,7 @@
 from tests.support.clients import PASSWORD, get_error, get_json
+from tests.support.mail import extract_code
+from tests.support.transactions import run_interleaved
+from veranda.durable_tasks.tasks import run_next_durable_task
 
 NEW_EMAIL = "new@example.org"
 
@@ -65,6 +68,29 @@ def test_email_change_revokes_a_reset_code_sent_to_the_previous_address(
     confirm_email(alice, read_mailed_code())
 
     assert get_error(api_client.post("/auth/password-reset", body)) == (403, "invalid_mailed_code")
+
+
+def test_password_change_cancels_a_code_that_is_not_yet_mailed(alice, task_queue, sent_mail):
+    change_email(alice)
+
+    alice.put("/account/password", {"currentPassword": PASSWORD, "newPassword": "a new passphrase"})
+    task_queue.run_tasks()
+
+    assert sent_mail == []
+
+
+def test_code_does_not_confirm_an_address_requested_during_its_delivery(app, alice, sent_mail):
+    change_email(alice)
+
+    run_interleaved(
+        app,
+        run_next_durable_task,
+        lambda: change_email(alice, "other@example.org"),
+        pause_after="veranda.accounts.mailed_codes.generate_code",
+    )
+
+    response = confirm_email(alice, extract_code(sent_mail[0].body))
+    assert get_error(response) == (403, "invalid_mailed_code")
 
 
 def test_server_without_mail_changes_the_email_at_once(alice, set_mailer):

@@ -95,7 +95,7 @@ def test_storage_failure_refuses_the_upload_until_it_is_repaired(stack, create_l
 def test_mail_failure_is_logged_and_the_mail_is_delivered_later(stack, create_live_user):
     user = create_live_user()
     user.request("POST", "/auth/password-reset/code", json={"email": user.email})
-    wait_until(lambda: "send_mail failed and will be retried" in stack.read_server_logs())
+    wait_until(lambda: "send_requested_code failed and will be retried" in stack.read_server_logs())
     api_port = find_free_port()
     command = [require_program("mailpit"), "--disable-version-check", "--smtp-disable-rdns"]
     command += [f"--smtp=127.0.0.1:{stack.environment['MAIL_PORT']}"]

@@ -7,10 +7,12 @@ from pydantic import ValidationError
 from sqlalchemy import select
 
 from dev.app import DevelopmentSettings
+from tests.support.mail import extract_code
 from tests.support.transactions import run_interleaved
 from veranda.accounts.models import MailedCode
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db
+from veranda.durable_tasks.models import DurableTask
 from veranda.durable_tasks.tasks import MAX_RETRY_DELAY_SECONDS, run_next_durable_task
 from veranda.mail.tasks import send_mail
 
@@ -51,6 +53,28 @@ def test_failed_delivery_is_retried(alice, mailer, task_queue):
     run_schedule(task_queue, run_count=3)
 
     assert mailer.send.call_count == 2
+
+
+def test_code_of_a_retried_mail_works(alice, mailer, task_queue):
+    mailer.send.side_effect = [ConnectionRefusedError, None]
+    request_reset_code(alice)
+
+    run_schedule(task_queue, run_count=2)
+
+    code = extract_code(mailer.send.call_args.args[2])
+    body = {"email": alice.email, "code": code, "newPassword": "a new passphrase"}
+    assert alice.post("/auth/password-reset", body).status_code == 200
+
+
+def test_undelivered_code_is_not_stored(app, alice, mailer, task_queue):
+    mailer.send.side_effect = ConnectionRefusedError
+    request_reset_code(alice)
+
+    run_schedule(task_queue)
+
+    with app.app_context():
+        arguments = db.session.scalars(select(DurableTask.arguments)).one()
+    assert extract_code(mailer.send.call_args.args[2]) not in str(arguments)
 
 
 def test_failing_delivery_is_abandoned(alice, mailer, task_queue):

@@ -22,7 +22,8 @@ class MailedCode(Model):
     user_id: Mapped[str] = foreign_key_column("users.id", primary_key=True)
     purpose: Mapped[MailedCodePurpose] = mapped_column(primary_key=True)
     email: Mapped[str]
-    code_hash: Mapped[str]
+    # None until the mail is sent.
+    code_hash: Mapped[str | None]
     expires_at: Mapped[datetime]
 
 
