@@ -4,7 +4,7 @@ from veranda.core.database import IdExpression, db
 from veranda.core.errors import NotFoundError
 from veranda.messages.models import Message
 from veranda.messages.schemas import MessageSchema
-from veranda.messages.serialization import serialize_for_viewer
+from veranda.messages.serialization import convert_to_row, serialize_visible_rows
 from veranda.privacy.policy import select_hidden_user_ids
 from veranda.scopes.access import ScopeAccess, get_scope_access
 from veranda.scopes.service import lock_scope
@@ -15,12 +15,12 @@ def build_unblocked_condition(viewer_id: IdExpression) -> ColumnElement[bool]:
 
 
 def get_visible_message(user_id: str, message_id: str) -> tuple[Message, ScopeAccess]:
-    message = db.session.scalar(
-        select(Message).where(Message.id == message_id, build_unblocked_condition(user_id))
-    )
-    if message is None:
-        raise NotFoundError(f"message {message_id} not found")
-    return message, get_scope_access(user_id, message.scope_id)
+    message = db.session.scalar(select(Message).filter_by(id=message_id))
+    if message:
+        access = get_scope_access(user_id, message.scope_id)
+        if message.author_id not in access.hidden_user_ids:
+            return message, access
+    raise NotFoundError(f"message {message_id} not found")
 
 
 def lock_visible_message(user_id: str, message_id: str) -> tuple[Message, ScopeAccess]:
@@ -33,5 +33,5 @@ def lock_visible_message(user_id: str, message_id: str) -> tuple[Message, ScopeA
 
 
 def get_message(user_id: str, message_id: str) -> MessageSchema:
-    message, _ = get_visible_message(user_id, message_id)
-    return serialize_for_viewer([message], user_id)[0]
+    message, access = get_visible_message(user_id, message_id)
+    return serialize_visible_rows([convert_to_row(message)], access.hidden_user_ids)[0]
