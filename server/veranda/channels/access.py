@@ -15,7 +15,7 @@ from veranda.core.database import db
 from veranda.core.prebuilt import fetch_rows
 from veranda.presence.service import build_online_condition
 from veranda.privacy.policy import HIDDEN_USER_IDS
-from veranda.roles.permissions import Override, Permission, PermissionRules, compute_permissions
+from veranda.roles.permissions import Permission, PermissionRules, compute_permissions
 from veranda.scopes.models import Scope
 
 
@@ -109,13 +109,6 @@ def build_channel_access(row: Any, user_id: str) -> ChannelAccess:
         revision=row.revision,
         hidden_user_ids=set(row.hidden_user_ids),
     )
-
-
-def build_channel_rules(
-    channel: Channel, owner_id: str, permissions_by_role_id: dict[str, list[Permission]]
-) -> PermissionRules:
-    overrides = {item.role_id: Override(item.allow, item.deny) for item in channel.overrides}
-    return PermissionRules(channel.community_id, owner_id, permissions_by_role_id, overrides)
 
 
 def list_viewer_ids(rules: PermissionRules, *conditions: ColumnElement[bool]) -> list[str]:

@@ -4,7 +4,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from veranda.core.database import Model, foreign_key_column
 from veranda.roles.models import PermissionArray
-from veranda.roles.permissions import Permission
+from veranda.roles.permissions import Override, Permission
 
 
 class ChannelKind(StrEnum):
@@ -40,6 +40,10 @@ class Channel(Model):
     overrides: Mapped[list[ChannelOverride]] = relationship(
         lazy="joined", cascade="all, delete-orphan", order_by=ChannelOverride.role_id
     )
+
+    @property
+    def overrides_by_role_id(self) -> dict[str, Override]:
+        return {row.role_id: Override(row.allow, row.deny) for row in self.overrides}
 
     @property
     def is_private(self) -> bool:

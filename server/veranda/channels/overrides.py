@@ -43,8 +43,7 @@ def allow_viewing(channel: Channel, role: Role) -> None:
 
 
 def get_override(channel: Channel, role: Role) -> Override:
-    row = next((row for row in channel.overrides if row.role_id == role.id), None)
-    return Override(row.allow, row.deny) if row else Override(allow=(), deny=())
+    return channel.overrides_by_role_id.get(role.id, Override(allow=(), deny=()))
 
 
 def store_override(channel: Channel, role: Role, override: Override) -> None:

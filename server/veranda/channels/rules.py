@@ -28,7 +28,8 @@ OVERRIDES_JSON = (
     .where(ChannelOverride.channel_id == Channel.id)
     .label("overrides_json")
 )
-RULE_COLUMNS = (Community.id.label("community_id"), Community.owner_id, ROLES_JSON, OVERRIDES_JSON)
+COMMUNITY_RULE_COLUMNS = (Community.id.label("community_id"), Community.owner_id, ROLES_JSON)
+RULE_COLUMNS = (*COMMUNITY_RULE_COLUMNS, OVERRIDES_JSON)
 SELECT_RULES = (
     select(*RULE_COLUMNS).join_from(Channel, Community).where(Channel.id == bindparam("channel_id"))
 )
@@ -39,13 +40,18 @@ overrides_adapter = TypeAdapter(dict[str, tuple[list[Permission], list[Permissio
 
 def parse_rules(row: Any) -> PermissionRules:
     """`row` has the `RULE_COLUMNS`."""
-    overrides = overrides_adapter.validate_json(row.overrides_json or "{}")
-    return PermissionRules(
-        row.community_id,
-        row.owner_id,
-        roles_adapter.validate_json(row.roles_json),
-        {role_id: Override(allow, deny) for role_id, (allow, deny) in overrides.items()},
-    )
+    return parse_community_rules(row).apply_overrides(parse_overrides(row.overrides_json))
+
+
+def parse_community_rules(row: Any) -> PermissionRules:
+    """`row` has the `COMMUNITY_RULE_COLUMNS`."""
+    permissions_by_role_id = roles_adapter.validate_json(row.roles_json)
+    return PermissionRules(row.community_id, row.owner_id, permissions_by_role_id)
+
+
+def parse_overrides(overrides_json: str | None) -> dict[str, Override]:
+    overrides = overrides_adapter.validate_json(overrides_json) if overrides_json else {}
+    return {role_id: Override(allow, deny) for role_id, (allow, deny) in overrides.items()}
 
 
 def find_channel_rules(channel_id: str) -> PermissionRules | None:

@@ -7,7 +7,7 @@ from functools import cached_property
 
 from sqlalchemy import select
 
-from veranda.channels.access import build_active_timeout_condition, build_channel_rules
+from veranda.channels.access import build_active_timeout_condition
 from veranda.channels.models import Channel
 from veranda.communities.errors import HierarchyError, OwnerOnlyError, PermissionEscalationError
 from veranda.communities.models import Community, Membership, Timeout
@@ -45,19 +45,18 @@ class CommunityAccess:
         return self.user_id == self.community.owner_id
 
     @cached_property
-    def permissions_by_role_id(self) -> dict[str, list[Permission]]:
-        return {role.id: role.permissions for role in self.roles}
+    def rules(self) -> PermissionRules:
+        permissions_by_role_id = {role.id: role.permissions for role in self.roles}
+        return PermissionRules(self.community.id, self.community.owner_id, permissions_by_role_id)
 
     @cached_property
     def permissions(self) -> frozenset[Permission]:
         """The member's permissions before channel overrides."""
-        rules = PermissionRules(
-            self.community.id, self.community.owner_id, self.permissions_by_role_id
-        )
-        return compute_permissions(rules, self.membership.role_ids, is_owner=self.is_owner)
+        return compute_permissions(self.rules, self.membership.role_ids, is_owner=self.is_owner)
 
     def compute_channel_permissions(self, channel: Channel) -> frozenset[Permission]:
-        rules = build_channel_rules(channel, self.community.owner_id, self.permissions_by_role_id)
+        """Unlike `ChannelAccess`, this includes the overrides that are not yet stored."""
+        rules = self.rules.apply_overrides(channel.overrides_by_role_id)
         return compute_permissions(rules, self.membership.role_ids, is_owner=self.is_owner)
 
     def get_role(self, role_id: str) -> Role:

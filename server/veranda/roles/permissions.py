@@ -50,6 +50,12 @@ class PermissionRules:
     permissions_by_role_id: Mapping[str, Collection[Permission]]
     overrides_by_role_id: Mapping[str, Override] = field(default_factory=dict)
 
+    def apply_overrides(self, overrides_by_role_id: Mapping[str, Override]) -> "PermissionRules":
+        """Return the rules of a channel in this community."""
+        return PermissionRules(
+            self.community_id, self.owner_id, self.permissions_by_role_id, overrides_by_role_id
+        )
+
 
 def compute_permissions(
     rules: PermissionRules, role_ids: Collection[str], *, is_owner: bool = False
