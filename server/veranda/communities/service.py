@@ -133,8 +133,9 @@ def delete_community(owner_id: str, community_id: str, typed_name: str) -> None:
     require_owner(access)
     if typed_name != access.community.name:
         raise CommunityNameMismatchError(f"name is not the name of community {community_id}")
-    recipient_ids = list_connected_member_ids(community_id)
     erase_channels(list_channels(community_id))
+    # This disables cached plans. Any earlier, each deleted message would replan its foreign keys.
+    recipient_ids = list_connected_member_ids(community_id)
     delete_picture(access.community.icon_token)
     db.session.delete(access.community)
     db.session.flush()
