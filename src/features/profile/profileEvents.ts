@@ -1,7 +1,10 @@
 import type { Account } from '@/account/Account';
 import type { PresenceEvent, UserSummary } from '@/api/generated';
 import type { ConversationDetails } from '@/features/conversations/conversationDetails';
-import { getConversationListQuery } from '@/features/conversations/conversationQueries';
+import {
+  getConversationListQuery,
+  getConversationQuery,
+} from '@/features/conversations/conversationQueries';
 import { getFriendshipsQuery } from '@/features/friends/friendQueries';
 import { getProfileQuery, PROFILES_KEY } from '@/features/users/profileQueries';
 import { getCurrentUserQuery, getUserQuery } from '@/features/users/userQueries';
@@ -30,15 +33,22 @@ function applyUserUpdate(account: Account, user: UserSummary): void {
   updateQuery(queryClient, getConversationListQuery(account).queryKey, (conversations) =>
     conversations.map((conversation) => replaceMember(conversation, user)),
   );
-  queryClient.setQueriesData<ConversationDetails>(
-    { queryKey: ['scopes'], predicate: ({ queryKey }) => queryKey.at(-1) === 'conversation' },
-    (conversation) => conversation && replaceMember(conversation, user),
-  );
+  for (const conversationId of listCachedConversationIds(account)) {
+    const { queryKey } = getConversationQuery(account, conversationId);
+    updateQuery(queryClient, queryKey, (conversation) => replaceMember(conversation, user));
+  }
   // The event omits what a privacy setting can hide.
   void refreshQueries(queryClient, getProfileQuery(account, user.id).queryKey);
   if (user.id === account.userId) {
     void refreshQueries(queryClient, getCurrentUserQuery(account).queryKey);
   }
+}
+
+function listCachedConversationIds({ queryClient }: Account): string[] {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: ['scopes'], predicate: ({ queryKey }) => queryKey[2] === 'conversation' })
+    .map(({ queryKey }) => String(queryKey[1]));
 }
 
 function replaceMember<Item extends ConversationDetails>(item: Item, user: UserSummary): Item {
