@@ -12,6 +12,8 @@ const getBadgeStore = defineAccountResource((account) =>
   createAccountStore(account, { count: 0 }, { name: 'appBadge', version: 1 }),
 );
 
+const latestRequests = new WeakMap<Account, Promise<unknown>>();
+
 /** Sets the badge on the app icon to the total of all accounts. */
 export async function refreshAppBadge(services: Services): Promise<void> {
   const accounts = await openAllAccounts(services);
@@ -25,6 +27,9 @@ export async function refreshAppBadge(services: Services): Promise<void> {
 }
 
 async function fetchBadgeCount(account: Account): Promise<void> {
-  const { data } = await account.api.getAppBadge();
-  getBadgeStore(account).setState(data);
+  const request = account.api.getAppBadge();
+  latestRequests.set(account, request);
+  const { data } = await request;
+  // Responses can arrive out of order.
+  if (latestRequests.get(account) === request) getBadgeStore(account).setState(data);
 }
