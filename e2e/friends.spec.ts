@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { fillField, getButton, tapButton, tapDialogButton, tapTab } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { createDm, createUser } from './support/users';
@@ -18,6 +20,28 @@ test('an unknown username is reported beside the field', async ({ openApp }) => 
   await tapButton(page, 'Send request');
 
   await expect(page.getByText('Nobody on this server has that username.')).toBeVisible();
+});
+
+test('a request that is accepted before its response arrives stays accepted', async ({
+  openApp,
+}) => {
+  const [alice, bob] = await Promise.all([createUser('Alice'), createUser('Bob')]);
+  const page = await openApp(alice);
+  await tapTab(page, 'Friends');
+  await tapButton(page, 'Add friend');
+  await fillField(page, 'Username', bob.username);
+  async function acceptBeforeResponding(route: Route): Promise<void> {
+    const response = await route.fetch();
+    await bob.api.acceptFriendRequest({ path: { friendshipId: (await response.json()).id } });
+    await expect(getButton(page, 'Message Bob')).toBeVisible();
+    await route.fulfill({ response });
+  }
+  await page.route('**/friendships', acceptBeforeResponding, { times: 1 });
+
+  await tapButton(page, 'Send request');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getButton(page, 'Message Bob')).toBeVisible();
 });
 
 for (const [actor, button] of [

@@ -7,15 +7,20 @@ import { getErrorCode } from '@/api/ApiError';
 import type { Friendship } from '@/api/generated';
 import { confirmAction } from '@/components/confirmAction';
 import { showErrorToast } from '@/components/toast';
+import { refreshQueries } from '@/lib/queryUpdates';
 
-import { cacheFriendship, evictFriendship } from './friendQueries';
+import { cacheFriendship, evictFriendship, getFriendshipsQuery } from './friendQueries';
 
 export function useSendFriendRequestMutation(): UseMutationResult<Friendship, Error, string> {
   const account = useAccount();
   return useMutation({
     mutationFn: async (username) =>
       (await account.api.sendFriendRequest({ body: { username } })).data,
-    onSuccess: (friendship) => cacheFriendship(account, friendship),
+    onSuccess: (friendship) => {
+      cacheFriendship(account, friendship);
+      // The event of the addressee's answer can arrive before this response.
+      void refreshQueries(account.queryClient, getFriendshipsQuery(account).queryKey);
+    },
     onError: noop,
   });
 }
