@@ -1,6 +1,7 @@
 /** The app's real PushGateway against the real server, without a browser. */
 
 import { randomUUID } from 'node:crypto';
+import { mock } from 'node:test';
 
 import { test as base, expect } from '@playwright/test';
 
@@ -18,7 +19,10 @@ const test = base.extend<{ device: Device }>({
   device: async ({}, provide) => {
     const { alice, bob, dmId } = await createDm();
     const gateway = new ServerPushGateway({ baseUrl: SERVER_URL, api: bob.api });
+    const listPushes = mock.method(bob.api, 'listPushes');
     await gateway.register(randomUUID());
+    // Connecting starts a collection of the queue, which must not find a test's push.
+    await Promise.all(listPushes.mock.calls.map(({ result }) => result));
     await provide({ alice, bob, dmId, gateway });
     gateway.unregister();
   },

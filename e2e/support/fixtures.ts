@@ -4,6 +4,7 @@ import {
   type BrowserContextOptions,
   expect,
   type Page,
+  type Request,
 } from '@playwright/test';
 
 import { getHomeTitle, setHostedServiceUrl, signIn, tapButton } from './actions';
@@ -17,7 +18,10 @@ const CONNECT_PACKET_PREFIX = '40{';
 type Fixtures = {
   /** Starts a fresh install of the app on a new phone. */
   installApp: (options?: BrowserContextOptions) => Promise<Page>;
-  /** Starts the app on a new phone, signs `user` in, and waits until both sockets are connected. */
+  /**
+   * Starts the app on a new phone, signs `user` in, and waits until both sockets are connected and
+   * the first requests, such as the sync, have returned.
+   */
   openApp: (user: Credentials, options?: BrowserContextOptions) => Promise<Page>;
 };
 
@@ -42,16 +46,27 @@ export const test = base.extend<Fixtures>({
   openApp: async ({ installApp }, provide) => {
     await provide(async (user, options) => {
       const page = await installApp(options);
+      const pendingRequests = trackPendingRequests(page);
       await tapButton(page, 'Connect');
       await Promise.all([waitForSocketConnection(page), signIn(page, user)]);
       await waitForPushRegistration(page);
       await expect(getHomeTitle(page)).toBeVisible();
+      await expect.poll(() => pendingRequests.size, { intervals: [50] }).toBe(0);
       return page;
     });
   },
 });
 
 export { expect };
+
+/** Returns a live set of the page's unanswered requests to the server. */
+function trackPendingRequests(page: Page): Set<Request> {
+  const requests = new Set<Request>();
+  page.on('request', (request) => request.url().startsWith(SERVER_URL) && requests.add(request));
+  page.on('response', (response) => requests.delete(response.request()));
+  page.on('requestfailed', (request) => requests.delete(request));
+  return requests;
+}
 
 function waitForSocketConnection(page: Page): Promise<void> {
   let isConnected = false;
