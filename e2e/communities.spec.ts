@@ -60,6 +60,8 @@ test('a channel mention opens that channel', async ({ openApp }) => {
   await getComposer(page).fill('See #po');
   await page.getByRole('menuitem', { name: 'poetry' }).tap();
   await tapButton(page, 'Send');
+  // The text moves down when this status below it disappears.
+  await expect(getMessageRow(page, 'See')).not.toContainText('Sending');
 
   await getMessageRow(page, 'See').getByText('poetry').tap();
 

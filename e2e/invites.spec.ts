@@ -12,6 +12,7 @@ test('the invite sheet copies a link with the chosen limits', async ({ openApp }
 
   await tapButton(page, 'Invite people');
   await tapButton(page, 'Copy link');
+  await expect(page.getByText('Invite link copied')).toBeVisible();
   await page.getByRole('radio', { name: 'Never' }).tap();
   await page.getByRole('radio', { name: '5', exact: true }).tap();
 

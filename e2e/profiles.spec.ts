@@ -3,7 +3,7 @@ import { requireRelay } from './support/calls';
 import { getComposer, getMessageRow, openConversation } from './support/chat';
 import { COMMUNITY_NAME, createCommunity, getChannelRow, openChannel } from './support/communities';
 import { expect, test } from './support/fixtures';
-import { getProfileSheet, openFriendProfile } from './support/profiles';
+import { getProfileSheet, openFriendProfile, tapProfileButton } from './support/profiles';
 import { createDm, createFriendship, createUser, sendMessages } from './support/users';
 
 test("a new display name appears in a friend's open chat and list", async ({ openApp }) => {
@@ -58,7 +58,8 @@ test('a mention opens the profile, from which a friend request is sent', async (
   await openChannel(page);
 
   await page.getByRole('link', { name: '@Bobby' }).tap();
-  await tapButton(page.getByRole('dialog', { name: "Bobby's profile" }), 'Add friend');
+  await expect(getProfileSheet(page)).toHaveAccessibleName("Bobby's profile");
+  await tapProfileButton(page, 'Add friend');
 
   await expect(getButton(page, 'Cancel request')).toBeVisible();
   expect((await bob.api.listFriendships()).data.items).toHaveLength(1);
@@ -69,7 +70,7 @@ test('Message closes the profile and opens the DM', async ({ openApp }) => {
   const page = await openApp(alice);
   await openFriendProfile(page, 'Bob');
 
-  await tapButton(getProfileSheet(page), 'Message');
+  await tapProfileButton(page, 'Message');
 
   await expect(getProfileSheet(page)).toBeHidden();
   await expect(getComposer(page)).toHaveAccessibleName('Message Bob');
@@ -81,7 +82,7 @@ test('a mutual community opens from the profile', async ({ openApp }) => {
   const page = await openApp(alice);
   await openFriendProfile(page, 'Bob');
 
-  await tapButton(getProfileSheet(page), COMMUNITY_NAME);
+  await tapProfileButton(page, COMMUNITY_NAME);
 
   await expect(getChannelRow(page, 'general')).toBeVisible();
 });
@@ -104,7 +105,7 @@ test('an owner kicks a member from their profile', async ({ openApp }) => {
   await openChannel(page);
   await getMessageRow(page, 'Spam').getByText('Bob', { exact: true }).tap();
 
-  await tapButton(getProfileSheet(page), /^Kick/);
+  await tapProfileButton(page, /^Kick/);
   await tapButton(page.getByRole('dialog', { name: /^Kick Bob/ }), /^Kick/);
 
   await expect.poll(async () => (await bob.api.listCommunities()).data.items).toEqual([]);
@@ -115,7 +116,7 @@ test('Report opens the report form for that person', async ({ openApp }) => {
   const page = await openApp(alice);
   await openFriendProfile(page, 'Bob');
 
-  await tapButton(getProfileSheet(page), 'Report');
+  await tapProfileButton(page, 'Report');
 
   await expect(page.getByRole('dialog', { name: /^Report/ })).toContainText('Bob');
 });
@@ -126,7 +127,7 @@ test('a call from the profile closes it and rings that person', async ({ openApp
   const [alicePage, bobPage] = await Promise.all([openApp(alice), openApp(bob)]);
   await openFriendProfile(alicePage, 'Bob');
 
-  await tapButton(getProfileSheet(alicePage), 'Start voice call');
+  await tapProfileButton(alicePage, 'Start voice call');
 
   await expect(bobPage.getByText('Incoming voice call')).toBeVisible();
   await expect(getProfileSheet(alicePage)).toBeHidden();

@@ -27,6 +27,9 @@ async function openReportActions(page: Page, reportedText: string) {
   await tapButton(page.getByRole('article').filter({ hasText: reportedText }), 'Take action');
 }
 
+// In parallel, one test's report would move the card that the other is tapping.
+test.describe.configure({ mode: 'default' });
+
 test('the server admin deletes a reported direct message', async ({ openApp }) => {
   const { alice, dmId, reportedText } = await createDmReport();
   const page = await openApp(SAM);

@@ -17,12 +17,16 @@ export async function closeProfileSheet(page: Page): Promise<void> {
   await expect(getProfileSheet(page)).toBeHidden();
 }
 
-/** Blocks the user whose profile is open. */
-export async function blockFromProfile(page: Page): Promise<void> {
+export async function tapProfileButton(page: Page, name: string | RegExp): Promise<void> {
   // The sheet moves while it opens, and again when its content replaces the skeleton.
   await expect(getProfileSheet(page)).toBeInViewport({ ratio: 0.8 });
   await expect(getProfileSheet(page).getByRole('progressbar')).toBeHidden();
-  await tapButton(getProfileSheet(page), 'Block');
+  await tapButton(getProfileSheet(page), name);
+}
+
+/** Blocks the user whose profile is open. */
+export async function blockFromProfile(page: Page): Promise<void> {
+  await tapProfileButton(page, 'Block');
   await tapButton(page.getByRole('dialog', { name: /^Block / }), 'Block');
   await expect(getProfileSheet(page)).toContainText('You blocked');
 }
