@@ -31,6 +31,8 @@ textarea {
 #notification-tray {
   position: fixed;
   inset: 0 8px auto;
+  /* Like a phone's tray, it is above the app's modals, which have 9999. */
+  z-index: 10000;
   font: 14px/20px system-ui;
 }
 
