@@ -81,6 +81,8 @@ export const attachments = {
 };
 
 export const attachmentErrors = {
+  damaged_recording:
+    "That recording is damaged, so its location can't be removed. To send it as it is, put it in a ZIP file.",
   file_too_large: 'That file is larger than the 25 MB limit.',
   image_too_large: 'That picture is larger than the limit of 50 megapixels.',
   invalid_image: "That picture couldn't be read. Try another one.",
