@@ -12,12 +12,20 @@ from veranda.notifications.devices import PUSH_NAMESPACE
 TIMEOUT_SECONDS = 30
 
 
+class UnpooledSession(requests.Session):
+    """Reuses no connection, because gunicorn may close an idle one just as a request is sent."""
+
+    def send(self, request, **options):
+        self.close()
+        return super().send(request, **options)
+
+
 class LiveUser:
     """A new user with a unique username."""
 
     def __init__(self, base_url, root_certificate_path=None):
         self.base_url = base_url
-        self.http = requests.Session()
+        self.http = UnpooledSession()
         self.http.trust_env = False
         self.http.verify = root_certificate_path or True
         self.events = defaultdict(list)
