@@ -71,6 +71,12 @@ def test_mts_keeps_its_packet_size(send_and_download):
     assert set(stored[4::192]) == set(b"G")
 
 
+def test_transport_stream_with_an_empty_audio_stream_is_accepted(send_and_download):
+    stored = send_and_download(encode_video("mpegts", "h264", has_empty_audio=True))
+
+    assert len(decode_frames(stored)) == FRAME_COUNT
+
+
 def test_joined_transport_streams_keep_all_frames(send_and_download):
     stored = send_and_download(encode_video("mpegts", "h264") * 2)
 

@@ -10,7 +10,14 @@ FRAME_COUNT = 10
 
 
 def encode_video(
-    container_format, codec="mpeg4", *, has_gps_track=False, tags=(), edit_frame=bytes, **options
+    container_format,
+    codec="mpeg4",
+    *,
+    has_gps_track=False,
+    has_empty_audio=False,
+    tags=(),
+    edit_frame=bytes,
+    **options,
 ):
     """`edit_frame` maps the bytes of each encoded frame. `options` are those of the muxer."""
     content = BytesIO()
@@ -18,6 +25,8 @@ def encode_video(
         container.metadata.update(tags)
         stream = container.add_stream(codec, rate=10, width=64, height=64)
         stream.codec_context.pix_fmt = "yuvj420p" if codec == "mjpeg" else "yuv420p"
+        if has_empty_audio:
+            container.add_stream("ac3", rate=48_000)
         if has_gps_track:
             packet = av.Packet(POSITION)
             packet.stream = container.add_data_stream("bin_data")

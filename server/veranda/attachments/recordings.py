@@ -66,8 +66,12 @@ def open_container(content: IO[bytes], container_format: str, **options: str) ->
 
 
 def list_audio_streams(source: InputContainer) -> list[Stream]:
-    """Return the audio streams with a known codec. Spatial audio has none."""
-    return [stream for stream in source.streams if stream.type == "audio" and stream.codec_context]
+    """Omit spatial audio, which has no known codec, and an empty stream, which has no rate."""
+    return [
+        stream
+        for stream in source.streams.audio
+        if stream.codec_context and stream.codec_context.sample_rate
+    ]
 
 
 def list_video_streams(source: InputContainer) -> list[Stream]:
