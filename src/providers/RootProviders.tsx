@@ -4,14 +4,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { sessionStore } from '@/account/sessionStore';
-import { ConfirmationDialog } from '@/components/ConfirmationDialog';
-import { ToastHost } from '@/components/ToastHost';
-import { NotificationBannerHost } from '@/features/notifications/NotificationBannerHost';
 import { preferenceStore } from '@/features/settings/preferenceStore';
 import { useIsHydrated } from '@/hooks/useIsHydrated';
 import { fontAssets } from '@/theme/typography';
 
 import { InactiveAccounts } from './InactiveAccounts';
+import { RootOverlays } from './RootOverlays';
 import { ThemeProvider } from './ThemeProvider';
 
 export function RootProviders({ children }: { children: ReactNode }): ReactNode {
@@ -27,9 +25,7 @@ export function RootProviders({ children }: { children: ReactNode }): ReactNode 
         <ThemeProvider>
           {children}
           <InactiveAccounts />
-          <NotificationBannerHost />
-          <ConfirmationDialog />
-          <ToastHost />
+          <RootOverlays />
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
