@@ -12,6 +12,9 @@ export function useSheetAutoFocus<Values extends FieldValues>(
   const isSettled = use(SheetSettledContext);
 
   useEffect(() => {
-    if (isSettled) setFocus(fieldName);
+    if (!isSettled) return;
+    // Under Reduce Motion, the sheet reports its final position one frame before it is drawn there.
+    const frameId = requestAnimationFrame(() => setFocus(fieldName));
+    return () => cancelAnimationFrame(frameId);
   }, [isSettled, setFocus, fieldName]);
 }
