@@ -39,6 +39,9 @@ export function createBrowserServices(): Services {
       isBatteryRestricted: async () => true,
       openBatterySettings: async () => alert('A phone opens its battery settings here.'),
     },
+    requestCameraPermission: async () => ({
+      granted: localStorage.getItem('cameraPermissionAnswer') !== 'refuse',
+    }),
     setNativeColorScheme: (scheme) => {
       document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
     },

@@ -1,4 +1,11 @@
-import { getButton, goOffline, longPress, tapButton, tapTab } from '../support/actions';
+import {
+  getButton,
+  goOffline,
+  longPress,
+  tapButton,
+  tapDialogButton,
+  tapTab,
+} from '../support/actions';
 import { attachFiles, NOTES, PHOTO, VIDEO } from '../support/attachments';
 import { denyCapture } from '../support/calls';
 import { openConversation, sendFromComposer } from '../support/chat';
@@ -24,6 +31,15 @@ test('sending attachments', async ({ signInAs }) => {
   await goOffline(page);
   await sendFromComposer(page, 'For the trip');
   await captureScreen(page, 'attachments-pending');
+});
+
+test('denied camera permission', async ({ signInAs }) => {
+  const page = await signInAs();
+  await page.evaluate(() => localStorage.setItem('cameraPermissionAnswer', 'refuse'));
+  await openConversation(page, /^(Online )?Maya/);
+  await tapButton(page, 'Add attachment');
+  await tapDialogButton(page, 'Camera');
+  await captureDialog(page, 'camera-permission-dialog');
 });
 
 test('photos', async ({ signInAs }) => {

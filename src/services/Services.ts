@@ -20,6 +20,8 @@ export type Services = {
   backgroundExecution: BackgroundExecution;
   createPushGateway: (source: PushSource) => PushGateway;
   notifier: Notifier;
+  /** Prompts if the user has not yet answered. The system camera opens only when granted. */
+  requestCameraPermission: () => Promise<{ granted: boolean }>;
   /** Themes what the system draws for the app, such as menus and pickers. */
   setNativeColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;
 };

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Appearance } from 'react-native';
 
 import { ServerPushGateway } from '@/realtime/ServerPushGateway';
@@ -23,6 +24,7 @@ export function createNativeServices(): Services {
     backgroundExecution: nativeBackgroundExecution,
     createPushGateway: (source) => new ServerPushGateway(source),
     notifier: nativeNotifier,
+    requestCameraPermission: requestCameraPermissionsAsync,
     setNativeColorScheme: Appearance.setColorScheme,
   };
 }

@@ -21,7 +21,7 @@ export async function pickDraftAttachments(
   const freeCount = MAX_ATTACHMENT_COUNT - getDraft(account, scopeId).attachments.length;
   if (freeCount === 0) return showTooManyToast();
   try {
-    for (const file of await pickFiles(pickerKind, freeCount)) {
+    for (const file of await pickFiles(account.services, pickerKind, freeCount)) {
       await addDraftAttachment(account, scopeId, file);
     }
   } catch {

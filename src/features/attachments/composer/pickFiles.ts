@@ -3,8 +3,9 @@ import {
   type ImagePickerAsset,
   launchCameraAsync,
   launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+
+import type { Services } from '@/services/Services';
 
 import type { PickedFile } from '../localAttachments';
 import { offerPermissionSettings } from './offerPermissionSettings';
@@ -15,7 +16,11 @@ const BINARY_MIME = 'application/octet-stream';
 const IMAGE_MIME_PATTERN = /^image\/(jpeg|png|gif|webp|avif|hei[cf])$/;
 
 /** Opens a system picker. Returns no files if the user cancels or denies the permission. */
-export async function pickFiles(pickerKind: PickerKind, maxCount: number): Promise<PickedFile[]> {
+export async function pickFiles(
+  services: Services,
+  pickerKind: PickerKind,
+  maxCount: number,
+): Promise<PickedFile[]> {
   if (pickerKind === 'files') {
     const { assets } = await getDocumentAsync({ multiple: true, base64: false });
     return (assets ?? []).map(({ uri, name, mimeType }) => {
@@ -33,7 +38,7 @@ export async function pickFiles(pickerKind: PickerKind, maxCount: number): Promi
     });
     return (assets ?? []).map(convertMediaAsset);
   }
-  if (!(await requestCameraPermissionsAsync()).granted) {
+  if (!(await services.requestCameraPermission()).granted) {
     await offerPermissionSettings('camera');
     return [];
   }
