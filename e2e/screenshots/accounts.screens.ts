@@ -171,3 +171,12 @@ test('account deletion', async ({ signInAs }) => {
   await tapButton(page, DELETE_ACCOUNT_LABEL);
   await captureScreen(page, 'delete-account-confirm');
 });
+
+test('account deletion by the only member of a community', async ({ signInAs }) => {
+  const robin = await createUser('Robin');
+  await robin.api.createCommunity({ body: { name: 'Book Club' } });
+  const page = await signInAs(robin);
+  await openAccountSetting(page, DELETE_ACCOUNT_LABEL);
+  await tapButton(page, /Choose a new owner/);
+  await captureWithText(page, "You're the only member", 'delete-account-new-owner-empty');
+});

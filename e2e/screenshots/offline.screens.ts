@@ -3,7 +3,7 @@
 import type { Page } from '@playwright/test';
 
 import { goOffline, readStorage } from '../support/actions';
-import { createCommunity, openCommunitySettings } from '../support/communities';
+import { createCommunity, createRole, openCommunitySettings } from '../support/communities';
 import { SAM } from '../support/users';
 import { captureScreen, expect, test } from './support';
 
@@ -16,6 +16,7 @@ const COMMUNITY_SECTIONS = [
   'members',
   'reports',
   'roles',
+  'transfer',
 ];
 
 async function captureRoute(page: Page, path: string, name: string): Promise<void> {
@@ -31,21 +32,29 @@ test('account screens offline', async ({ signInAs }) => {
   await goOffline(page);
   await captureRoute(page, '/activity', 'activity');
   await captureRoute(page, '/you', 'you');
+  await captureRoute(page, '/conversations/new', 'new-message');
+  await captureRoute(page, '/groups/new', 'new-group');
   for (const section of ACCOUNT_SECTIONS) {
     await captureRoute(page, `/settings/${section}`, section);
   }
 });
 
 test('community screens offline', async ({ signInAs }) => {
-  const { alice, communityId, generalId } = await createCommunity();
+  const community = await createCommunity();
+  const { alice, bob, communityId, generalId } = community;
+  const roleId = await createRole(community, bob, []);
+  const settingsPath = `/communities/${communityId}/settings`;
   const page = await signInAs(alice);
   await openCommunitySettings(page);
   await expect.poll(() => readStorage(page)).toContain('Lounge');
   await goOffline(page);
   await captureScreen(page, 'community-settings-offline');
   for (const section of COMMUNITY_SECTIONS) {
-    await captureRoute(page, `/communities/${communityId}/settings/${section}`, section);
+    await captureRoute(page, `${settingsPath}/${section}`, section);
   }
+  await captureRoute(page, `${settingsPath}/roles/${roleId}/members`, 'roles-members');
+  const overridePath = `${settingsPath}/channels/${generalId}/overrides/${roleId}`;
+  await captureRoute(page, overridePath, 'channels-override');
   await captureRoute(page, `/communities/${communityId}/channels/${generalId}`, 'channel');
   await captureRoute(page, `/scopes/${generalId}/pins`, 'pins');
   await captureRoute(page, `/scopes/${generalId}/media`, 'shared-media');
