@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit/math';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, type StyleProp, View, type ViewStyle } from 'react-native';
@@ -5,6 +6,8 @@ import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-r
 
 import { radius, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
+
+import { Card } from './Card';
 
 const PULSE_DURATION_MS = 900;
 const ROW_LINE_WIDTHS = ['72%', '55%', '84%', '48%', '66%', '58%'] as const;
@@ -61,12 +64,17 @@ export function SettingsSkeleton({ rowCounts }: { rowCounts: number[] }): ReactN
     <Skeleton style={styles.cards}>
       {rowCounts.map((rowCount, index) => (
         <View key={index} style={[styles.card, { opacity: 1 - index * 0.25 }]}>
-          <SkeletonBlock width="35%" height={12} />
-          <SkeletonBlock
-            width="100%"
-            height={sizes.settingsRow * rowCount}
-            borderRadius={radius.lg}
-          />
+          <View style={styles.cardTitle}>
+            <SkeletonBlock width="30%" height={10} />
+          </View>
+          <Card>
+            {range(rowCount).map((rowIndex) => (
+              <View key={rowIndex} style={styles.cardRow}>
+                <SkeletonBlock width={32} height={32} borderRadius={radius.md} />
+                <SkeletonBlock width={rowIndex % 2 === 0 ? '50%' : '35%'} height={12} />
+              </View>
+            ))}
+          </Card>
         </View>
       ))}
     </Skeleton>
@@ -85,4 +93,12 @@ const themedStyles = createThemedStyles((colors) => ({
   lines: { flex: 1, gap: spacing.sm },
   cards: { flex: 1, overflow: 'hidden', gap: spacing.xl, padding: spacing.lg },
   card: { gap: spacing.md },
+  cardTitle: { paddingHorizontal: 14 },
+  cardRow: {
+    height: sizes.settingsRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+  },
 }));

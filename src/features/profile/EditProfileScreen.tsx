@@ -12,7 +12,6 @@ import { FormTextField } from '@/components/FormTextField';
 import { InlineError } from '@/components/InlineError';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { SettingsSkeleton } from '@/components/Skeleton';
 import { showToast } from '@/components/toast';
 import { displayNameSchema } from '@/features/auth/authSchemas';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
@@ -24,6 +23,7 @@ import { createTextSchema } from '@/lib/createTextSchema';
 import { countCharacters } from '@/lib/text';
 
 import { AvatarEditor } from './AvatarEditor';
+import { EditProfileSkeleton } from './EditProfileSkeleton';
 
 const MAX_ABOUT_LENGTH = 190;
 
@@ -41,7 +41,7 @@ export function EditProfileScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('profile.edit')} />
       <ConnectionBanner />
-      <QueryContent query={query} skeleton={<SettingsSkeleton rowCounts={[2, 1, 2]} />}>
+      <QueryContent query={query} skeleton={<EditProfileSkeleton />}>
         {(user) => (
           <ScreenScrollView>
             <AvatarEditor user={user} />

@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { UserSummary } from '@/api/generated';
+import { SkeletonBlock } from '@/components/Skeleton';
 import { UserAvatar } from '@/features/users/UserAvatar';
 import { getBannerGradient } from '@/theme/gradients';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 
+const BANNER_HEIGHT = 96;
 const AVATAR_SIZE = 84;
 const AVATAR_RING_WIDTH = 5;
 
@@ -38,8 +40,22 @@ export function ProfileBanner({ user, children }: ProfileBannerProps): ReactNode
   );
 }
 
+export function ProfileBannerSkeleton(): ReactNode {
+  const styles = useStyles(themedStyles);
+  return (
+    <View>
+      <SkeletonBlock width="100%" height={BANNER_HEIGHT} borderRadius={0} />
+      <View style={styles.row}>
+        <View style={styles.avatar}>
+          <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
 const themedStyles = createThemedStyles((colors) => ({
-  gradient: { height: 96 },
+  gradient: { height: BANNER_HEIGHT },
   row: { flexDirection: 'row', alignItems: 'flex-start', paddingHorizontal: spacing.lg },
   avatar: {
     marginTop: -AVATAR_SIZE / 2 - AVATAR_RING_WIDTH,
