@@ -19,6 +19,7 @@ import { SettingsSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { CurrentPasswordField } from '@/features/auth/credentialFields';
 import { useCommunityListQuery } from '@/features/communities/communityQueries';
+import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { QueryContent } from '@/features/connection/QueryContent';
 import { useCurrentUserQuery } from '@/features/users/userQueries';
 import { spacing } from '@/theme/metrics';
@@ -33,6 +34,7 @@ export function DeleteAccountScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('accountSettings.deletion.title')} />
+      <ConnectionBanner />
       <QueryContent query={userQuery} skeleton={<SettingsSkeleton rowCounts={[3, 1]} />}>
         {(user) => (
           <QueryContent query={communitiesQuery} skeleton={<SettingsSkeleton rowCounts={[3, 1]} />}>

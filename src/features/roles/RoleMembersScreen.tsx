@@ -27,7 +27,6 @@ export function RoleMembersScreen({ community, role }: RoleMembersScreenProps): 
   return (
     <Screen>
       <ScreenHeader title={role.name} />
-      <ConnectionBanner />
       <TopTabs
         tabs={[
           { key: 'holders', label: t('roles.members.tabs.holders') },
@@ -36,6 +35,7 @@ export function RoleMembersScreen({ community, role }: RoleMembersScreenProps): 
         selectedKey={tab}
         onSelect={setTab}
       />
+      <ConnectionBanner />
       <SearchableMemberList
         key={tab}
         community={community}

@@ -33,12 +33,12 @@ export function SharedMediaScreen({ scopeId }: { scopeId: string }): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('attachments.shared.title')} />
-      <ConnectionBanner />
       <TopTabs
         tabs={CATEGORIES.map((key) => ({ key, label: t(`attachments.shared.${key}.tab`) }))}
         selectedKey={category}
         onSelect={setCategory}
       />
+      <ConnectionBanner />
       <QueryContent
         query={{ data: visiblePages, error: query.error, refetch: query.refetch }}
         skeleton={category === 'media' ? <GridSkeleton /> : undefined}
