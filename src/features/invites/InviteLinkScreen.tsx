@@ -7,7 +7,6 @@ import { useActiveSession } from '@/account/sessionStore';
 import { Screen } from '@/components/Screen';
 import { StateView } from '@/components/StateView';
 import { parseServerAddress } from '@/features/servers/serverAddress';
-import { getServerCheckMessage } from '@/features/servers/ServerCheckError';
 import { navigateBack } from '@/lib/navigation';
 import { useServices } from '@/services/Services';
 
@@ -23,10 +22,10 @@ export function InviteLinkScreen({ serverAddress, code }: InviteLinkScreenProps)
   const { t } = useTranslation();
   const { hostedServiceUrl } = useServices();
   const activeBaseUrl = useActiveSession()?.server.baseUrl;
-  const [error, baseUrl] = attempt(() =>
+  const [, baseUrl] = attempt(() =>
     serverAddress === hostedServiceUrl ? hostedServiceUrl : parseServerAddress(serverAddress),
   );
-  if (baseUrl === null) return <BrokenLinkScreen description={getServerCheckMessage(error)} />;
+  if (baseUrl === null) return <BrokenLinkScreen description={t('invites.link.invalidServer')} />;
   if (!isInviteCode(code)) return <BrokenLinkScreen description={t('errors.invalid_invite')} />;
   if (baseUrl === activeBaseUrl) return <PreviewRedirect baseUrl={baseUrl} code={code} />;
   return <ServerConfirmationScreen baseUrl={baseUrl} code={code} />;

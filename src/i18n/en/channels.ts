@@ -47,7 +47,7 @@ export const channels = {
   deleteMessage: "It will be deleted for everyone, with everything in it. This can't be undone.",
   overrides: {
     title: 'Permissions in this channel',
-    editorTitle: '{{role}} in {{channel}}',
+    editorTitle: { text: '{{role}} in #{{channel}}', voice: '{{role}} in {{channel}}' },
     description:
       "Inherit follows a member's roles. If their roles disagree here, Allow wins. Changes apply at once.",
     count_zero: 'Inherited',

@@ -52,6 +52,7 @@ export const communities = {
   transfer: {
     action: 'Transfer ownership',
     ownerHint: 'To leave this community, transfer it first.',
+    listHint: 'Choose the member who becomes the owner.',
     title: 'Make {{member}} the owner?',
     message: "{{member}} will control {{name}}. You'll stay as a member, and can't undo this.",
     confirm: 'Transfer',

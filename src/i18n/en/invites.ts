@@ -31,7 +31,7 @@ export const invites = {
   inputRequired: 'Enter an invite code or link.',
   continue: 'Continue',
   previewTitle: 'Community invite',
-  askForAnother: 'Ask the person who invited you for a new link.',
+  askForAnother: 'Ask whoever sent it for a new link.',
   invitedBy: '{{name}} invited you to join',
   alreadyMember: "You're a member of",
   join: 'Join community',
@@ -43,6 +43,8 @@ export const invites = {
     knownServer: "It's on the server below, where you already have an account.",
     hostedService: "It's on the hosted service. Create an account or sign in to join.",
     brokenTitle: "This invite link doesn't work",
+    invalidServer:
+      "It doesn't lead to a secure (HTTPS) server. Ask whoever sent it for a new link.",
   },
 };
 

@@ -53,7 +53,10 @@ export function OverrideEditorScreen({ channel, role }: OverrideEditorScreenProp
   return (
     <Screen>
       <ScreenHeader
-        title={t('channels.overrides.editorTitle', { role: role.name, channel: channel.name })}
+        title={t(`channels.overrides.editorTitle.${channel.kind}`, {
+          role: role.name,
+          channel: channel.name,
+        })}
       />
       <ConnectionBanner />
       <ScreenScrollView>

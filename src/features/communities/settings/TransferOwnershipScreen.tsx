@@ -1,6 +1,7 @@
 import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAccount } from '@/account/Account';
 import type { Community, Member } from '@/api/generated';
@@ -9,11 +10,13 @@ import { confirmAction } from '@/components/confirmAction';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateView } from '@/components/StateView';
+import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
 import { InviteSheet } from '@/features/invites/InviteSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { navigateBack } from '@/lib/navigation';
+import { spacing } from '@/theme/metrics';
 
 import { useTransferOwnershipMutation } from '../communityMutations';
 import { getMemberName } from '../members/memberDetails';
@@ -57,18 +60,27 @@ export function TransferOwnershipScreen({ community }: { community: Community })
           <Button label={t('invites.invitePeople')} onPress={inviteSheet.open} />
         </StateView>
       ) : (
-        <SearchableMemberList
-          community={community}
-          renderRow={(props) => (
-            <MemberRow
-              {...props}
-              disabled={props.member.user.id === userId || transferMutation.isPending}
-              onPress={() => confirmTransfer(props.member)}
-            />
-          )}
-        />
+        <>
+          <Text variant="footnote" color="textMuted" style={styles.hint}>
+            {t('communities.transfer.listHint')}
+          </Text>
+          <SearchableMemberList
+            community={community}
+            renderRow={(props) => (
+              <MemberRow
+                {...props}
+                disabled={props.member.user.id === userId || transferMutation.isPending}
+                onPress={() => confirmTransfer(props.member)}
+              />
+            )}
+          />
+        </>
       )}
       <InviteSheet community={community} isOpen={inviteSheet.isOpen} onClose={inviteSheet.close} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+});
