@@ -68,5 +68,6 @@ const themedStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceCard,
   },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },
-  action: { flexGrow: 1, minWidth: '40%' },
+  // The buttons share a row evenly, and stack when a label needs more than half of it.
+  action: { flexGrow: 1, minWidth: '48%' },
 }));

@@ -133,6 +133,15 @@ export function Sheet({ title, children, ...controlProps }: SheetProps): ReactNo
   );
 }
 
+/** The text directly under a sheet's title. */
+export function SheetDescription({ children }: { children: string }): ReactNode {
+  return (
+    <Text color="textMuted" isCentered style={styles.description}>
+      {children}
+    </Text>
+  );
+}
+
 /** Keeps the end of a sheet's content above the keyboard or the home indicator. */
 export function SheetBottomSpacer(): ReactNode {
   const insets = useSafeAreaInsets();
@@ -143,4 +152,5 @@ export function SheetBottomSpacer(): ReactNode {
 const styles = StyleSheet.create({
   sheet: { overflow: 'hidden', ...CORNER_RADII },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+  description: { maxWidth: 320, alignSelf: 'center', marginTop: -spacing.md },
 });

@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   text: { maxWidth: 300, gap: spacing.sm },
-  actions: { minWidth: 112, gap: spacing.sm },
+  actions: { minWidth: 160, gap: spacing.sm },
   fullWidth: { alignSelf: 'stretch' },
 });

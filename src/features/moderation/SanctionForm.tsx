@@ -9,7 +9,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { InlineError } from '@/components/InlineError';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { Text } from '@/components/Text';
+import { SheetDescription } from '@/components/Sheet';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSheetDiscardConfirmation } from '@/hooks/useSheetDiscardConfirmation';
 import { spacing } from '@/theme/metrics';
@@ -67,9 +67,7 @@ export function SanctionForm({
   const durationField = DURATION_FIELDS[sanction];
   return (
     <>
-      <Text color="textMuted" isCentered>
-        {t(`moderation.sanctions.${sanction}.description`)}
-      </Text>
+      <SheetDescription>{t(`moderation.sanctions.${sanction}.description`)}</SheetDescription>
       {durationField && (
         <Controller
           control={form.control}

@@ -39,5 +39,5 @@ export function SafetyButtons({ user, communityId, isBlocked }: SafetyButtonsPro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
+  button: { flexGrow: 1, minWidth: '48%' },
 });

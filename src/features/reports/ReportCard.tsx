@@ -147,7 +147,7 @@ const themedStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   source: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
   outcome: { flexGrow: 1, flexBasis: '50%' },
-  button: { flexGrow: 1, minWidth: '45%', minHeight: 40 },
+  button: { flexGrow: 1, minWidth: '48%', minHeight: 40 },
   reason: {
     paddingHorizontal: 10,
     paddingVertical: 3,

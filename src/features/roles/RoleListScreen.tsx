@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Community, Role } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { ItemCard } from '@/features/communities/settings/ItemCard';
 import { DragHandle, SortableList } from '@/features/communities/settings/SortableList';
 import { ConnectionBanner } from '@/features/connection/ConnectionBanner';
-import { spacing } from '@/theme/metrics';
+import { sizes, spacing } from '@/theme/metrics';
 
 import { isEveryoneRole } from './roleDetails';
 import { RoleIcon } from './RoleIcon';
@@ -23,6 +23,8 @@ export function RoleListScreen({ community }: { community: Community }): ReactNo
   const moveMutation = useMoveRoleMutation(community.id);
   const customRoles = community.roles.filter((role) => !isEveryoneRole(role));
   const movableRoles = customRoles.filter((role) => role.isBelowViewer);
+  // Aligns the icons of the fixed roles with those of the movable ones.
+  const handleSpacer = movableRoles.length > 0 && <View style={styles.handleSpacer} />;
 
   function moveToIndex(role: Role, index: number): void {
     if (movableRoles[index]) moveMutation.mutate({ role, position: movableRoles.length - index });
@@ -65,12 +67,12 @@ export function RoleListScreen({ community }: { community: Community }): ReactNo
             {customRoles
               .filter((role) => !role.isBelowViewer)
               .map((role) => (
-                <RoleCard key={role.id} role={role} />
+                <RoleCard key={role.id} role={role} dragHandle={handleSpacer} />
               ))}
           </>
         }
         footer={community.roles.filter(isEveryoneRole).map((role) => (
-          <RoleCard key={role.id} role={role} />
+          <RoleCard key={role.id} role={role} dragHandle={handleSpacer} />
         ))}
       />
     </Screen>
@@ -105,4 +107,5 @@ function RoleCard({ role, dragHandle }: { role: Role; dragHandle?: ReactNode }):
 
 const styles = StyleSheet.create({
   hint: { marginBottom: spacing.sm },
+  handleSpacer: { width: sizes.control },
 });

@@ -94,6 +94,8 @@ const themedStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
+    // Keeps the avatar above the label in the smallest tile.
+    paddingBottom: spacing.lg,
     borderRadius: radius.xl,
     backgroundColor: colors.surfaceCard,
   },

@@ -11,7 +11,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { IconLabel } from '@/components/IconLabel';
-import { Sheet } from '@/components/Sheet';
+import { Sheet, SheetDescription } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { confirmUnsentMessageDeletion } from '@/features/messages/confirmUnsentMessageDeletion';
@@ -39,9 +39,7 @@ export function UndeliverableMessagesButton(): ReactNode {
         />
       )}
       <Sheet title={t('chat.undeliverable.title')} isOpen={sheet.isOpen} onClose={sheet.close}>
-        <Text color="textMuted" isCentered>
-          {t('chat.undeliverable.description')}
-        </Text>
+        <SheetDescription>{t('chat.undeliverable.description')}</SheetDescription>
         <Card>
           {messages.map((message) => (
             <UndeliverableMessageRow key={message.id} {...message} />

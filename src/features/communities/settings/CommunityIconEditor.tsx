@@ -1,5 +1,6 @@
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -57,6 +58,7 @@ export function CommunityIconEditor({ community, size }: CommunityIconEditorProp
         />
         <Button
           label={t('communities.icon.remove')}
+          icon={TrashIcon}
           variant="dangerSoft"
           isLoading={removeMutation.isPending}
           onPress={() => removeMutation.mutate(undefined, { onSuccess: sheet.close })}

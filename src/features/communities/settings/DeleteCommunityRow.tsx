@@ -8,8 +8,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { InlineError } from '@/components/InlineError';
 import { SettingsRow } from '@/components/SettingsRow';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
+import { Sheet, SheetDescription } from '@/components/Sheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSheetAutoFocus } from '@/hooks/useSheetAutoFocus';
@@ -47,9 +46,7 @@ function DeletionForm({ community }: { community: Community }): ReactNode {
   const isNameTyped = useWatch({ control: form.control, name: 'name' }).trim() === community.name;
   return (
     <>
-      <Text color="textMuted" isCentered>
-        {t('communities.deletion.message')}
-      </Text>
+      <SheetDescription>{t('communities.deletion.message')}</SheetDescription>
       <FormTextField
         control={form.control}
         name="name"
