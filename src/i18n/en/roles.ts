@@ -7,7 +7,7 @@ export const roles = {
     'Tap + to create a role, such as Moderators. It gives its members a colour and extra permissions.',
   reorderHint:
     'Members take the colour of their highest role, and can manage only the roles below it. Drag to reorder.',
-  everyoneDescription: 'What every member can do',
+  everyoneDescription: 'Default permissions',
   permissionCount_zero: 'No extra permissions',
   permissionCount_one: '{{count}} permission',
   permissionCount_other: '{{count}} permissions',

@@ -37,7 +37,7 @@ export function ItemCard({
           {name}
         </Text>
         {Boolean(description) && (
-          <Text variant="footnote" color="textMuted" numberOfLines={1}>
+          <Text variant="footnote" color="textMuted" numberOfLines={2}>
             {description}
           </Text>
         )}
