@@ -49,9 +49,7 @@ def enqueue_pushes(*conditions: ColumnElement[bool]) -> bool:
 
 
 def emit_push(payload: PushPayload, device_ids: list[str]) -> None:
-    get_socket_server().emit(
-        payload.event_name, payload.model_dump(), to=device_ids, namespace=PUSH_NAMESPACE
-    )
+    get_socket_server().emit(payload.event_name, payload, to=device_ids, namespace=PUSH_NAMESPACE)
 
 
 def trim_queues(device_ids: set[str]) -> None:

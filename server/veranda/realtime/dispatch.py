@@ -46,7 +46,7 @@ def dispatch_event(event: ClientEvent, payload: object = None, *_extra: object) 
     except Exception as exception:
         rollback_transaction()
         return {"error": convert_exception(exception).body.model_dump(exclude_none=True)}
-    return {"data": result.model_dump(mode="json") if result else None}
+    return {"data": result}
 
 
 def authenticate_event() -> None:

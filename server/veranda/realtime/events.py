@@ -25,5 +25,4 @@ def publish_event(event: ServerEvent, user_ids: Iterable[str]) -> None:
     rooms = [get_user_room(user_id) for user_id in user_ids]
     # Socket.IO treats an empty room list as a broadcast to every client.
     if rooms:
-        payload = event.model_dump(mode="json")
-        run_after_commit(lambda: get_socket_server().emit(event.event_name, payload, to=rooms))
+        run_after_commit(lambda: get_socket_server().emit(event.event_name, event, to=rooms))

@@ -2,6 +2,7 @@ import logging
 import time
 from collections.abc import Iterator
 
+from pydantic_core import from_json
 from redis import Redis, RedisError
 from socketio import RedisManager
 
@@ -20,7 +21,7 @@ class RecoveringRedisManager(RedisManager, IndexedRoomManager):  # type: ignore[
         # One connection keeps this process's events in order.
         super().__init__(url, redis_options={"single_connection_client": True})
 
-    def _listen(self) -> Iterator[bytes]:
+    def _listen(self) -> Iterator[object]:
         while True:
             try:
                 yield from self.receive_messages()
@@ -28,12 +29,12 @@ class RecoveringRedisManager(RedisManager, IndexedRoomManager):  # type: ignore[
                 logger.warning("Redis subscription failed: %s", error)
                 time.sleep(RESUBSCRIBE_DELAY_SECONDS)
 
-    def receive_messages(self) -> Iterator[bytes]:
+    def receive_messages(self) -> Iterator[object]:
         with Redis.from_url(self.redis_url) as client, client.pubsub() as subscription:
             subscription.subscribe(self.channel)
             for message in subscription.listen():
                 if message["type"] == "message":
-                    yield message["data"]
+                    yield from_json(message["data"])
                 elif message["type"] == "subscribe":
                     # Redis does not keep what was published before this moment.
                     self.emit_events_missed()

@@ -16,6 +16,7 @@ from veranda.core.error_handling import convert_exception
 from veranda.core.errors import UnauthorizedError
 from veranda.realtime import admission, connections
 from veranda.realtime.dispatch import client_events, dispatch_event
+from veranda.realtime.packets import ModelPacket
 from veranda.realtime.transport import install_transport
 
 logger = logging.getLogger(__name__)
@@ -38,6 +39,7 @@ def init_realtime(app: Flask, socket_manager: Manager) -> None:
         max_http_buffer_size=MAX_FRAME_BYTES,
         ping_interval=12,
         ping_timeout=10,
+        serializer=ModelPacket,
         allow_binary_packets=False,
         # Without these, each library adds a plain-text handler of its own.
         logger=logging.getLogger("socketio"),
