@@ -8,6 +8,7 @@ from sqlalchemy.orm import aliased
 
 from veranda.communities.models import Membership
 from veranda.conversations.models import ConversationMember
+from veranda.core.database import IdExpression
 from veranda.messages.models import HAS_MENTIONS, Message
 from veranda.notifications.models import NotificationLevel, NotificationSetting
 from veranda.notifications.settings import build_mute_condition
@@ -15,9 +16,9 @@ from veranda.privacy.policy import build_block_condition
 from veranda.sync.models import ReadState
 
 
-def select_subscribers(scope_id: str, community_id: str | None) -> Subquery:
+def select_subscribers(scope_id: IdExpression, community_id: IdExpression | None) -> Subquery:
     """Select the members who have not silenced the scope. The caller checks `view_channel`."""
-    if community_id:
+    if community_id is not None:
         members = select_channel_members(scope_id, community_id).subquery()
     else:
         members = select_conversation_members(scope_id).subquery()
@@ -39,7 +40,7 @@ def select_subscribers(scope_id: str, community_id: str | None) -> Subquery:
     )
 
 
-def select_conversation_members(conversation_id: str) -> Select[*tuple[Any, ...]]:
+def select_conversation_members(conversation_id: IdExpression) -> Select[*tuple[Any, ...]]:
     return select(
         ConversationMember.user_id,
         ConversationMember.joined_at,
@@ -48,7 +49,9 @@ def select_conversation_members(conversation_id: str) -> Select[*tuple[Any, ...]
     ).where(ConversationMember.conversation_id == conversation_id)
 
 
-def select_channel_members(channel_id: str, community_id: str) -> Select[*tuple[Any, ...]]:
+def select_channel_members(
+    channel_id: IdExpression, community_id: IdExpression
+) -> Select[*tuple[Any, ...]]:
     channel_setting, community_setting = aliased(NotificationSetting), aliased(NotificationSetting)
     level = func.coalesce(
         channel_setting.level, community_setting.level, NotificationLevel.MENTIONS.value
@@ -67,7 +70,7 @@ def select_channel_members(channel_id: str, community_id: str) -> Select[*tuple[
     return members
 
 
-def build_unread_condition(scope_id: str, subscribers: Subquery) -> ColumnElement[bool]:
+def build_unread_condition(scope_id: IdExpression, subscribers: Subquery) -> ColumnElement[bool]:
     """True for each `Message` row that notifies a subscriber who `receives_all`."""
     is_missed_call = and_(
         Message.system_event["outcome"].astext == "missed",

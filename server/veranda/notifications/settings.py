@@ -1,6 +1,6 @@
 """A user's mutes and notification levels."""
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from veranda.communities.models import Membership
@@ -22,9 +22,10 @@ from veranda.sync.service import list_visible_scope_ids
 
 
 def build_mute_condition() -> ColumnElement[bool]:
-    """True for each `NotificationSetting` row whose mute is in force."""
+    """True for each `NotificationSetting` row whose mute is in force when the statement runs."""
     deadline = NotificationSetting.muted_until
-    return and_(NotificationSetting.is_muted, or_(deadline.is_(None), deadline > get_utc_now()))
+    now = bindparam(None, callable_=get_utc_now, type_=deadline.type)
+    return and_(NotificationSetting.is_muted, or_(deadline.is_(None), deadline > now))
 
 
 def list_settings(user_id: str) -> NotificationSettingList:
