@@ -73,6 +73,14 @@ def test_concurrent_repeats_take_one_revision(alice, dm_id):
     assert alice.get_scope_state(dm_id)["revision"] == 1
 
 
+def test_client_message_id_from_another_scope_is_refused(alice, dm_id, community):
+    alice.send_message(dm_id, clientMessageId="reused")
+
+    ack = alice.emit_message(community.general_id, clientMessageId="reused")
+
+    assert ack["error"]["code"] == "bad_request"
+
+
 def test_client_message_id_is_unique_per_author(alice, bob, dm_id):
     alice.send_message(dm_id, "From Alice", clientMessageId="shared")
     bob.send_message(dm_id, "From Bob", clientMessageId="shared")

@@ -10,7 +10,7 @@ from veranda.channels.access import ChannelAccess
 from veranda.channels.models import ChannelKind
 from veranda.core.clock import get_utc_now
 from veranda.core.database import db, rollback_transaction
-from veranda.core.errors import ApiError, ForbiddenError, NotFoundError
+from veranda.core.errors import ApiError, BadRequestError, ForbiddenError, NotFoundError
 from veranda.core.ids import generate_id
 from veranda.core.rate_limits import RateLimit, enforce_worker_rate_limit
 from veranda.messages.delivery import publish_message_row
@@ -48,7 +48,10 @@ def send_message(author_id: str, request: SendMessageRequest) -> MessageSchema:
         stored_id = find_stored_message_id(author_id, request.client_message_id)
         if stored_id is None:
             raise
-        return get_message(author_id, stored_id)
+    stored = get_message(author_id, stored_id)
+    if stored.scope_id != request.scope_id:
+        raise BadRequestError(f"clientMessageId is already used in scope {stored.scope_id}")
+    return stored
 
 
 def find_stored_message_id(author_id: str, client_message_id: str) -> str | None:
