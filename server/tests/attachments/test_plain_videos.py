@@ -65,6 +65,13 @@ def test_transport_stream_loses_its_gps_track(send_and_download):
     assert POSITION not in send_and_download(content)
 
 
+def test_fragment_of_a_transport_stream_loses_its_gps_track(send_and_download):
+    fragment = encode_video("mpegts", "h264", has_gps_track=True)[100:]
+
+    assert POSITION in fragment
+    assert POSITION not in send_and_download(fragment)
+
+
 def test_mts_keeps_its_packet_size(send_and_download):
     stored = send_and_download(encode_video("mpegts", "h264", mpegts_m2ts_mode="1"))
 

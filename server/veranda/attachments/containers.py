@@ -3,10 +3,10 @@
 import re
 from typing import IO
 
-# Four packets of 188 bytes. Requiring a NUL excludes text.
-TS_SIGNATURE = rb"(?=.*\0)(?:G..[\x10-\x3f].{184}){4}"
+# Four packets of 188 bytes. A fragment can start inside a packet. Requiring a NUL excludes text.
+TS_SIGNATURE = rb"(?=.*\0).{0,187}(?:G..[\x10-\x3f].{184}){4}"
 # The variant of AVCHD and Blu-ray (MTS, M2TS), in which a timestamp precedes each packet.
-M2TS_SIGNATURE = rb"(?=.*\0)(?:.{4}G..[\x10-\x3f].{184}){4}"
+M2TS_SIGNATURE = rb"(?=.*\0).{0,191}(?:.{4}G..[\x10-\x3f].{184}){4}"
 # The keys are FFmpeg's format names. The first match applies.
 SIGNATURES = {
     "webm": rb"\x1a\x45\xdf\xa3.{0,56}webm",
