@@ -113,6 +113,19 @@ def test_upgrade_without_a_key_is_a_bad_request(stack):
     assert response.status_code == 400
 
 
+def test_upgrade_with_a_non_ascii_subprotocol_is_a_bad_request(stack):
+    url = f"{stack.server_urls[0]}/socket.io/?EIO=4&transport=websocket"
+    headers = {
+        "Connection": "Upgrade",
+        "Upgrade": "websocket",
+        "Sec-WebSocket-Key": "AAAAAAAAAAAAAAAAAAAAAA==",
+        "Sec-WebSocket-Version": "13",
+        "Sec-WebSocket-Protocol": "é",
+    }
+
+    assert requests.get(url, headers=headers).status_code == 400
+
+
 def test_ping_frame_is_answered_with_its_payload(connection):
     connection.ping("payload")
 

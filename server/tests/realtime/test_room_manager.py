@@ -41,3 +41,12 @@ def test_disconnect_during_a_handshake_clears_the_pending_lists(manager):
     manager.disconnect(socket_id, NAMESPACE)
 
     assert manager.pending_connect[NAMESPACE] == manager.pending_disconnect[NAMESPACE] == []
+
+
+def test_repeated_disconnects_during_a_handshake_are_recorded_once(manager):
+    socket_id = manager.pre_connect("phone", NAMESPACE)
+
+    manager.pre_disconnect(socket_id, NAMESPACE)
+    manager.pre_disconnect(socket_id, NAMESPACE)
+
+    assert manager.pending_disconnect[NAMESPACE] == [socket_id]

@@ -17,6 +17,12 @@ class IndexedRoomManager(Manager):  # type: ignore[misc]  # Socket.IO has no typ
         super().basic_enter_room(sid, namespace, room, eio_sid)
         self.rooms_by_socket_id[sid].append(room)
 
+    def pre_disconnect(self, sid: str, namespace: str) -> object:
+        """Record `sid` once, however often its client disconnects during a queued handshake."""
+        if self.is_pre_disconnected(sid, namespace):
+            return self.eio_sid_from_sid(sid, namespace)
+        return super().pre_disconnect(sid, namespace)
+
     def basic_disconnect(self, sid: str, namespace: str, **_options: object) -> None:
         for room in self.rooms_by_socket_id.pop(sid, []):
             self.basic_leave_room(sid, namespace, room)

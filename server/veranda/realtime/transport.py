@@ -40,7 +40,7 @@ class Transport:
         timeout_seconds = self.server.ping_interval + self.server.ping_timeout
         try:
             websocket = WebSocket(environ, timeout_seconds, self.server.max_http_buffer_size)
-        except RemoteProtocolError:
+        except (RemoteProtocolError, UnicodeDecodeError):
             status = "400 Bad Request"
         else:
             environ[WEBSOCKET_ENVIRON_KEY] = websocket
