@@ -30,6 +30,15 @@ parser.block.ruler.before('blockquote', 'literal_line', (state, startLine, endLi
   );
 });
 
+// CommonMark continues a quote on a line without ">", and a list item on a line without an indent.
+parser.block.ruler.before(
+  'blockquote',
+  'unmarked_line',
+  ({ parentType, sCount, blkIndent }, line, _endLine, isTerminationCheck) =>
+    isTerminationCheck && (parentType === 'blockquote' || (sCount[line] ?? 0) < blkIndent),
+  { alt: ['blockquote', 'paragraph'] },
+);
+
 export function parseMarkdown(body: string): MarkdownNode[] {
   return buildTree(parser.parse(body, {}));
 }
