@@ -1,5 +1,4 @@
-import { noop } from 'es-toolkit/function';
-import { type ReactNode, useSyncExternalStore } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Call, CallParticipant } from '@/api/generated';
@@ -10,10 +9,10 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 
-import { useActiveCall } from './activeCall';
 import { describeParticipant } from './callText';
 import { ParticipantsSheet } from './ParticipantsSheet';
 import { ParticipantStateIcons } from './ParticipantStateIcons';
+import { useIsSpeaking } from './useIsSpeaking';
 
 /** The list under a voice channel's row. It opens the sheet with the moderation actions. */
 export function VoiceChannelParticipants({ call }: { call: Call }): ReactNode {
@@ -40,7 +39,7 @@ export function VoiceChannelParticipants({ call }: { call: Call }): ReactNode {
 
 function ParticipantLine({ participant }: { participant: CallParticipant }): ReactNode {
   const styles = useStyles(themedStyles);
-  const isSpeaking = useIsSpeaking(participant.id);
+  const isSpeaking = useIsSpeaking(participant);
   return (
     <View style={styles.line}>
       <View style={[styles.avatarRing, isSpeaking && styles.speakingRing]}>
@@ -57,15 +56,6 @@ function ParticipantLine({ participant }: { participant: CallParticipant }): Rea
       </Text>
       <ParticipantStateIcons participant={participant} />
     </View>
-  );
-}
-
-/** Only a device that is in the call knows who is speaking. */
-function useIsSpeaking(participantId: string): boolean {
-  const store = useActiveCall((state) => state.session?.store);
-  return useSyncExternalStore(
-    (listener) => store?.subscribe(listener) ?? noop,
-    () => store?.getState().speakingParticipantIds.includes(participantId) ?? false,
   );
 }
 

@@ -4,7 +4,6 @@ import { WaveformIcon } from 'phosphor-react-native/src/icons/Waveform';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { CallParticipant, VideoQuality } from '@/api/generated';
 import { Icon } from '@/components/Icon';
@@ -16,6 +15,7 @@ import { createThemedStyles, useStyles } from '@/theme/themedStyles';
 
 import { describeParticipant } from '../callText';
 import type { CallSession } from '../session/CallSession';
+import { useIsSpeaking } from '../useIsSpeaking';
 import { CallVideo } from './CallVideo';
 import { TileLabel } from './TileLabel';
 import type { Size, TileFrame } from './tileLayout';
@@ -38,12 +38,9 @@ export function PersonTile({
 }: TileProps & { isOverlay: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(themedStyles);
-  const { id, user, activeSources, isConnected } = participant;
+  const { user, activeSources, isConnected } = participant;
   const isMuted = isConnected && !activeSources.includes('microphone');
-  const isSpeaking = useStore(
-    session.store,
-    (state) => !isMuted && state.speakingParticipantIds.includes(id),
-  );
+  const isSpeaking = useIsSpeaking(participant);
   const name = isOwn ? t('common.you') : participant.name;
   const [, hue] = getAvatarGradient(user.id);
   return (
