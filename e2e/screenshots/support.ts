@@ -150,7 +150,9 @@ async function emulateSafeArea(page: Page, insets: { top: number; bottom: number
 async function lengthenNames(page: Page): Promise<void> {
   // A read mark that matched this route would be sent when the route is removed.
   await page.route(/\/api\/v1\/(?!.*read-state)/, async (route) => {
-    if (route.request().method() !== 'GET') return route.fallback();
+    // `route.fetch` ignores the offline mode. `evaluate` rejects during a navigation.
+    const isOnline = await page.evaluate(() => navigator.onLine).catch(() => true);
+    if (!isOnline || route.request().method() !== 'GET') return route.fallback();
     const response = await route.fetch();
     if (!response.headers()['content-type']?.includes('json')) return route.fulfill({ response });
     const json = JSON.parse(await response.text(), (key, value) =>
