@@ -1,5 +1,6 @@
 from blinker import Signal
 from sqlalchemy import select
+from sqlalchemy.orm import aliased
 
 from veranda.core.database import db
 from veranda.core.errors import ForbiddenError, NotFoundError
@@ -33,8 +34,10 @@ friend_request_resolved = Signal("Sent with the id of a friendship that was acce
 
 
 def list_friendships(user_id: str, query: PageQuery) -> FriendshipPage:
-    statement = select(Friendship).where(build_participant_condition(user_id))
-    friendships, next_cursor = fetch_newest_page(statement, Friendship.id, query)
+    # Unless these are materialized, the planner may scan everyone's friendships in id order.
+    own_rows = select(Friendship).where(build_participant_condition(user_id))
+    own_friendship = aliased(Friendship, own_rows.cte().prefix_with("MATERIALIZED"))
+    friendships, next_cursor = fetch_newest_page(select(own_friendship), own_friendship.id, query)
     return FriendshipPage(
         items=[serialize_friendship(friendship, user_id) for friendship in friendships],
         next_cursor=next_cursor,
