@@ -22,7 +22,7 @@ class ChannelOverride(Model):
 
 
 class Channel(Model):
-    """A deleted channel's scope remains until `delete_scope_batch` has deleted its messages."""
+    """A deleted channel's scope remains until its messages have been deleted."""
 
     __tablename__ = "channels"
 

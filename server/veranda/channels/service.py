@@ -38,7 +38,7 @@ from veranda.roles.permissions import Override, Permission
 from veranda.scopes.errors import MissingPermissionError
 from veranda.scopes.models import Scope
 from veranda.scopes.service import create_scope
-from veranda.scopes.tasks import delete_scope_batch, lock_scopes_for_deletion
+from veranda.scopes.tasks import delete_scopes, lock_scopes_for_deletion
 
 
 def list_visible_channels(access: CommunityAccess) -> list[ChannelSchema]:
@@ -133,7 +133,7 @@ def erase_channels(channels: Sequence[Channel]) -> None:
     lock_scopes_for_deletion(is_any_of(Scope.id, channel_ids))
     channels_deleting.send(channel_ids)
     db.session.execute(delete(Channel).where(is_any_of(Channel.id, channel_ids)))
-    delete_scope_batch(channel_ids)
+    delete_scopes(channel_ids)
 
 
 def lock_managed_channel(

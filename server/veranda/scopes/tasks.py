@@ -20,7 +20,9 @@ MESSAGE_BATCH_SIZE = 1000
 def delete_orphaned_scopes() -> None:
     has_channel = exists().where(Channel.id == Scope.id)
     has_conversation = exists().where(Conversation.id == Scope.id)
-    delete_scope_batch(lock_scopes_for_deletion(~has_channel, ~has_conversation))
+    scope_ids = lock_scopes_for_deletion(~has_channel, ~has_conversation)
+    db.session.execute(delete(Message).where(is_any_of(Message.id, list_message_batch(scope_ids))))
+    delete_scopes(scope_ids)
 
 
 def lock_scopes_for_deletion(*conditions: ColumnElement[bool]) -> Sequence[str]:
@@ -29,19 +31,21 @@ def lock_scopes_for_deletion(*conditions: ColumnElement[bool]) -> Sequence[str]:
     ).all()
 
 
-def delete_scope_batch(scope_ids: Sequence[str]) -> None:
-    """Delete the locked `scope_ids`, or one batch of their messages and enqueue the rest."""
-    message_ids = db.session.scalars(
+def delete_scopes(scope_ids: Sequence[str]) -> None:
+    """Delete the locked `scope_ids`, or leave them to a task if they have many messages."""
+    if len(list_message_batch(scope_ids)) < MESSAGE_BATCH_SIZE:
+        db.session.execute(delete(Scope).where(is_any_of(Scope.id, scope_ids)))
+    else:
+        enqueue_task(delete_orphaned_scopes.s())
+
+
+def list_message_batch(scope_ids: Sequence[str]) -> Sequence[str]:
+    return db.session.scalars(
         select(Message.id)
         .where(is_any_of(Message.scope_id, scope_ids))
         .order_by(Message.scope_id.desc(), Message.sequence_number.desc())
         .limit(MESSAGE_BATCH_SIZE)
     ).all()
-    if len(message_ids) < MESSAGE_BATCH_SIZE:
-        db.session.execute(delete(Scope).where(is_any_of(Scope.id, scope_ids)))
-    else:
-        db.session.execute(delete(Message).where(is_any_of(Message.id, message_ids)))
-        enqueue_task(delete_orphaned_scopes.s())
 
 
 SCHEDULE = [(delete_orphaned_scopes, timedelta(minutes=10))]
