@@ -33,7 +33,7 @@ def read_top_level_boxes(data: bytearray) -> Iterator[Box]:
 
 
 def require_index(data: bytearray) -> None:
-    """Only the index tells the bytes of a GPS track from those of the sound."""
+    """Only the index distinguishes the bytes of a GPS track from those of an audio track."""
     if not any(box.type == b"moov" and box.end <= len(data) for box in read_top_level_boxes(data)):
         raise ValueError("moov box is missing or truncated")
 

@@ -39,7 +39,7 @@ AVI_PLAYBACK_CHUNK_ID = re.compile(
 
 
 def erase_video_location(content: IO[bytes], container_format: str) -> IO[bytes]:
-    """Raise `DamagedRecordingError` if the location cannot be told from the picture and sound."""
+    """Raise `DamagedRecordingError` if the container of `content` cannot be read."""
     erase = copy_playback_streams if container_format in COPIED_FORMATS else overwrite_location
     try:
         return erase(content, container_format)

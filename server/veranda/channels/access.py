@@ -10,8 +10,7 @@ from sqlalchemy import ColumnElement, and_, bindparam, func, select
 from veranda.channels.models import Channel, ChannelKind
 from veranda.channels.rules import RULE_COLUMNS, parse_rules
 from veranda.communities.models import Community, Membership, Timeout
-from veranda.core.clock import get_utc_now
-from veranda.core.database import db
+from veranda.core.database import bind_current_time, db
 from veranda.core.prebuilt import fetch_rows
 from veranda.presence.service import build_online_condition
 from veranda.privacy.policy import HIDDEN_USER_IDS
@@ -45,7 +44,7 @@ def build_active_timeout_condition() -> ColumnElement[bool]:
     return and_(
         Timeout.community_id == Membership.community_id,
         Timeout.user_id == Membership.user_id,
-        Timeout.ends_at > bindparam(None, callable_=get_utc_now),
+        Timeout.ends_at > bind_current_time(),
     )
 
 

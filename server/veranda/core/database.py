@@ -30,6 +30,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column
 
+from veranda.core.clock import get_utc_now
 from veranda.core.deferred_begin import enable_deferred_begin
 from veranda.core.ids import generate_id
 
@@ -95,6 +96,11 @@ def is_any_of(column: SQLColumnExpression[Any], values: Collection[str]) -> Colu
 def is_any_of_parameter(column: SQLColumnExpression[Any], name: str) -> ColumnElement[bool]:
     """The form of `is_any_of` for a prebuilt statement. The parameter `name` takes a list."""
     return column == any_(bindparam(name, type_=ARRAY(Text)))
+
+
+def bind_current_time() -> ColumnElement[datetime]:
+    """Return a parameter that is evaluated each time its statement runs, not when it is built."""
+    return bindparam(None, callable_=get_utc_now, type_=DateTime(timezone=True))
 
 
 def hide_from_indexes(condition: ColumnElement[bool]) -> ColumnElement[bool]:

@@ -3,7 +3,7 @@ from typing import Any
 from psycopg.rows import dict_row
 from sqlalchemy import ClauseElement, bindparam, insert, select
 
-from veranda.core.clock import get_utc_now
+from veranda.core.database import bind_current_time
 from veranda.core.errors import NotFoundError
 from veranda.core.ids import generate_id
 from veranda.core.prebuilt import run_statement
@@ -30,7 +30,7 @@ def build_insert_statement() -> ClauseElement:
         "sequence_number": scope.c.revision,
         "revision": scope.c.revision,
         # Evaluated after the flush, so never earlier than the `joined_at` of a new member.
-        "created_at": bindparam(None, callable_=get_utc_now, type_=Message.created_at.type),
+        "created_at": bind_current_time(),
         **{column.key: bindparam(column.key, None, column.type) for column in parameter_columns},
     }
     return (

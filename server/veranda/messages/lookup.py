@@ -4,7 +4,7 @@ from veranda.core.database import IdExpression, db
 from veranda.core.errors import NotFoundError
 from veranda.messages.models import Message
 from veranda.messages.schemas import MessageSchema
-from veranda.messages.serialization import convert_to_row, serialize_visible_rows
+from veranda.messages.serialization import serialize_visible_messages
 from veranda.privacy.policy import select_hidden_user_ids
 from veranda.scopes.access import ScopeAccess, get_scope_access
 from veranda.scopes.service import lock_scope
@@ -34,4 +34,4 @@ def lock_visible_message(user_id: str, message_id: str) -> tuple[Message, ScopeA
 
 def get_message(user_id: str, message_id: str) -> MessageSchema:
     message, access = get_visible_message(user_id, message_id)
-    return serialize_visible_rows([convert_to_row(message)], access.hidden_user_ids)[0]
+    return serialize_visible_messages([message], access.hidden_user_ids)[0]

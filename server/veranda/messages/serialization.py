@@ -44,8 +44,14 @@ def convert_to_row(message: Message) -> MessageRow:
 
 
 def serialize_for_viewer(messages: Sequence[Message], viewer_id: str) -> list[MessageSchema]:
+    return serialize_visible_messages(messages, get_hidden_user_ids(viewer_id))
+
+
+def serialize_visible_messages(
+    messages: Sequence[Message], hidden_user_ids: set[str]
+) -> list[MessageSchema]:
     rows = [convert_to_row(message) for message in messages]
-    return serialize_visible_rows(rows, get_hidden_user_ids(viewer_id))
+    return serialize_visible_rows(rows, hidden_user_ids)
 
 
 def serialize_visible_rows(

@@ -1,11 +1,10 @@
 """A user's mutes and notification levels."""
 
-from sqlalchemy import ColumnElement, and_, bindparam, or_, select
+from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from veranda.communities.models import Membership
-from veranda.core.clock import get_utc_now
-from veranda.core.database import db
+from veranda.core.database import bind_current_time, db
 from veranda.core.errors import ValidationFailedError
 from veranda.core.id_sets import encode_ids, select_ids
 from veranda.notifications.models import Notification, NotificationSetting
@@ -24,7 +23,7 @@ from veranda.sync.service import list_visible_scope_ids
 def build_mute_condition() -> ColumnElement[bool]:
     """True for each `NotificationSetting` row whose mute is in force when the statement runs."""
     deadline = NotificationSetting.muted_until
-    now = bindparam(None, callable_=get_utc_now, type_=deadline.type)
+    now = bind_current_time()
     return and_(NotificationSetting.is_muted, or_(deadline.is_(None), deadline > now))
 
 

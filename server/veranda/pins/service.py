@@ -10,7 +10,7 @@ from veranda.messages.editing import publish_update, require_not_deleted
 from veranda.messages.lookup import lock_visible_message
 from veranda.messages.models import Message
 from veranda.messages.schemas import MessageSchema
-from veranda.messages.serialization import convert_to_row, serialize_visible_rows
+from veranda.messages.serialization import serialize_visible_messages
 from veranda.pins.errors import TooManyPinsError
 from veranda.pins.schemas import PinList
 from veranda.roles.permissions import Permission
@@ -23,8 +23,7 @@ PIN_LIMIT = RateLimit("pin", count=60, minutes=1)
 def list_pins(user_id: str, scope_id: str) -> PinList:
     access = get_scope_access(user_id, scope_id)
     messages = db.session.scalars(select_pins(access.scope_id).order_by(Message.pinned_at.desc()))
-    rows = [convert_to_row(message) for message in messages]
-    return PinList(items=serialize_visible_rows(rows, access.hidden_user_ids))
+    return PinList(items=serialize_visible_messages(messages.all(), access.hidden_user_ids))
 
 
 def set_pin(user_id: str, message_id: str, *, is_pinned: bool) -> MessageSchema:
